@@ -5,3 +5,10 @@ export const foldText = (text) =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC');
+
+/** Like `foldText`, but every index in the result is also valid in `text`. */
+export const foldPreservingIndexes = (text) =>
+  text.replace(/[’`´]/g, "'").replace(/[^ -@a-z]/g, (character) => {
+    const folded = foldText(character);
+    return folded.length === 1 ? folded : character;
+  });

@@ -1,0 +1,83 @@
+import { foldPreservingIndexes } from '../foldText.js';
+import { formatIsoDate } from './calendar.js';
+import { MONTH_NUMBERS } from './monthNames.js';
+
+const LEAP_YEAR = 2000;
+const TWO_DIGIT_YEAR_PIVOT = 60;
+
+const MONTH_NAME = `(?<monthName>${[...MONTH_NUMBERS.keys()].join('|')})(?![a-z])\\.?`;
+const DAY = String.raw`(?<day>\d{1,2})(?!\d)(?: ?(?:st|nd|rd|th|er)(?![a-z])|\.?[o°](?![a-z]))?`;
+const FULL_YEAR = String.raw`(?:19|20)\d\d`;
+const YEAR_SUFFIX = String.raw`(?: ?[,.]? ?(?:del? ?|of )?(?<year>${FULL_YEAR})(?!\d|[.,]\d\d\b))?`;
+// A date is neither part of a longer reference nor of an amount.
+const NUMBER_START = String.raw`(?<!\d|\d[./,])`;
+const NUMBER_END = String.raw`(?!\d|[./,]\d)`;
+
+// In priority order: a later pattern cannot claim text that an earlier one matched.
+const DATE_PATTERNS = [
+  String.raw`(?<![\da-z]-?|\d[./])(?<year>${FULL_YEAR})(?<separator>[-/.])(?<month>\d\d?)\k<separator>(?<day>\d\d?)(?!\d|[-/.]\d)`,
+  String.raw`(?<year>${FULL_YEAR}) ?[年년] ?(?<month>\d\d?) ?[月월] ?(?<day>\d\d?) ?[日일]`,
+  String.raw`${NUMBER_START}(?<first>\d\d?) ?(?<separator>[/.]) ?(?<second>\d\d?) ?\k<separator> ?(?<year>${FULL_YEAR})${NUMBER_END}`,
+  String.raw`${NUMBER_START}(?<first>\d\d?)/(?<second>\d\d?)/(?<year>\d\d)${NUMBER_END}`,
+  String.raw`${NUMBER_START}(?<first>\d\d)\.(?<second>\d\d)\.(?<year>\d\d)${NUMBER_END}`,
+  String.raw`(?<!\d|\w-)(?<first>\d\d?)-(?<second>\d\d?)-(?<year>${FULL_YEAR})(?!-?\d)`,
+  String.raw`(?<!\d|\w-|sort ?code\W{0,3})(?<first>\d\d)-(?<second>\d\d)-(?<year>\d\d)(?!-?\d)`,
+  String.raw`${NUMBER_START}${DAY}[-/]${MONTH_NAME}[-/](?<year>${FULL_YEAR}|\d\d)(?!\d)`,
+  String.raw`(?<![a-z])${MONTH_NAME} ?${DAY} ?[,.]? ?(?<year>${FULL_YEAR})(?!\d)`,
+  String.raw`${NUMBER_START}${DAY} ?(?=[a-z]{3}[ \d])${MONTH_NAME} ?'?(?<year>[0-3]\d)(?![\d%a-z]|[.,:/]\d)`,
+  String.raw`${NUMBER_START}${DAY}\.? ?(?:day of |of |de ?)?${MONTH_NAME}${YEAR_SUFFIX}`,
+  String.raw`(?<![a-z])${MONTH_NAME} (?:the )?${DAY}(?![.,:/]\d|[%a-z])${YEAR_SUFFIX}`,
+].map((source) => new RegExp(source, 'g'));
+
+// Without a year these are usually ordinary words: "clause 5 may apply", "2 out of 3".
+const HOMOGRAPH_PATTERN = /\b(may|march|[Ss]et|SET|[Oo]ut|OUT|ago|[Gg]en|[Mm]ag)\b/;
+
+const expandYear = (digits) => {
+  if (digits.length === 4) return Number(digits);
+  return Number(digits) + (Number(digits) < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900);
+};
+
+const parseDayAndMonth = ({ first, second, day, month, monthName }) => {
+  if (first === undefined) {
+    return {
+      day: Number(day),
+      month: MONTH_NUMBERS.get(monthName) ?? Number(month),
+      isNumeric: false,
+      isAmbiguous: false,
+    };
+  }
+  const [firstNumber, secondNumber] = [Number(first), Number(second)];
+  const isMonthFirst = secondNumber > 12;
+  return {
+    day: isMonthFirst ? secondNumber : firstNumber,
+    month: isMonthFirst ? firstNumber : secondNumber,
+    isNumeric: true,
+    isAmbiguous: firstNumber <= 12 && secondNumber <= 12 && firstNumber !== secondNumber,
+  };
+};
+
+const isValidDate = ({ year, month, day, text }) =>
+  formatIsoDate({ year: year ?? LEAP_YEAR, month, day }) !== null &&
+  (year !== null || !HOMOGRAPH_PATTERN.test(text));
+
+/**
+ * Returns the absolute dates in `text`, in order, as
+ * `{index, text, year, month, day, isNumeric, isAmbiguous}`. `year` is null when not printed. An
+ * ambiguous date such as 03/04/2027 is returned day first.
+ */
+export const findDates = (text) => {
+  const dates = [];
+  let unclaimedText = foldPreservingIndexes(text);
+  for (const pattern of DATE_PATTERNS) {
+    for (const { 0: matchedText, index, groups } of unclaimedText.matchAll(pattern)) {
+      dates.push({
+        index,
+        text: text.slice(index, index + matchedText.length),
+        year: groups.year ? expandYear(groups.year) : null,
+        ...parseDayAndMonth(groups),
+      });
+    }
+    unclaimedText = unclaimedText.replace(pattern, (matchedText) => '|'.repeat(matchedText.length));
+  }
+  return dates.filter(isValidDate).sort((first, second) => first.index - second.index);
+};
