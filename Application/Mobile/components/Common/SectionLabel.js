@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import AppText from './AppText';
+
+const SectionLabel = ({ label, count, trailing }) => (
+  <View style={[styles.row, !trailing && styles.padded]}>
+    <AppText variant="label" role="heading" style={styles.label}>
+      {count === undefined ? label : `${label} · ${count}`}
+    </AppText>
+    {trailing}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  padded: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  label: { flex: 1, letterSpacing: 1, textTransform: 'uppercase' },
+});
+
+export default SectionLabel;
