@@ -1,0 +1,59 @@
+import protobuf from 'protobufjs';
+import { readModelFile } from '../models/modelFiles.js';
+import { createSession } from '../onnx.js';
+import { convertToTensor } from './createDetector.js';
+
+const BLANK_INDEX = 0;
+
+// The part of onnx.proto that holds the metadata, which onnxruntime-node does not expose.
+const ModelProto = protobuf
+  .parse('syntax = "proto3"; message ModelProto { map<string, string> metadata = 14; }')
+  .root.lookupType('ModelProto');
+
+const readAlphabet = (modelBytes) => [
+  '',
+  ...ModelProto.decode(modelBytes).metadata.character.split('\n').filter(Boolean),
+  ' ',
+];
+
+const findMostProbableIndex = (probabilities) => {
+  let bestIndex = 0;
+  // Probabilities sum to 1, so the scan can stop at one above 0.5.
+  for (let index = 1; index < probabilities.length && probabilities[bestIndex] <= 0.5; index += 1) {
+    if (probabilities[index] > probabilities[bestIndex]) bestIndex = index;
+  }
+  return bestIndex;
+};
+
+/** Greedy CTC decoding. `position` is a character's centre as a fraction of the crop's width. */
+const decodeCharacters = ({ data, dims: [, frameCount, classCount] }, alphabet) => {
+  const characters = [];
+  let previousIndex = BLANK_INDEX;
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    const probabilities = data.subarray(frame * classCount, (frame + 1) * classCount);
+    const index = findMostProbableIndex(probabilities);
+    const confidence = probabilities[index];
+    if (index !== BLANK_INDEX && index === previousIndex) {
+      const character = characters.at(-1);
+      character.position += 0.5 / frameCount;
+      character.confidence = Math.max(character.confidence, confidence);
+    } else if (index !== BLANK_INDEX) {
+      characters.push({ text: alphabet[index], confidence, position: (frame + 0.5) / frameCount });
+    }
+    previousIndex = index;
+  }
+  return characters;
+};
+
+export const createRecognizer = async (modelDirectory, threadCount) => {
+  const modelBytes = await readModelFile(modelDirectory, 'PP-OCRv6_rec_small.onnx');
+  const alphabet = readAlphabet(modelBytes);
+  const session = await createSession(modelBytes, threadCount);
+
+  const recognizeCharacters = async (crop) => {
+    const outputs = await session.run({ x: convertToTensor(crop) });
+    return decodeCharacters(outputs[session.outputNames[0]], alphabet);
+  };
+
+  return { recognizeCharacters, close: () => session.release() };
+};

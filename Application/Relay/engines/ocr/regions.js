@@ -1,0 +1,57 @@
+// A region is a rotated rectangle `{x, y, width, height, angle}`: (x, y) is its centre, and its
+// width runs along the reading direction, `angle` radians clockwise from the image's x axis.
+
+export const QUARTER_TURN = Math.PI / 2;
+
+export const rotatePoint = ({ x, y }, angle) => ({
+  x: x * Math.cos(angle) - y * Math.sin(angle),
+  y: x * Math.sin(angle) + y * Math.cos(angle),
+});
+
+/** Converts an offset from the centre of `region`, along its own axes, to image coordinates. */
+export const getRegionPoint = (region, offset) => {
+  const { x, y } = rotatePoint(offset, region.angle);
+  return { x: region.x + x, y: region.y + y };
+};
+
+export const getCorners = (region) =>
+  [-0.5, 0.5].flatMap((along) =>
+    [-0.5, 0.5].map((across) =>
+      getRegionPoint(region, { x: along * region.width, y: across * region.height }),
+    ),
+  );
+
+export const getBoundingBox = (points) => {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+};
+
+/** Returns the same rectangle with its reading direction turned clockwise. */
+export const turnRegion = (region, quarterTurnCount) => ({
+  ...region,
+  ...(quarterTurnCount % 2 !== 0 && { width: region.height, height: region.width }),
+  angle: region.angle + quarterTurnCount * QUARTER_TURN,
+});
+
+/** Returns the same rectangle with the reading direction that is nearest to `angle`. */
+export const alignRegion = (region, angle) =>
+  turnRegion(region, Math.round((angle - region.angle) / QUARTER_TURN));
+
+/** Returns the part of `region` between two fractions of its width. */
+export const sliceRegion = (region, start, end) => ({
+  ...region,
+  ...getRegionPoint(region, { x: ((start + end - 1) / 2) * region.width, y: 0 }),
+  width: (end - start) * region.width,
+});
+
+/** Returns the smallest region at `angle` that contains `points`. */
+export const encloseInRegion = (points, angle) => {
+  const { x, y, width, height } = getBoundingBox(points.map((point) => rotatePoint(point, -angle)));
+  return { ...rotatePoint({ x: x + width / 2, y: y + height / 2 }, angle), width, height, angle };
+};
