@@ -1,0 +1,6 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+
+export const createClipboard = () => ({
+  copyText: (text) => setStringAsync(text),
+  readText: () => getStringAsync(),
+});

@@ -1,0 +1,24 @@
+import { File, Paths } from 'expo-file-system';
+import Share from 'react-native-share';
+
+const openShareSheet = async (options) => {
+  const { success } = await Share.open({ ...options, failOnCancel: false });
+  return success;
+};
+
+// On Android, react-native-share's FileProvider exposes only the cache directory.
+const shareFile = ({ uri, mimeType }) => openShareSheet({ url: uri, type: mimeType });
+
+/** Each function resolves to false when the user dismisses the share sheet. */
+export const createSharing = () => ({
+  shareFile,
+
+  shareText: ({ title, text }) => openShareSheet({ title, subject: title, message: text }),
+
+  shareTextFile: async ({ fileName, mimeType, text }) => {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    return shareFile({ uri: file.uri, mimeType });
+  },
+});
