@@ -1,0 +1,64 @@
+import { getWordIndex } from './loadLexicon.js';
+import { parseTerms, splitPhrases } from './parseEnglish.js';
+import { countLetters, isContentToken, retokenizeText, tokenizeRuns } from './tokenizeText.js';
+import { translateToEnglish } from './translateToEnglish.js';
+
+const MIN_SUBTITLE_LETTER_COUNT = 6;
+
+const hasKnownContent = ({ tokens }) =>
+  tokens.some((token) => token.entry && isContentToken(token));
+
+const isSpeciality = ({ entry }) => entry?.isSpeciality;
+
+/** Replaces each named dish of `run` with the words that spell it. */
+const expandSpecialities = (run) =>
+  run.tokens.flatMap((token) =>
+    isSpeciality(token) ? retokenizeText(token.text, run, getWordIndex) : token,
+  );
+
+/** Finds the English half of a name that is printed in two scripts. */
+const findSubtitle = (runs) =>
+  runs.length > 1
+    ? [runs.at(-1), runs[0]].find(
+        (run) =>
+          run.language === 'en' &&
+          hasKnownContent(run) &&
+          countLetters(run.text) >= MIN_SUBTITLE_LETTER_COUNT,
+      )
+    : undefined;
+
+/**
+ * Reads `text` from a menu in `menuLanguage`. `phrases` holds the English terms of its
+ * translation, and `literalPhrases` those of a word-by-word translation, which names only the
+ * ingredients that are printed.
+ */
+export const analyzeText = (text, menuLanguage) => {
+  const allRuns = tokenizeRuns(text, menuLanguage);
+  const subtitle = findSubtitle(allRuns);
+  const runs = allRuns.filter((run) => run !== subtitle);
+  const knownRuns = runs.filter(hasKnownContent);
+  const language = (knownRuns.find((run) => run.language !== 'en') ?? knownRuns[0])?.language;
+  const tokens = runs.flatMap((run) => run.tokens);
+
+  const translateTokens = (runTokens) => translateToEnglish(runTokens, language ?? 'en');
+  const subtitleTranslation = subtitle && translateToEnglish(subtitle.tokens, 'en');
+  const parsePhrases = (english) =>
+    splitPhrases(parseTerms([language && english, subtitleTranslation].filter(Boolean).join(', ')));
+
+  const english = translateTokens(tokens);
+  const phrases = parsePhrases(english);
+  return {
+    language,
+    english,
+    subtitle: subtitle?.text,
+    tokens: allRuns.flatMap((run) => run.tokens),
+    phrases,
+    literalPhrases: tokens.some(isSpeciality)
+      ? parsePhrases(translateTokens(runs.flatMap(expandSpecialities)))
+      : phrases,
+  };
+};
+
+/** Returns the terms of `phrases`, except those that follow "without". */
+export const listTerms = (phrases) =>
+  phrases.flatMap(({ boundary, items }) => (boundary?.role === 'negation' ? [] : items));

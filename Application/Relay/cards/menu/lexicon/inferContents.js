@@ -1,0 +1,108 @@
+import { ALLERGENS, DIETS } from '@pocketcue/contract/dietary.js';
+import { isNoun } from './parseEnglish.js';
+
+const FLESH_TAGS = ['meat', 'pork', 'fish', 'crustaceans', 'molluscs'];
+const CONFLICTING_TAGS_BY_DIET = {
+  vegetarian: FLESH_TAGS,
+  vegan: [...FLESH_TAGS, 'milk', 'eggs', 'honey'],
+  noPork: ['pork'],
+};
+
+export const selectAllergens = (tags) => ALLERGENS.filter((allergen) => tags.includes(allergen));
+
+/** Returns the diets that `tags` (allergens, "meat", "pork", "honey") rule out. */
+export const getDietConflicts = (tags) =>
+  DIETS.filter((diet) => CONFLICTING_TAGS_BY_DIET[diet].some((tag) => tags.includes(tag)));
+
+const isClaim = ({ role }) => role === 'freeFrom' || role === 'vegan';
+
+// The `contains` column of a claim lists what the claim rules out.
+const getExcludedTags = (claims) => new Set(claims.flatMap(({ contains }) => contains));
+
+const namesFlesh = (term) => term?.contains.some((tag) => FLESH_TAGS.includes(tag));
+
+/** Drops the noun that follows "without", and stops there: "without onion and with egg". */
+const selectPresentTerms = ({ boundary, items }) =>
+  boundary?.role === 'negation' ? items.slice(items.findIndex(isNoun) + 1) : items;
+
+// A named animal replaces the usual one: "chicken sausage", "tuna steak".
+const getUsualTags = (term, previousTerm) =>
+  namesFlesh(previousTerm)
+    ? term.usually.filter((tag) => tag !== 'pork' && tag !== 'meat')
+    : term.usually;
+
+/** A claim covers the terms after it, up to "and": "vegan cheese and ham" still holds pork. */
+const collectPhraseTags = (phrase) => {
+  const tags = { contained: [], usual: [] };
+  let excluded = new Set();
+  const isAllowed = (tag) => !excluded.has(tag);
+  selectPresentTerms(phrase).forEach((term, index, terms) => {
+    if (term.role === 'conjunction') {
+      excluded = new Set();
+    } else if (isClaim(term)) {
+      term.contains.forEach((tag) => excluded.add(tag));
+    } else {
+      tags.contained.push(...term.contains.filter(isAllowed));
+      tags.usual.push(...getUsualTags(term, terms[index - 1]).filter(isAllowed));
+    }
+  });
+  return tags;
+};
+
+/** Returns the tags that the terms of `phrases` contain by definition, and those they usually do. */
+export const collectTags = (phrases) => {
+  const phraseTags = phrases.map(collectPhraseTags);
+  return {
+    contained: phraseTags.flatMap(({ contained }) => contained),
+    usual: phraseTags.flatMap(({ usual }) => usual),
+  };
+};
+
+/** Returns the claims about the whole dish: those beside its name or in a phrase of their own. */
+const findDishClaims = (name, description) =>
+  [name, description].flatMap(({ phrases }) => {
+    const isOptional = phrases.some(
+      ({ boundary, items }) =>
+        items.some(({ role }) => role === 'option') ||
+        (boundary?.english === 'or' && items.some(isClaim)),
+    );
+    if (isOptional) return [];
+    return phrases
+      .filter((phrase) => phrase.boundary?.role !== 'negation')
+      .filter((phrase) => phrase === name.phrases[0] || !phrase.items.some(isNoun))
+      .flatMap(({ items }) => items.filter(isClaim));
+  });
+
+// The usual contents of English terms are in the phrases already.
+const getEntryTags = (tokens) =>
+  tokens.flatMap(({ entry }) => (entry && !entry.role ? entry.usually : []));
+
+/**
+ * Infers allergens and diet conflicts from the analysed `name` and `description` of a dish.
+ * `contextTags` are likely because of its section or cuisine.
+ */
+export const inferContents = (name, description, contextTags) => {
+  const claims = findDishClaims(name, description);
+  const claimedTags = getExcludedTags(claims);
+  // Cheese in a vegan dish is a substitute. Under any other claim a named ingredient stands.
+  const substitutedTags = getExcludedTags(claims.filter(({ role }) => role === 'vegan'));
+
+  const { contained, usual } = collectTags([...name.phrases, ...description.phrases]);
+  const likelyTags = new Set([
+    ...contained,
+    ...usual,
+    ...getEntryTags([...name.tokens, ...description.tokens]),
+    ...contextTags,
+  ]);
+  const printedTags = collectTags([
+    ...name.literalPhrases,
+    ...description.literalPhrases,
+  ]).contained.filter((tag) => likelyTags.has(tag) && !substitutedTags.has(tag));
+  const tags = [...printedTags, ...[...likelyTags].filter((tag) => !claimedTags.has(tag))];
+
+  return {
+    allergens: selectAllergens(tags),
+    printedAllergens: selectAllergens(printedTags),
+    dietConflicts: getDietConflicts(tags),
+  };
+};

@@ -1,0 +1,92 @@
+import { LANGUAGE_RULES } from '../languageRules.js';
+import { splitCompound, splitPartialCompound } from './splitCompound.js';
+import { getWordKeys, joinKeys } from './termIndex.js';
+
+const MAX_TERM_WORD_COUNT = 6;
+const MAX_WORD_LENGTH = 40;
+const WORD_OR_PUNCTUATION =
+  /(?<word>(?:\d[.,/](?=\d)|[\p{L}\p{M}\p{N}%])+)|[,;:.!()[\]/&+|·•、。・【】–—]|(?<=\s)-(?=\s)/gu;
+const ENGLISH_BY_PUNCTUATION = {
+  '&': 'and',
+  '+': 'and',
+  '/': '/',
+  '(': '(',
+  '[': '(',
+  '【': '(',
+  ')': ')',
+  ']': ')',
+  '】': ')',
+};
+
+/** Returns the longest term that starts at word `start`, as `{entry, length}`. */
+const findLongestTerm = (wordKeys, start, index) => {
+  let match;
+  let keys;
+  for (let length = 1; length <= MAX_TERM_WORD_COUNT; length += 1) {
+    const nextKeys = wordKeys[start + length - 1];
+    if (!nextKeys) break;
+    keys = keys ? joinKeys(keys, nextKeys) : nextKeys;
+    const uninflected = index.exact.get(keys.exact) ?? index.folded.get(keys.folded);
+    const entry = uninflected ?? index.stems.get(keys.stem);
+    if (entry) match = { entry, length, isInflected: !uninflected };
+  }
+  return match;
+};
+
+const selectBetterMatch = (best, match) => {
+  if (!best || !match) return best ?? match;
+  if (match.length !== best.length) return match.length > best.length ? match : best;
+  return best.isInflected && !match.isInflected ? match : best;
+};
+
+const matchApproximately = (text, index) => {
+  if (text.length > MAX_WORD_LENGTH) return [{ text }];
+  const { folded } = getWordKeys(text, index.language);
+  const createTokens = (entry) => entry && [{ text, entry }];
+  const tokens = createTokens(index.findByShape(folded)) ??
+    splitCompound(text, index) ??
+    createTokens(index.findWithinOneEdit(folded)) ??
+    splitPartialCompound(text, index) ?? [{ text }];
+  if (!LANGUAGE_RULES[index.language].hasCompounds) return tokens;
+  return tokens.map((token, partIndex) => ({ ...token, continuesCompound: partIndex > 0 }));
+};
+
+/**
+ * Splits space-separated `text` into `{text, entry}` tokens; an unknown span has no entry. The
+ * longest term of any of `indexes` wins, and only the first index is searched approximately.
+ */
+export const matchWords = (text, indexes, { isApproximate = false } = {}) => {
+  const pieces = [...text.matchAll(WORD_OR_PUNCTUATION)];
+  const wordKeysByIndex = indexes.map(({ language }) =>
+    pieces.map(({ groups }) => groups.word && getWordKeys(groups.word, language)),
+  );
+  const sliceText = (first, last) =>
+    text.slice(pieces[first].index, pieces[last].index + pieces[last][0].length);
+
+  const tokens = [];
+  let unknownStart = null;
+  for (let start = 0; start < pieces.length;) {
+    const [pieceText] = pieces[start];
+    const match = indexes
+      .map((index, position) => findLongestTerm(wordKeysByIndex[position], start, index))
+      .reduce(selectBetterMatch);
+
+    let nextTokens = [{ text: pieceText }];
+    if (match) {
+      nextTokens = [{ text: sliceText(start, start + match.length - 1), entry: match.entry }];
+    } else if (!pieces[start].groups.word) {
+      const english = ENGLISH_BY_PUNCTUATION[pieceText] ?? ',';
+      const role = english === 'and' ? 'conjunction' : 'punctuation';
+      nextTokens = [{ text: pieceText, entry: { english, role, contains: [], usually: [] } }];
+    } else if (isApproximate) {
+      nextTokens = matchApproximately(pieceText, indexes[0]);
+    }
+
+    const isUnknown = nextTokens.every(({ entry }) => !entry);
+    if (isUnknown && unknownStart !== null) tokens.at(-1).text = sliceText(unknownStart, start);
+    else tokens.push(...nextTokens);
+    unknownStart = isUnknown ? (unknownStart ?? start) : null;
+    start += match?.length ?? 1;
+  }
+  return tokens;
+};

@@ -1,0 +1,60 @@
+import { composePhrase, formatAttribute } from './composePhrase.js';
+import { LANGUAGE_RULES } from './languageRules.js';
+import { isNoun, parseGloss, splitPhrases } from './parseEnglish.js';
+import { INGREDIENT_ROLES } from './roles.js';
+
+const createItem = ({ text, entry }) => {
+  if (!entry) return { text, head: text, tail: '', role: 'unknown' };
+  const item = { ...parseGloss(entry.english), text, isSpeciality: entry.isSpeciality };
+  // The head of "beef stewed in wine" ends in a participle, but the gloss is still a noun.
+  return (entry.isSpeciality || item.tail) && !isNoun(item) ? { ...item, role: 'protein' } : item;
+};
+
+// German and Dutch compounds already have English word order.
+const joinCompound = (first, second) => {
+  const keepsFirstRole =
+    second.role === 'unknown' || (second.role === 'cut' && INGREDIENT_ROLES.includes(first.role));
+  return {
+    ...second,
+    head: `${formatAttribute(first.head)} ${second.head}`.trim(),
+    tail: second.tail || first.tail,
+    role: keepsFirstRole ? first.role : second.role.replace('sauce', 'seasoning'),
+  };
+};
+
+const createItems = (tokens) => {
+  const items = [];
+  for (const token of tokens) {
+    const item = createItem(token);
+    items.push(token.continuesCompound ? joinCompound(items.pop(), item) : item);
+  }
+  return items;
+};
+
+/** Joins words and punctuation with English spacing. */
+export const joinWords = (words) =>
+  words
+    .filter(Boolean)
+    .join(' ')
+    .replace(/ (?=[,)])|(?<=\() /g, '')
+    .replace(/ ?\(\)|^[,/] ?| ?[,/]$/g, '');
+
+/** Translates the `tokens` of a text in `language`. An unknown token stays as printed. */
+export const translateToEnglish = (tokens, language) => {
+  if (language === 'en') return joinWords(tokens.map(({ text, entry }) => entry?.english ?? text));
+
+  const words = [];
+  let previousText = '';
+  let followsWith = false;
+  for (const { boundary, items } of splitPhrases(createItems(tokens))) {
+    const isList = Boolean(boundary) && boundary.role !== 'punctuation' && boundary.head !== 'or';
+    const text = composePhrase(items, LANGUAGE_RULES[language], isList);
+    // The second half of a bilingual name repeats the first.
+    const isRepetition = text === previousText && !isList;
+    const isSecondWith = boundary?.head === 'with' && followsWith;
+    words.push(isSecondWith ? 'and' : boundary?.head, isRepetition ? '' : text);
+    followsWith = boundary?.head === 'with' || (text.includes(' with ') && !text.endsWith(')'));
+    previousText = text;
+  }
+  return joinWords(words);
+};
