@@ -24,6 +24,8 @@ const DATE_PATTERNS = [
   String.raw`(?<!\d|\w-|sort ?code\W{0,3})(?<first>\d\d)-(?<second>\d\d)-(?<year>\d\d)(?!-?\d)`,
   String.raw`${NUMBER_START}${DAY}[-/]${MONTH_NAME}[-/](?<year>${FULL_YEAR}|\d\d)(?!\d)`,
   String.raw`(?<![a-z])${MONTH_NAME} ?${DAY} ?[,.]? ?(?<year>${FULL_YEAR})(?!\d)`,
+  // OCR can drop the space between the day and the year.
+  String.raw`(?<![a-z])${MONTH_NAME} (?<day>\d\d?)(?<year>${FULL_YEAR})${NUMBER_END}`,
   String.raw`${NUMBER_START}${DAY} ?(?=[a-z]{3}[ \d])${MONTH_NAME} ?'?(?<year>[0-3]\d)(?![\d%a-z]|[.,:/]\d)`,
   String.raw`${NUMBER_START}${DAY}\.? ?(?:day of |of |de ?)?${MONTH_NAME}${YEAR_SUFFIX}`,
   String.raw`(?<![a-z])${MONTH_NAME} (?:the )?${DAY}(?![.,:/]\d|[%a-z])${YEAR_SUFFIX}`,
