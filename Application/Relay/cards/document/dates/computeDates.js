@@ -12,7 +12,7 @@ import {
   RENEWAL_CUE,
   WITHIN_PATTERN,
 } from '../vocabulary/durations.js';
-import { classifyDeadline } from './classifyDates.js';
+import { classifyDeadline } from './classifyDeadline.js';
 
 const MAX_ANCHOR_DISTANCE = 60;
 const MAX_PRINTED_ANCHOR_DISTANCE = 8;
