@@ -18,6 +18,7 @@ export const colors = {
   warningTint: 'rgba(245, 166, 35, 0.12)',
   errorTint: 'rgba(255, 107, 107, 0.12)',
   successTint: 'rgba(123, 196, 127, 0.12)',
+  highlight: 'rgba(0, 111, 249, 0.4)',
   disc: 'rgba(0, 111, 249, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -4,15 +4,16 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const Chip = ({ label, selected, onPress, role = 'radio' }) => (
+const Chip = ({ label, icon, selected, role = 'radio', ...touchableProps }) => (
   <Touchable
     role={role}
     aria-label={label}
     aria-checked={selected}
-    onPress={onPress}
     style={styles.target}
+    {...touchableProps}
   >
     <View style={[styles.chip, selected && styles.selected]}>
+      {icon && <Icon name={icon} size={15} />}
       {selected && role === 'checkbox' && <Icon name="checkmark-outline" size={14} />}
       <AppText variant="label" tone={selected ? 'action' : 'body'} style={styles.label}>
         {label}

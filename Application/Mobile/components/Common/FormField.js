@@ -9,7 +9,7 @@ const FormField = ({ control, name, ...textFieldProps }) => (
     render={({ field, fieldState }) => (
       <TextField
         ref={field.ref}
-        value={field.value ?? ''}
+        value={String(field.value ?? '')}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         error={fieldState.error?.message}

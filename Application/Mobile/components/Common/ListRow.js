@@ -5,9 +5,9 @@ import Avatar from './Avatar';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const ListRow = ({ icon, imageUri, title, subtitle, trailing, children, onPress }) => (
+const ListRow = ({ icon, imageUri, leading, title, subtitle, trailing, children, onPress }) => (
   <Touchable onPress={onPress} style={styles.row}>
-    <Avatar icon={icon} imageUri={imageUri} />
+    {leading ?? <Avatar icon={icon} imageUri={imageUri} />}
     <View style={styles.content}>
       <AppText variant="strong" numberOfLines={2}>
         {title}

@@ -5,7 +5,10 @@ import AppText from './AppText';
 const SectionLabel = ({ label, count, trailing }) => (
   <View style={[styles.row, !trailing && styles.padded]}>
     <AppText variant="label" role="heading" style={styles.label}>
-      {count === undefined ? label : `${label} · ${count}`}
+      {label}
+    </AppText>
+    <AppText variant="label" tone="body" style={styles.count}>
+      {count}
     </AppText>
     {trailing}
   </View>
@@ -14,7 +17,8 @@ const SectionLabel = ({ label, count, trailing }) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   padded: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  label: { flex: 1, letterSpacing: 1, textTransform: 'uppercase' },
+  count: { flexGrow: 1 },
+  label: { flexShrink: 1, letterSpacing: 1, textTransform: 'uppercase' },
 });
 
 export default SectionLabel;

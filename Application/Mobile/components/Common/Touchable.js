@@ -2,7 +2,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import { disabledStyle, pressedStyle, sizes } from '../../constants/theme';
 
 /** Base of every control: minimum touch target, pressed feedback and an accessibility role. */
-const Touchable = ({ role = 'button', disabled = false, style, ...pressableProps }) => (
+const Touchable = ({
+  role = 'button',
+  disabled = false,
+  dimsWhenDisabled = true,
+  style,
+  ...pressableProps
+}) => (
   <Pressable
     role={role}
     disabled={disabled}
@@ -10,7 +16,7 @@ const Touchable = ({ role = 'button', disabled = false, style, ...pressableProps
       styles.target,
       style,
       pressed && pressedStyle,
-      disabled && disabledStyle,
+      disabled && dimsWhenDisabled && disabledStyle,
     ]}
     {...pressableProps}
   />

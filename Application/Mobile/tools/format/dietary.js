@@ -16,3 +16,20 @@ export const ALLERGEN_LABELS = {
 };
 
 export const DIET_LABELS = { vegetarian: 'Vegetarian', vegan: 'Vegan', noPork: 'No pork' };
+
+export const DIET_CONFLICT_LABELS = {
+  vegetarian: 'Not vegetarian',
+  vegan: 'Not vegan',
+  noPork: 'Pork',
+};
+
+/** Describes a dish's conflicts with the dietary profile; null when there are none. */
+export const formatConflicts = ({ allergens, diets }) => {
+  const labels = [
+    ...allergens.map((allergen) => ALLERGEN_LABELS[allergen]),
+    ...diets.map((diet) => DIET_CONFLICT_LABELS[diet]),
+  ];
+  return labels.length > 0
+    ? `Conflicts with your profile: ${labels.join(', ').toLowerCase()}`
+    : null;
+};

@@ -3,3 +3,8 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 
 /** Joins the non-empty `parts` of a metadata line. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+const MAX_DISPLAYED_COUNT = 99;
+
+export const formatCappedCount = (count) =>
+  count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);

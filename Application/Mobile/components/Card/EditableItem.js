@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, panelStyle, spacing } from '../../constants/theme';
+import { useRemoveItem, useUpdateItem } from '../../tools/queries/items';
+import { useServices } from '../../tools/ServicesContext';
+import InlineEditForm from '../Common/InlineEdit/InlineEditForm';
+import { useIsEditing } from '../Common/InlineEdit/useInlineEditor';
+import SourceButton from '../Common/SourceButton';
+import Touchable from '../Common/Touchable';
+import { useCardEditor } from './CardProvider';
+import { ITEM_LISTS } from './itemLists';
+
+/**
+ * The frame of one item. Tapping `children` replaces the item with its form. `leading` is a control
+ * beside the content and `actions` are the buttons beneath it.
+ */
+const EditableItem = ({ listName, item, extraFields = [], leading, actions, children }) => {
+  const { dialogs } = useServices();
+  const editor = useCardEditor();
+  const isEditing = useIsEditing(editor, item.id);
+  const updateItem = useUpdateItem();
+  const removeItem = useRemoveItem();
+  const { id: itemId, captureId } = item;
+  const { noun, nameField, fields: commonFields } = ITEM_LISTS[listName];
+  const fields = [...commonFields, ...extraFields];
+
+  const handleEdit = () =>
+    editor.startEdit({
+      key: itemId,
+      recordName: listName,
+      fields,
+      record: item,
+      saveChanges: (changes) => updateItem.mutateAsync({ captureId, listName, itemId, changes }),
+    });
+
+  const handleRemove = async () => {
+    const isConfirmed = await dialogs.confirm({
+      title: `Remove this ${noun}?`,
+      message: item[nameField],
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    editor.closeEdit();
+    removeItem.mutate({ captureId, listName, itemId });
+  };
+
+  if (isEditing) {
+    return (
+      <InlineEditForm
+        editor={editor}
+        fields={fields}
+        removeLabel={`Remove ${noun}`}
+        onRemove={handleRemove}
+      />
+    );
+  }
+
+  const sourceButton = <SourceButton item={item} name={item[nameField]} />;
+
+  return (
+    <View style={styles.item}>
+      <View style={styles.row}>
+        {leading}
+        <Touchable
+          accessibilityHint={`Edits this ${noun}`}
+          onPress={handleEdit}
+          style={[styles.content, leading && styles.contentAfterLeading]}
+        >
+          {children}
+        </Touchable>
+        {!actions && sourceButton}
+      </View>
+      {actions && (
+        <View style={[styles.row, styles.footer]}>
+          <View style={styles.actions}>{actions}</View>
+          {sourceButton}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: panelStyle,
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  content: { flex: 1, gap: spacing.xs, padding: spacing.md },
+  contentAfterLeading: { paddingLeft: 0 },
+  footer: { borderTopColor: colors.border, borderTopWidth: 1 },
+  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+});
+
+export default EditableItem;

@@ -1,0 +1,35 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import TextField from '../../Common/TextField';
+import { OPTION_LETTERS } from '../../Quiz/optionLetters';
+
+const InlineOptionsField = ({ editor, name }) => {
+  const { field, fieldState } = useController({ control: editor.control, name });
+
+  const replaceOption = (optionIndex, text) =>
+    field.onChange(field.value.map((option, index) => (index === optionIndex ? text : option)));
+
+  return (
+    <View style={styles.options}>
+      {OPTION_LETTERS.map((letter, index) => (
+        <TextField
+          key={letter}
+          inline
+          multiline
+          submitBehavior="blurAndSubmit"
+          label={`Option ${letter}`}
+          value={field.value[index]}
+          error={index === OPTION_LETTERS.length - 1 ? fieldState.error?.message : undefined}
+          onChangeText={(text) => replaceOption(index, text)}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.lg },
+});
+
+export default InlineOptionsField;

@@ -1,0 +1,97 @@
+import { useCancelProcessing, useRetryCapture } from '../../tools/queries/captures';
+import { useIsOnline } from '../../tools/queries/connectivity';
+import { useSettings } from '../../tools/queries/settings';
+import { useQueueStore } from '../../tools/queue/queueStore';
+import EmptyState from '../Common/EmptyState';
+import Meter from '../Common/Meter';
+import Panel from '../Common/Panel';
+import CardLayout from './CardLayout';
+
+const STATE_VIEWS = {
+  failed: {
+    icon: 'alert-circle-outline',
+    tone: 'error',
+    title: 'Processing failed',
+    actionLabel: 'Retry',
+  },
+  processing: {
+    icon: 'sync-outline',
+    title: 'Processing',
+    hint: 'You can leave this screen. The card appears when it is ready.',
+    actionLabel: 'Cancel',
+  },
+  paused: {
+    icon: 'pause-outline',
+    tone: 'warning',
+    title: 'Paused',
+    hint: 'This capture is saved and waits until you start it.',
+    actionLabel: 'Process now',
+  },
+  noConsent: {
+    icon: 'lock-closed-outline',
+    tone: 'warning',
+    title: 'Waiting for your permission',
+    hint: 'Making the card needs an upload. Nothing is sent until you agree.',
+    actionLabel: 'Process now',
+  },
+  offline: {
+    icon: 'cloud-offline-outline',
+    tone: 'warning',
+    title: 'Will process when online',
+    hint: 'This capture is saved. There is nothing more to do.',
+  },
+  quotaExceeded: {
+    icon: 'hourglass-outline',
+    tone: 'warning',
+    title: 'No free actions left this month',
+    hint: 'This capture is saved. It is processed next month, or as soon as you subscribe.',
+    actionLabel: 'Process now',
+  },
+  queued: {
+    icon: 'time-outline',
+    title: 'Waiting its turn',
+    hint: 'Captures are processed oldest first.',
+  },
+};
+
+const useCaptureState = ({ status, isPaused }) => {
+  const isOnline = useIsOnline();
+  const { data: settings } = useSettings();
+  const isQuotaExceeded = useQueueStore((state) => state.isQuotaExceeded);
+
+  if (status !== 'pending') return status;
+  if (isPaused) return 'paused';
+  if (settings && settings.uploadConsent !== 'granted') return 'noConsent';
+  if (!isOnline) return 'offline';
+  return isQuotaExceeded ? 'quotaExceeded' : 'queued';
+};
+
+const UnprocessedCard = ({ card }) => {
+  const captureState = useCaptureState(card);
+  const progress = useQueueStore((state) => state.progressByCaptureId[card.id]?.progress ?? 0);
+  const retryCapture = useRetryCapture();
+  const cancelProcessing = useCancelProcessing();
+  const view = STATE_VIEWS[captureState];
+  const isProcessing = captureState === 'processing';
+
+  const handleAction = () =>
+    (isProcessing ? cancelProcessing : retryCapture).mutate({ captureId: card.id });
+
+  return (
+    <CardLayout
+      card={card}
+      elements={[
+        <Panel key="status" hero aria-live="polite">
+          <EmptyState
+            hint={card.errorMessage}
+            {...view}
+            onAction={view.actionLabel && handleAction}
+          />
+          {isProcessing && <Meter label="Progress" value={progress} />}
+        </Panel>,
+      ]}
+    />
+  );
+};
+
+export default UnprocessedCard;
