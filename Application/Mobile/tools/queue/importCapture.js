@@ -1,0 +1,54 @@
+import { buildCapture, insertCapture } from '../db/captureStore';
+import { writeSourceText } from '../db/cardStore';
+import { runInTransaction } from '../db/connection';
+import { checkFileSize, checkImageCount, normalizePastedText } from '../rules/inputLimits';
+import { getFileExtension } from '../rules/mediaPaths';
+import { importFiles } from './importFiles';
+import { unblockQueue } from './queueStore';
+
+// The iOS player determines the format from the file extension.
+const DEFAULT_AUDIO_EXTENSION = 'm4a';
+
+const importText = ({ database }, capture, input) => {
+  const text = normalizePastedText(input);
+  return runInTransaction(database, async (transaction) => {
+    await insertCapture(transaction, { ...capture, inputKind: 'text' });
+    await writeSourceText(transaction, { captureId: capture.id, text });
+  });
+};
+
+const importImages = (services, capture, uris) => {
+  checkImageCount(uris.length);
+  const files = { captureId: capture.id, uris, extension: 'jpg' };
+  return importFiles(services, files, (transaction, imagePaths) =>
+    insertCapture(transaction, { ...capture, inputKind: 'images', imagePaths }),
+  );
+};
+
+const importPdf = (services, capture, { uri, size }) => {
+  checkFileSize('pdf', size);
+  const files = { captureId: capture.id, uris: [uri], extension: 'pdf' };
+  return importFiles(services, files, (transaction, [pdfPath]) =>
+    insertCapture(transaction, { ...capture, inputKind: 'pdf', pdfPath }),
+  );
+};
+
+const importAudio = (services, capture, { uri, name, size }) => {
+  checkFileSize('audio', size);
+  const extension = getFileExtension(name) ?? DEFAULT_AUDIO_EXTENSION;
+  const files = { captureId: capture.id, uris: [uri], extension };
+  return importFiles(services, files, (transaction, [audioPath]) =>
+    insertCapture(transaction, { ...capture, inputKind: 'audio', audioPath }),
+  );
+};
+
+/** Saves and queues a capture of `imageUris`, a `pdf`, an `audio` file or `text`. Returns its ID. */
+export const importCapture = async (services, { imageUris, pdf, audio, text, ...options }) => {
+  const capture = await buildCapture(services, options);
+  unblockQueue();
+  if (imageUris) await importImages(services, capture, imageUris);
+  else if (pdf) await importPdf(services, capture, pdf);
+  else if (audio) await importAudio(services, capture, audio);
+  else await importText(services, capture, text);
+  return capture.id;
+};
