@@ -1,0 +1,114 @@
+import { insertCaptureRecord, listCaptureIds } from '../db/captureRecords';
+import { runInTransaction, withConnection } from '../db/connection';
+import { deleteScheduledFiles, scheduleFileDeletions, storeFiles } from '../db/fileDeletionStore';
+import { listReminders } from '../db/reminderStore';
+import { executeWrite, findRow } from '../db/rows';
+import { runExclusively } from '../db/runExclusively';
+import { mergePreferences } from '../db/settingsStore';
+import { insertTrip } from '../db/tripStore';
+import { reconcileReminders } from '../queue/reconcileReminders';
+import { BACKUP_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
+import { openArchive } from './archiveReader';
+import {
+  getCaptureEntryName,
+  isCaptureEntryName,
+  LIBRARY_ENTRY_NAME,
+  listMediaEntries,
+} from './backupFormat';
+import { captureRecordSchema, librarySchema } from './recordSchemas';
+import { withFileHandle } from './streamBytes';
+
+const IMPORT_PATH = `${BACKUP_DIRECTORY}/import.tar`;
+// The file is read once to verify it and once to copy its media.
+const READ_PASS_COUNT = 2;
+
+/** Validates every record, one at a time, and returns only the capture rows. */
+const readCaptures = async (archive) => {
+  const captures = [];
+  for (const name of archive.entryNames.filter(isCaptureEntryName)) {
+    captures.push((await archive.readJson(name, captureRecordSchema)).capture);
+  }
+  return captures;
+};
+
+const copyMedia = async (mediaFiles, archive, captures) => {
+  for (const { name, path } of captures.flatMap(listMediaEntries)) {
+    // A file that was already missing when the backup was made has no entry.
+    if (!archive.hasEntry(name)) continue;
+    await withFileHandle(await mediaFiles.openWriter(path), (writer) =>
+      archive.copyEntry(name, writer),
+    );
+  }
+};
+
+/** Inserts the trips that the phone lacks, and returns to each the menus that have no trip. */
+const insertMissingTrips = async (transaction, trips, captures) => {
+  for (const trip of trips) {
+    if (await findRow(transaction, 'trips', { id: trip.id })) continue;
+    await insertTrip(transaction, trip);
+    const menuIds = captures.filter(({ tripId }) => tripId === trip.id).map(({ id }) => id);
+    await executeWrite(
+      transaction,
+      'captures',
+      'UPDATE captures SET tripId = ? WHERE tripId IS NULL AND id IN (SELECT value FROM json_each(?))',
+      [trip.id, JSON.stringify(menuIds)],
+    );
+  }
+};
+
+const mergeArchive = async (services, archive) => {
+  const { preferences, trips } = await archive.readJson(LIBRARY_ENTRY_NAME, librarySchema);
+  const captures = await readCaptures(archive);
+  const existingIds = new Set(await withConnection(services.database, listCaptureIds));
+  const newCaptures = captures.filter(({ id }) => !existingIds.has(id));
+
+  await storeFiles(services, {
+    paths: newCaptures.map(({ id }) => getCaptureDirectory(id)),
+    writeFiles: () => copyMedia(services.mediaFiles, archive, newCaptures),
+    writeRows: async (transaction) => {
+      await insertMissingTrips(transaction, trips, captures);
+      for (const { id } of newCaptures) {
+        const record = await archive.readJson(getCaptureEntryName(id), captureRecordSchema);
+        await insertCaptureRecord(transaction, record);
+      }
+      // Last, and inside the transaction, so that its failure rolls the rows back.
+      await mergePreferences(services, preferences);
+    },
+  });
+  return { restoredCount: newCaptures.length, skippedCount: captures.length - newCaptures.length };
+};
+
+const mergeBackupFile = async (services, onProgress) =>
+  withFileHandle(await services.mediaFiles.openReader(IMPORT_PATH), async (reader) => {
+    let readByteCount = 0;
+    const archive = await openArchive(reader, (byteCount) => {
+      readByteCount += byteCount;
+      onProgress(readByteCount / (READ_PASS_COUNT * reader.size));
+    });
+    return mergeArchive(services, archive);
+  });
+
+const scheduleRestoredReminders = async (services) => {
+  if ((await listReminders(services, new Date())).length === 0) return;
+  if (await services.reminders.requestPermission()) await reconcileReminders(services);
+};
+
+/**
+ * Adds the captures and trips of the backup at the temporary `uri` that the phone lacks, all or
+ * none of them. Returns `{ restoredCount, skippedCount }` of captures.
+ */
+export const restoreBackup = (services, { uri, onProgress }) =>
+  runExclusively(services.mediaFiles, async () => {
+    await runInTransaction(services.database, (transaction) =>
+      scheduleFileDeletions(transaction, [IMPORT_PATH]),
+    );
+    try {
+      await services.mediaFiles.importFile(uri, IMPORT_PATH);
+      const counts = await mergeBackupFile(services, onProgress);
+      // The restore has succeeded, and reconciliation runs again on the next foreground.
+      await Promise.allSettled([scheduleRestoredReminders(services)]);
+      return counts;
+    } finally {
+      await deleteScheduledFiles(services, [IMPORT_PATH]);
+    }
+  });
