@@ -1,0 +1,83 @@
+import { createWordSet, DETERMINERS } from '../english/functionWords.js';
+import { isCommonWord } from '../english/lexicon.js';
+import { joinWords } from '../english/tokenize.js';
+
+const FILLER_PATTERN = /^(u+[hm]+|e+r+m*|e+h+|a+h+|h+m+|m+h?m+|mm-hmm|uh-huh|huh)$/;
+const MAX_REPEAT_LENGTH = 4;
+const MAX_FRAGMENT_LENGTH = 6;
+// After these words "you know" is a clause: "do you know", "let you know".
+const LITERAL_YOU_KNOW_HOSTS = createWordSet('do did if as let not');
+// After these words "kind of" is a noun: "what kind of".
+const LITERAL_KIND_OF_HOSTS = new Set([
+  ...DETERMINERS,
+  ...createWordSet('what which one same different special new first second other'),
+]);
+
+const isAcronym = ({ text }) => /^[A-Z]{2,}$/.test(text);
+
+const getFillerLength = (tokens, index) => {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  const isUnit = /^\d/.test(previous?.word ?? '') && token.word === 'mm';
+  if (FILLER_PATTERN.test(token.word) && !isAcronym(token) && !isUnit) return 1;
+  if (token.word === 'like' && /[,…]/.test(token.suffix)) return 1;
+
+  const pair = joinWords(tokens.slice(index, index + 2));
+  if (pair === 'you know') return LITERAL_YOU_KNOW_HOSTS.has(previous?.word) ? 0 : 2;
+  if (pair === 'i mean') return ['do', 'what'].includes(previous?.word) ? 0 : 2;
+  if (/^(sort|kind) of$/.test(pair)) return LITERAL_KIND_OF_HOSTS.has(previous?.word) ? 0 : 2;
+  return 0;
+};
+
+const removeFillers = (tokens) => {
+  const keptTokens = [];
+  for (let index = 0; index < tokens.length;) {
+    const fillerLength = getFillerLength(tokens, index);
+    const previous = keptTokens.at(-1);
+    if (fillerLength === 0) {
+      keptTokens.push({ ...tokens[index] });
+    } else if (previous && !/[.?!]/.test(previous.suffix)) {
+      // A pair of commas belongs to the filler; a full stop belongs to the sentence.
+      const { suffix } = tokens[index + fillerLength - 1];
+      if (/[.?!]/.test(suffix)) previous.suffix = suffix;
+      else if (suffix === ',' && /^\p{Ll}/u.test(previous.text)) previous.suffix = '';
+    }
+    index += fillerLength || 1;
+  }
+  return keptTokens;
+};
+
+const isWordFragment = ({ text, word, suffix }, index, tokens) => {
+  if (!/^[a-z]+-?$/.test(text) || word.length > MAX_FRAGMENT_LENGTH || suffix) return false;
+  if (word.endsWith('-')) return true;
+  if (word === 'a' || (word.length > 1 && isCommonWord(word))) return false;
+  return tokens
+    .slice(index + 1, index + 3)
+    .some((next) => next.word !== word && next.word.startsWith(word));
+};
+
+const getRepeatLength = (tokens, index) => {
+  for (let length = MAX_REPEAT_LENGTH; length > 0; length -= 1) {
+    if (tokens[index].word !== tokens[index + length]?.word) continue;
+    const first = tokens.slice(index, index + length);
+    const second = tokens.slice(index + length, index + 2 * length);
+    const isLiteral = first.some(({ word, suffix }) => /\d/.test(word) || /[.?!]/.test(suffix));
+    if (!isLiteral && joinWords(first) === joinWords(second)) return length;
+  }
+  return 0;
+};
+
+const removeRepeats = (tokens) => {
+  const keptTokens = [];
+  for (let index = 0; index < tokens.length;) {
+    const repeatLength = getRepeatLength(tokens, index);
+    if (repeatLength === 0) keptTokens.push(tokens[index]);
+    index += repeatLength || 1;
+  }
+  return keptTokens;
+};
+
+/** Removes fillers ("um", "you know"), abandoned words ("bud budget") and stuttered repeats. */
+export const removeDisfluencies = (tokens) =>
+  removeRepeats(
+    removeFillers(tokens).filter((token, index, rest) => !isWordFragment(token, index, rest)),
+  );

@@ -1,0 +1,15 @@
+import { countWords } from '../common/phrases.js';
+import { findTopic } from '../common/speech/findTopic.js';
+
+const MAX_TITLE_WORD_COUNT = 10;
+
+const isTitleEntry = ({ block, text, section }) =>
+  section === null &&
+  (block.isHeading || (!block.marker && !block.cells && !/[.?!。？！]$/.test(text))) &&
+  countWords(text) <= MAX_TITLE_WORD_COUNT;
+
+/** Returns the heading of written notes or the topic of a conversation, or null. */
+export const findMeetingTitle = ({ entries, sentences }) =>
+  entries.length > 0 && isTitleEntry(entries[0])
+    ? entries[0].text.replace(/[:：]$/, '')
+    : findTopic(sentences);

@@ -1,0 +1,46 @@
+import { foldText } from '../../common/foldText.js';
+import { listAncestors } from '../../common/outline/blocks.js';
+import {
+  DECISION_LABEL_PATTERN,
+  NON_TASK_LABEL_PATTERN,
+  TASK_LABEL_PATTERN,
+} from '../vocabulary/notes.js';
+
+const LABEL_PATTERNS = Object.entries({
+  task: TASK_LABEL_PATTERN,
+  decision: DECISION_LABEL_PATTERN,
+  nonTask: NON_TASK_LABEL_PATTERN,
+});
+const INLINE_LABEL_PATTERN = /^(?:([^:：]{1,24})[:：]|(TODO|ACTION|DONE)\b(?: [-–])?)\s*(?=\S)/;
+
+/** Returns the section that a heading or label starts: task, decision, nonTask or null. */
+export const classifyLabel = (text) => {
+  const label = foldText(text)
+    .replace(/ ?[:：!]{1,3}$/, '')
+    .trim();
+  return LABEL_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? null;
+};
+
+/**
+ * Returns `{block, text, section}` for each of `blocks` that is not a section label itself. `text`
+ * lacks an inline label such as "TODO:".
+ */
+export const assignSections = (blocks) => {
+  // Handwriting has no reliable sizes or indents, so a label holds until the next heading.
+  let currentSection = null;
+  return blocks.flatMap((block) => {
+    const labelSection = classifyLabel(block.text);
+    if (labelSection || block.isHeading) currentSection = labelSection;
+    if (labelSection) return [];
+
+    const [prefix, label, keyword] = block.text.match(INLINE_LABEL_PATTERN) ?? [];
+    const inlineSection = prefix && classifyLabel(label ?? keyword);
+    if (inlineSection)
+      return [{ block, text: block.text.slice(prefix.length), section: inlineSection }];
+
+    const parentSection = listAncestors(block)
+      .map(({ text }) => classifyLabel(text))
+      .find(Boolean);
+    return [{ block, text: block.text, section: currentSection ?? parentSection ?? null }];
+  });
+};

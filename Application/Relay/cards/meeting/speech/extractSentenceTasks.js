@@ -1,0 +1,68 @@
+import { joinTokens, joinWords } from '../../common/english/tokenize.js';
+import { createActionItem } from '../createActionItem.js';
+import { findDueDate } from '../findDueDate.js';
+import { ASSIGNMENT_CONTEXT_PATTERN } from '../vocabulary/cues.js';
+import { findCommitments } from './findCommitments.js';
+import { findOwner } from './findOwner.js';
+import { resolvePronouns } from './resolvePronouns.js';
+import { MIN_TASK_SCORE, scoreTask } from './scoreTask.js';
+import { splitVerbPhrases } from './splitVerbPhrases.js';
+
+const CONTEXT_SENTENCE_COUNT = 6;
+const CLOSING_SHARE = 0.15;
+const MAX_FRONTED_DEADLINE_TOKEN_COUNT = 7;
+
+const createPassage = (sentences, index) => {
+  const precedingTokens = sentences
+    .slice(Math.max(0, index - CONTEXT_SENTENCE_COUNT), index)
+    .flatMap(({ tokens }) => tokens);
+  const sentence = sentences[index];
+  return {
+    sentence,
+    previousSentence: sentences[index - 1],
+    nextSentence: sentences[index + 1],
+    precedingTokens,
+    isClosing: index >= (1 - CLOSING_SHARE) * sentences.length,
+    isAssigningTasks: ASSIGNMENT_CONTEXT_PATTERN.test(
+      joinWords([...precedingTokens, ...sentence.tokens]),
+    ),
+  };
+};
+
+/** Finds a deadline that precedes the cue, as in "Tomorrow I will call the bank". */
+const findFrontedDeadline = (lead, context) => {
+  const clauseStart = lead.findLastIndex(({ partOfSpeech }) =>
+    ['verb', 'auxiliary'].includes(partOfSpeech),
+  );
+  const start =
+    clauseStart < 0 ? 0 : lead.findLastIndex(({ partOfSpeech }) => partOfSpeech === 'coordinator');
+  if (start < clauseStart) return null;
+  return findDueDate(
+    joinTokens(lead.slice(start).slice(-MAX_FRONTED_DEADLINE_TOKEN_COUNT)),
+    context,
+  );
+};
+
+const createTasks = (commitment, passage, context) => {
+  const { tokens, source } = passage.sentence;
+  const lead = tokens.slice(0, commitment.cueIndex);
+  const owner = findOwner(commitment, passage);
+  const frontedDeadline = findFrontedDeadline(lead, context);
+
+  return splitVerbPhrases(commitment.predicate).flatMap((spokenPhrase) => {
+    const phrase = resolvePronouns(spokenPhrase, [...passage.precedingTokens, ...lead]);
+    const item = createActionItem({ text: joinTokens(phrase), owner, source }, context);
+    const { dueDate, computedFrom } = item.dueDate ? item : (frontedDeadline ?? item);
+    const hasResolvedPronoun = phrase !== spokenPhrase;
+    const score = scoreTask({ commitment, phrase, passage, owner, dueDate, hasResolvedPronoun });
+    return score >= MIN_TASK_SCORE ? [{ ...item, dueDate, computedFrom }] : [];
+  });
+};
+
+/** Extracts action items from English `sentences`, each `{tokens, speaker, source}`. */
+export const extractSentenceTasks = (sentences, context) =>
+  sentences.flatMap(({ tokens }, index) =>
+    findCommitments(tokens).flatMap((commitment) =>
+      createTasks(commitment, createPassage(sentences, index), context),
+    ),
+  );

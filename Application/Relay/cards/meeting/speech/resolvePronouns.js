@@ -1,0 +1,75 @@
+import { findNounPhrases, isSpecificNoun } from '../../common/english/nounPhrases.js';
+import { isPersonName } from '../../common/english/tagTokens.js';
+import { CONTACT_VERBS } from '../vocabulary/verbs.js';
+
+// A thing stays in focus for fewer tokens than a person does.
+const MAX_THING_DISTANCE = 25;
+
+const isStandalone = (tokens, index) =>
+  !['noun', 'adjective', 'number', 'determiner', 'pronoun', 'auxiliary', 'verb'].includes(
+    tokens[index + 1]?.partOfSpeech,
+  ) ||
+  tokens[index + 1].tags.has('Date') ||
+  /^(this|next)$/.test(tokens[index + 1].word);
+
+/** Returns the only person named in `context`: with two candidates, a guess could be wrong. */
+const findPerson = (context) => {
+  const names = context.filter((token) => isPersonName(token) && !token.tags.has('Place'));
+  const knownNames = names.filter(({ tags }) => tags.has('FirstName'));
+  const candidates = knownNames.length > 0 ? knownNames : names;
+  return new Set(candidates.map(({ word }) => word)).size === 1 ? candidates.slice(-1) : null;
+};
+
+/** Returns the latest subject or direct object in `context`, which is what "it" usually means. */
+const findThing = (context, isPlural) => {
+  const tokens = context.slice(-MAX_THING_DISTANCE);
+  const phrase = findNounPhrases(tokens).findLast(({ start, end }) => {
+    const head = tokens[end - 1];
+    const governor = tokens[start - 2];
+    const isOblique =
+      governor?.partOfSpeech === 'preposition' && !['about', 'at'].includes(governor.word);
+    return (
+      tokens[start - 1]?.partOfSpeech === 'determiner' &&
+      !isOblique &&
+      !isPersonName(head) &&
+      head.tags.has('Plural') === isPlural
+    );
+  });
+  if (!phrase) return null;
+  return [
+    { ...tokens[phrase.start - 1], text: 'the', word: 'the' },
+    ...tokens.slice(phrase.start, phrase.end),
+  ];
+};
+
+const findAntecedent = (phrase, index, context) => {
+  const { word } = phrase[index];
+  if (word === 'him' || (word === 'her' && phrase[index + 1]?.partOfSpeech !== 'noun')) {
+    return findPerson(context);
+  }
+  if (word === 'it') return findThing(context, false);
+  if (!isStandalone(phrase, index)) return null;
+  if (word === 'that' || word === 'this')
+    return index === 1 && phrase[0].word !== 'do' ? findThing(context, false) : null;
+  const isPluralThing =
+    ['those', 'these'].includes(word) || (word === 'them' && !CONTACT_VERBS.has(phrase[0].word));
+  return isPluralThing ? findThing(context, true) : null;
+};
+
+/**
+ * Replaces the pronoun that is the object of `phrase` with its antecedent among the preceding
+ * `context` tokens, so that "send it to Ana" makes sense alone.
+ */
+export const resolvePronouns = (phrase, context) => {
+  for (let index = 1; index < phrase.length && !isSpecificNoun(phrase[index]); index += 1) {
+    const antecedent = findAntecedent(phrase, index, context);
+    if (antecedent) {
+      return phrase.toSpliced(
+        index,
+        1,
+        ...antecedent.map((token) => ({ ...token, prefix: '', suffix: '' })),
+      );
+    }
+  }
+  return phrase;
+};

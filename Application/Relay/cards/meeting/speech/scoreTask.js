@@ -1,0 +1,78 @@
+import { sum } from 'es-toolkit';
+import { QUESTION_WORDS } from '../../common/english/functionWords.js';
+import { isSpecificNoun } from '../../common/english/nounPhrases.js';
+import { isPersonName } from '../../common/english/tagTokens.js';
+import { joinWords } from '../../common/english/tokenize.js';
+import { classifyVerb } from '../classifyVerb.js';
+import * as cues from '../vocabulary/cues.js';
+import { PROCEDURAL_OBJECT_PATTERN } from '../vocabulary/verbs.js';
+
+export const MIN_TASK_SCORE = 3.5;
+
+const LEAD_TOKEN_COUNT = 12;
+const VERB_WEIGHTS = { errand: 2, work: 1, other: 0, procedural: -1.5, nonTask: -Infinity };
+
+/** Each kind of evidence for or against a task, with the weight that it adds to the cue's. */
+const EVIDENCE = [
+  {
+    weight: 1.5,
+    applies: ({ dueDate, clauseWords }) => dueDate || cues.LATER_TIME_PATTERN.test(clauseWords),
+  },
+  { weight: 1, applies: ({ passage }) => passage.isAssigningTasks },
+  { weight: 0.5, applies: ({ passage }) => passage.isClosing },
+  { weight: 0.5, applies: ({ commitment, owner }) => owner && commitment.weight < 2.5 },
+  { weight: 0.5, applies: ({ replyWords }) => cues.ACCEPTANCE_PATTERN.test(replyWords) },
+  {
+    weight: 0.5,
+    applies: ({ phrase }) =>
+      phrase
+        .slice(1)
+        .some((token) => /^(the|an?|our|your|my)$/.test(token.word) || isPersonName(token)),
+  },
+  { weight: -0.5, applies: ({ hasResolvedPronoun }) => hasResolvedPronoun },
+  { weight: -0.75, applies: ({ clauseWords }) => cues.HEDGE_PATTERN.test(clauseWords) },
+  { weight: -1.5, applies: ({ leadWords }) => cues.CONDITION_PATTERN.test(leadWords) },
+  { weight: -3, applies: ({ leadWords }) => cues.SUPPOSITION_PATTERN.test(leadWords) },
+  { weight: -3, applies: ({ phrase }) => PROCEDURAL_OBJECT_PATTERN.test(joinWords(phrase)) },
+];
+
+/** True for "how we will pay" and "the parts that we need to order", which assert no task. */
+const isEmbedded = (lead) => {
+  const [beforeLast, last] = [lead.at(-2), lead.at(-1)];
+  if (!last || last.suffix) return false;
+  if (last.word === 'that') return beforeLast?.partOfSpeech === 'noun' || beforeLast?.word === 'so';
+  return QUESTION_WORDS.has(last.word) || last.word === 'if';
+};
+
+const isRuledOut = ({ commitment, phrase, passage, lead, leadWords, replyWords }) =>
+  !phrase.slice(1).some(isSpecificNoun) ||
+  (passage.sentence.tokens.at(-1).suffix.includes('?') &&
+    !commitment.isRequest &&
+    !/^(right|okay|ok|yeah)$/.test(passage.sentence.tokens.at(-1).word)) ||
+  isEmbedded(lead) ||
+  cues.DOUBT_PATTERN.test(leadWords) ||
+  cues.REFUSAL_PATTERN.test(replyWords);
+
+/**
+ * Scores how likely `candidate` is work for after the meeting. `candidate` is
+ * `{commitment, phrase, passage, owner, dueDate, hasResolvedPronoun}`.
+ */
+export const scoreTask = (candidate) => {
+  const { commitment, phrase, passage } = candidate;
+  const { tokens } = passage.sentence;
+  const lead = tokens.slice(0, commitment.cueIndex).slice(-LEAD_TOKEN_COUNT);
+  const cue = tokens
+    .slice(commitment.cueIndex)
+    .filter(({ start }) => start < commitment.predicate[0].start);
+  const features = {
+    ...candidate,
+    lead,
+    leadWords: joinWords(lead),
+    clauseWords: joinWords([...lead, ...cue, ...phrase]),
+    replyWords: joinWords(passage.nextSentence?.tokens ?? []),
+  };
+  if (isRuledOut(features)) return -Infinity;
+
+  const weights = EVIDENCE.filter(({ applies }) => applies(features)).map(({ weight }) => weight);
+  return commitment.weight + VERB_WEIGHTS[classifyVerb(phrase) ?? 'other'] + sum(weights);
+};

@@ -1,0 +1,108 @@
+import { isFiniteVerb, tagText } from '../../common/english/tagTokens.js';
+import { capitalizeText, countWords } from '../../common/phrases.js';
+import {
+  appendTopic,
+  createQuestionFact,
+  createTermFact,
+  FACT_SCORES,
+  prependTopic,
+  trimPunctuation,
+} from '../facts.js';
+import { ASPECT_NOUNS } from '../vocabulary/english.js';
+import { BLANK, formatPrompt } from '../vocabulary/prompts.js';
+
+const MAX_LABEL_WORD_COUNT = 7;
+const MIN_DEFINITION_WORD_COUNT = 5;
+const DATE_PATTERN =
+  /^(?:c\. ?)?(?:(?:\d{1,2}\.? )?(?!Before|After|Since|Until)\p{Lu}\p{Ll}{2,8}\.? (?:\d{1,2},? )?)?(?:1\d{3}|20\d\d|\d{1,4} ?(?:BCE?|AD|CE))(?:s|年)?(?: ?[-–] ?\d{2,4})?$/u;
+
+// In priority order. Each has the groups `label` and `value`.
+const NOTATIONS = [
+  /^(?<label>[^:：=]{2,70}?) ?(?::\s|：|:(?=\p{L}{2}))\s?(?<value>.+)$/u,
+  /^(?<label>[^=]{2,60}?)(?: [-–—] |—| ?(?:→|->|=>|⇒) ?)(?<value>[^=]+)$/u,
+  /^(?<label>[^=]{1,60}?) ?(?<equals>=) ?(?<value>.+)$/u,
+  /^(?<label>\p{Lu}[\p{L}-]{3,}(?: (?:of|for|and|\p{Lu}[\p{L}-]+)){0,3})\. (?<value>\p{Lu}.{15,})$/u,
+  /^(?<label>[^(（.,]{3,40}?) ?[(（](?<value>[^()（）]{3,60})[)）]$/u,
+  /^(?<label>\p{Lo}{2,8} ?[(（][A-Za-z ]{2,40}[)）]) ?(?<value>\p{Lo}.{5,})$/u,
+];
+
+const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
+
+const isBalanced = (text) => countMatches(text, /[(（[“]/g) === countMatches(text, /[)）\]”]/g);
+
+/** True for an expression that is mostly symbols, as opposed to words around an equals sign. */
+export const isFormula = (text) =>
+  /[=≈∝≤≥]/.test(text) && (countMatches(text, /\p{L}{4,}/gu) <= 1 || /[×÷*/^√∑∫]| x /.test(text));
+
+const isClause = (label) => {
+  const tokens = tagText(label);
+  return tokens.some(
+    (token, index) =>
+      token.partOfSpeech === 'pronoun' ||
+      token.partOfSpeech === 'auxiliary' ||
+      (tokens.length > 3 && index > 0 && isFiniteVerb(token, index, tokens)),
+  );
+};
+
+const isTerm = (label, language) => {
+  if (language !== 'en') return true;
+  const tokens = tagText(label);
+  const isAspect = tokens.length <= 2 && ASPECT_NOUNS.has(tokens.at(-1).word);
+  return (
+    !isAspect &&
+    !['preposition', 'subordinator'].includes(tokens[0].partOfSpeech) &&
+    !/\d/.test(label)
+  );
+};
+
+const createEquationFact = ({ label, value }, { topic }) =>
+  createQuestionFact(prependTopic(`${label} = ${BLANK}`, topic), value, FACT_SCORES.structure);
+
+const createFact = ({ label, value, equals }, context) => {
+  const { topic, language } = context;
+  const term = capitalizeText(label.replace(/^["'“‘](.*)["'”’]$/, '$1'));
+  const askFor = (prompt, subject) =>
+    createQuestionFact(formatPrompt(prompt, subject, language), value, FACT_SCORES.structure);
+  if (DATE_PATTERN.test(value)) return askFor('date', term);
+  if (equals && (isFormula(`=${value}`) || !/\p{L}{3}|\p{Lo}/u.test(label) || isClause(label))) {
+    return topic || /\p{L}{4}/u.test(label) ? createEquationFact({ label, value }, context) : null;
+  }
+  if (language === 'en' && isClause(label)) {
+    return /^(i|we|you|it|this|there)\b/i.test(label)
+      ? null
+      : createQuestionFact(prependTopic(`${term} …`, topic), value, FACT_SCORES.relation);
+  }
+  if (isFormula(value))
+    return askFor('formula', isTerm(label, language) ? term : appendTopic(term, topic));
+
+  const isDefinition = isTerm(label, language) && countWords(value) >= MIN_DEFINITION_WORD_COUNT;
+  const front = DATE_PATTERN.test(label)
+    ? prependTopic(formatPrompt('event', label, language), topic)
+    : formatPrompt(
+        isDefinition ? 'define' : 'describe',
+        isDefinition ? term : appendTopic(term, topic),
+        language,
+      );
+  return createTermFact(
+    { front, term, description: value, score: FACT_SCORES.definition },
+    language,
+  );
+};
+
+/**
+ * Parses notation that pairs a label with a value, such as "Term: meaning", "Term – meaning",
+ * "x = formula" or "Event (1815)". `context` is `{topic, language}`. Returns a fact or null.
+ */
+export const parseLabelledFact = (text, context) => {
+  for (const notation of NOTATIONS) {
+    const parts = trimPunctuation(text).match(notation)?.groups;
+    const isPair =
+      parts &&
+      [parts.label, parts.value].every((part) => /[\p{L}\p{N}]/u.test(part)) &&
+      isBalanced(parts.label) &&
+      countWords(parts.label) <= MAX_LABEL_WORD_COUNT &&
+      !/[?？]$/.test(parts.value);
+    if (isPair) return createFact(parts, context);
+  }
+  return null;
+};

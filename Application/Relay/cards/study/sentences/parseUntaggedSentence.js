@@ -1,0 +1,52 @@
+import { maxBy } from 'es-toolkit';
+import { hasUnspacedScript, splitWords } from '../../common/phrases.js';
+import { createClozeFact, createTermFact, FACT_SCORES, trimPunctuation } from '../facts.js';
+import {
+  ANAPHORIC_TERM_PATTERN,
+  DEFINITION_PATTERNS_BY_LANGUAGE,
+} from '../vocabulary/otherLanguages.js';
+import { formatPrompt } from '../vocabulary/prompts.js';
+
+const MIN_STATEMENT_WORD_COUNT = 5;
+// Shorter words are mostly function words.
+const MIN_TERM_LENGTH = { spaced: 6, unspaced: 2 };
+const YEAR_SCORE = 4;
+
+const parseDefinition = (sentence, language) => {
+  const { term, definition } =
+    (DEFINITION_PATTERNS_BY_LANGUAGE[language] ?? [])
+      .map((pattern) => sentence.match(pattern))
+      .find(Boolean)?.groups ?? {};
+  if (!term || ANAPHORIC_TERM_PATTERN.test(term)) return null;
+  const front = formatPrompt('define', term, language);
+  return createTermFact(
+    { front, term, description: definition, score: FACT_SCORES.definition },
+    language,
+  );
+};
+
+const isYear = (word) => /^(1\d|20)\d\d$/.test(word);
+
+const canBeTerm = (word) =>
+  word.length >=
+    MIN_TERM_LENGTH[
+      hasUnspacedScript(word) || /\p{sc=Hangul}/u.test(word) ? 'unspaced' : 'spaced'
+    ] && !/\p{sc=Hiragana}/u.test(word);
+
+const parseCloze = (sentence, { topic, scoreTerm }) => {
+  const words = splitWords(sentence).map((word) => word.replace(/^\p{L}{1,2}['’]/u, ''));
+  const candidates = words
+    .filter((word) => (isYear(word) || canBeTerm(word)) && !topic?.includes(word))
+    .map((answer) => ({ answer, score: isYear(answer) ? YEAR_SCORE : scoreTerm(answer) }));
+  const best = maxBy(candidates, ({ score }) => score);
+  return best && words.length >= MIN_STATEMENT_WORD_COUNT
+    ? createClozeFact({ sentence, topic, ...best })
+    : null;
+};
+
+/** Makes a definition or a fill-in-the-blank fact of a sentence in a language without a tagger. */
+export const parseUntaggedSentence = (text, context) => {
+  const sentence = trimPunctuation(text);
+  if (/[?？]$/.test(sentence)) return null;
+  return parseDefinition(sentence, context.language) ?? parseCloze(sentence, context);
+};

@@ -1,0 +1,31 @@
+import { createWordSet } from '../../common/english/functionWords.js';
+
+// Patterns match the lower-case words of a clause.
+
+/** Labels that name an aspect of the heading above them: "Function", "Side effects". */
+export const ASPECT_NOUNS = createWordSet(`
+  function functions structure location role purpose goal goals aim aims cause causes effect effects
+  result results consequence consequences symptom symptoms signs treatment diagnosis advantage
+  advantages disadvantage disadvantages pros cons benefits limitations properties features
+  characteristics types kinds classes categories stages steps phases components parts uses
+  applications problem problems solution idea method methods assumptions input output unit units
+  formula factors rules reasons size`);
+
+export const DISCOURSE_OPENER_PATTERN =
+  /^(and|but|so|or|now|well|okay|ok|alright|right|yeah|yes|sure|oh|wow|see|then|also|again|first|finally|however|therefore|thus|hence|moreover|exactly|of course|in fact|in other words|by the way|along with that|(it )?turn(s|ed) out( that)?|(remember|recall|note|notice)( that)?|i think( that)?|(we|you) (know|see|say|find|saw|can see) that|the (\S+ )?(problem|thing|point|idea) is that|what (\S+ ){1,2}is( that)?) /;
+
+export const TAG_QUESTION_PATTERN = /^(right|okay|ok|yeah)$/;
+
+export const DEFINING_VERB_PATTERN =
+  /^((is|are) (defined|described) as|(can|may) be (defined|described|considered) as|refers? to|means|denotes?|stands for) /;
+
+export const NAMING_CUE_PATTERN =
+  /(?:^| )(?:(?:(?:which|that|and|this|it|they|these) )*(?:(?:is|are|was|were|has been|have been) )?(?:(?:also|often|sometimes|usually|commonly|now|then) )?(?:called|known as|termed|referred to as)|(?:(?:and|which|is|are|that|this|what) )*(?:we|they|you|people|\S+ists) (?:(?:can|will|would|also|often) )?call(?: (?:this|that|it|these|those|them))?) /;
+
+/** Verbs whose complement is worth asking for: "What does X [lead to]?". */
+export const RELATION_VERB_PATTERN =
+  /^(causes?|caused(?! by)|leads? to|led to|result(s|ed)? (in|from)|consist(s|ed)? of|depends? on|includes?|contains?|produces?|requires?|prevents?|measures?|regulates?|controls?|states?(?= that)|(is|are|was|were) (caused by|made (up )?of|composed of|divided into|responsible for|used for|determined by|measured in)) /;
+
+/** Words that tie a clause to the speaker, the room or the board. */
+export const SITUATED_SPEECH_PATTERN =
+  /\b(i|me|my|let us|here|guys?|(like|do|does|doing|did|for|about) (this|that)$|like (this|that)|(this|that) (way|one|point|side|direction)|(right|over|up|down) there|videos?|slides?|lectures?|exams?|textbook|homework|today|tomorrow|suppose|imagine|going to|(we|you) (will|would)|talk(ing|ed)? about)\b/;
