@@ -1,0 +1,29 @@
+import { assignRoles } from './entries/assignRoles.js';
+import { groupEntries } from './entries/groupEntries.js';
+import { attachPrices } from './layout/attachPrices.js';
+import { buildCells } from './layout/buildCells.js';
+import { buildStacks } from './layout/buildStacks.js';
+import { normalizeText } from './layout/normalizeText.js';
+import { applyLegend } from './legend/applyLegend.js';
+import { inferConvention } from './prices/inferConvention.js';
+
+const normalizePage = (page, language) => ({
+  ...page,
+  language,
+  lines: page.lines.map((line) => ({ ...line, text: normalizeText(line.text) })),
+});
+
+const analyzePage = (page, convention) => {
+  const cells = buildCells(page, convention);
+  attachPrices(cells);
+  const stacks = buildStacks(cells.filter(({ prices }) => !prices));
+  return assignRoles(groupEntries(stacks), page.language);
+};
+
+/** Returns the entries (dishes, headings and other text) of each page, in reading order. */
+export const analyzePages = (pages, language) => {
+  const menuPages = applyLegend(pages.map((page) => normalizePage(page, language)));
+  const texts = menuPages.flatMap(({ lines }) => lines.map(({ text }) => text));
+  const convention = inferConvention(texts, language);
+  return menuPages.map((page) => analyzePage(page, convention));
+};

@@ -1,0 +1,96 @@
+import { countWords } from '../../common/phrases.js';
+import { computeShare } from '../collections.js';
+import { isSizeLabel } from '../layout/splitLine.js';
+import { compareCase, compareSize, hasSameStyle } from '../layout/textStyle.js';
+import { measureFoodShare } from '../lexicon/measureFoodShare.js';
+import { ADD_ON, LEADING_CONNECTOR, MENU_TITLE } from '../vocabulary.js';
+import { getEntryCells, hasPrice, learnNameStyle } from './groupEntries.js';
+import { splitName } from './splitName.js';
+
+const MIN_HEADING_SIZE_STEP = 0.17;
+const MAX_NAME_WORD_COUNT = 20;
+
+const isMoreProminent = (cell, other) =>
+  compareSize(cell, other) > MIN_HEADING_SIZE_STEP ||
+  (cell.style.letterCase === 'upper' &&
+    compareCase(cell, other) > 0 &&
+    compareSize(cell, other) > -0.1);
+
+const isHeading = (entry, { getNameShare }) => {
+  const [head] = entry.nameCells;
+  const heading = entry.nameCells.length === 1 && head.heading;
+  const nextHead = entry.entryBelow?.nameCells[0];
+  const standsOut = nextHead && isMoreProminent(head, nextHead);
+  if (hasPrice(entry)) {
+    const leadsUnpricedList = [entry.entryBelow, entry.entryBelow?.entryBelow].every(
+      (other) => other && !hasPrice(other),
+    );
+    return leadsUnpricedList && heading && (standsOut || !heading.isAlsoDish);
+  }
+  if (heading) return !heading.isAlsoDish || standsOut || (nextHead && hasPrice(entry.entryBelow));
+  return /[:：]$/.test(head.text) || (standsOut && getNameShare(head) < getNameShare(nextHead));
+};
+
+const isPlausibleName = ({ name }) =>
+  /\p{Lo}.*\p{L}|\p{L}.?\p{L}|^\d{4}$/u.test(name) &&
+  countWords(name) <= MAX_NAME_WORD_COUNT &&
+  !isSizeLabel(name) &&
+  name.search(ADD_ON) !== 0;
+
+const isUnpricedDish = (entry, { getNameShare, pricedShare }) => {
+  const [head] = entry.nameCells;
+  if (head.isNotice || MENU_TITLE.test(entry.name) || LEADING_CONNECTOR.test(entry.name)) {
+    return false;
+  }
+  const peers = [entry.entryAbove, entry.entryBelow].filter(
+    (other) => other && hasSameStyle(other.nameCells[0], head) && other.foodShare > 0.4,
+  );
+  const score =
+    2 * Math.min(entry.foodShare, 0.7) +
+    Math.min(1, 3 * getNameShare(head)) +
+    0.5 * peers.length -
+    0.3 * head.proseScore -
+    pricedShare;
+  return score > 1.5;
+};
+
+const isDish = (entry, page) => {
+  if (!isPlausibleName(entry))
+    return hasPrice(entry) && entry.name.length === 1 && entry.foodShare > 0;
+  if (!hasPrice(entry)) return isUnpricedDish(entry, page);
+  return !entry.nameCells[0].isNotice || entry.foodShare > 0.6;
+};
+
+const linkEntries = (entries) => {
+  const entriesByCell = new Map(
+    entries.flatMap((entry) => getEntryCells(entry).map((cell) => [cell, entry])),
+  );
+  for (const entry of entries) {
+    entry.entryAbove = entriesByCell.get(entry.cellAbove);
+    if (entry.entryAbove) entry.entryAbove.entryBelow ??= entry;
+  }
+};
+
+/**
+ * Adds `name`, `details`, `role` ("dish", "heading" or "other") and `section` (the heading entry
+ * above it) to each entry of one page.
+ */
+export const assignRoles = (groupedEntries, language) => {
+  const entries = groupedEntries.map((entry) => {
+    const { name, details } = splitName(entry.nameCells.map(({ text }) => text).join(' '));
+    return { ...entry, name, details, foodShare: measureFoodShare(name, language) };
+  });
+  linkEntries(entries);
+
+  const page = {
+    getNameShare: learnNameStyle(entries),
+    pricedShare: computeShare(entries, hasPrice),
+  };
+  for (const entry of entries) {
+    const { entryAbove } = entry;
+    entry.section = entryAbove?.role === 'heading' ? entryAbove : entryAbove?.section;
+    if (isHeading(entry, page)) entry.role = 'heading';
+    else entry.role = isDish(entry, page) ? 'dish' : 'other';
+  }
+  return entries;
+};

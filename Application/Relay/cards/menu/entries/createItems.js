@@ -1,0 +1,49 @@
+import { createSource } from '../../common/source.js';
+import { getEntryCells } from './groupEntries.js';
+import { findPageWidePrice, resolvePrice } from './resolvePrice.js';
+
+const MIN_CONFIDENCE = 0.85;
+
+const getPriceCells = (cell) => cell.priceCells ?? [];
+
+/** The description repeats the prices only when there are several, such as sizes. */
+const buildDescription = (entry) => {
+  const prices = getEntryCells(entry)
+    .flatMap(getPriceCells)
+    .flatMap((cell) => cell.prices);
+  const getPriceTexts = (cell) =>
+    prices.length > 1 ? getPriceCells(cell).map(({ text }) => text) : [];
+  const details = entry.detailCells.flatMap((cell) => [cell.text, ...getPriceTexts(cell)]);
+  const parts = [
+    [...entry.details, ...details].join(' '),
+    entry.nameCells.flatMap(getPriceTexts).join(' / '),
+  ];
+  return parts.filter(Boolean).join(' · ') || null;
+};
+
+const createItem = (entry, pageWideEntry) => {
+  const cells = getEntryCells(entry).flatMap((cell) => [cell, ...getPriceCells(cell)]);
+  const { price, currency, lowConfidence } = resolvePrice(entry, pageWideEntry);
+  const lines = cells.flatMap((cell) => cell.lines);
+  const nameLines = entry.nameCells.flatMap((cell) => cell.lines);
+  return {
+    name: entry.name,
+    subtitle: entry.details[0] ?? entry.detailCells[0]?.text ?? null,
+    description: buildDescription(entry),
+    heading: entry.section?.name ?? null,
+    price,
+    currency,
+    legendAllergens: lines.flatMap(({ allergens }) => allergens),
+    foodShare: entry.foodShare,
+    lowConfidence: lowConfidence || nameLines.some(({ confidence }) => confidence < MIN_CONFIDENCE),
+    source: createSource(lines, cells.map(({ text }) => text).join(' ')),
+  };
+};
+
+/** Returns the dishes among one page's `entries`, as they are printed. */
+export const createItems = (entries) => {
+  const pageWideEntry = findPageWidePrice(entries);
+  return entries
+    .filter(({ role }) => role === 'dish')
+    .map((entry) => createItem(entry, pageWideEntry));
+};

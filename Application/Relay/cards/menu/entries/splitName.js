@@ -1,0 +1,48 @@
+import { countWords } from '../../common/phrases.js';
+import { DIET_CODE } from '../vocabulary.js';
+
+const MAX_NAME_WORD_COUNT = 16;
+
+const DESCRIPTION_BOUNDARIES = [
+  // A dash or a bar: "Ribeye – with pepper sauce".
+  /(?<=[\p{L})"”]) ?(?:[–—|]|(?<= )-|-(?= ))(?= ?[\p{L}\d]\S* \S)/u,
+  // Upper case followed by lower case: "RIBEYE with pepper sauce".
+  /(?<=^\P{Ll}{0,80}\p{Lu}{3}\P{L}{0,6}) (?=\p{Lu}?\p{Ll}\S* (?:\S+ )?\p{Ll}|(?:\d+ )?\p{Ll}\S* \S)/u,
+  // Another script followed by its English translation.
+  /(?<=^\P{Script=Latin}{0,60}[^\P{L}\p{Script=Latin}]\p{M}?\)?)[ /]{0,3}(?=\(?[A-Za-z]{3}[ -~]{3,}$)/u,
+];
+const COLON = /[:：](?= ?\S+ \S+ \S+ \S)/;
+const PARENTHESES = / ?[(（]([^()（）]*)(?:[)）]|$)/g;
+const EDGE_PUNCTUATION = /^[\s,.:;|/·•*~–—-]{1,8}|[\s,.:：;|/·•*~$€£¥–—-]{1,8}$/g;
+
+export const trimPunctuation = (text) => text.replace(EDGE_PUNCTUATION, '');
+
+const isRemark = (content, name) =>
+  /kcal|\bcal\b|\p{Sc}/iu.test(content) ||
+  content.split(/[ ,/]+/).every((code) => DIET_CODE.test(code)) ||
+  (content.length > 4 && content.length > 0.42 * name.length);
+
+const findDescriptionStart = (text) => {
+  const indexes = [...DESCRIPTION_BOUNDARIES, COLON]
+    .map((boundary) => text.search(boundary))
+    .filter((index) => index > 1 && !/[(（][^)）]*$/.test(text.slice(0, index)));
+  if (indexes.length > 0) return Math.min(...indexes);
+  const commaIndex = text.indexOf(',');
+  return countWords(text) > MAX_NAME_WORD_COUNT && commaIndex > 0 ? commaIndex : text.length;
+};
+
+/** Separates a dish's name from the description and remarks that share its line. */
+export const splitName = (text) => {
+  const descriptionStart = findDescriptionStart(text);
+  const opening = text.slice(0, descriptionStart);
+  const remarks = [];
+  const name = opening.replace(PARENTHESES, (match, content, index) => {
+    if (index === 0 || !isRemark(content, opening)) return match;
+    remarks.push(`(${content})`);
+    return '';
+  });
+  return {
+    name: trimPunctuation(name).replace(/(?<=[\u3040-\u9fff]) (?=[\u3040-\u9fff])/g, ''),
+    details: [...remarks, trimPunctuation(text.slice(descriptionStart))].filter(Boolean),
+  };
+};

@@ -1,0 +1,100 @@
+import { computeMedian } from '../../../engines/statistics.js';
+import { computeShare, findMinimum } from '../collections.js';
+import { findPriceLinks } from './findPriceLinks.js';
+import { createCellSearch, extendBox, getCenterY, sortTopDown } from './geometry.js';
+import { compareCase } from './textStyle.js';
+
+// In multiples of the text height.
+const MAX_COLUMN_GAP = 7;
+const MAX_LINK_COUNT = 6;
+
+const NO_LINK = { cell: null, cost: 3.2 };
+const TRANSITION_COSTS = { sideChange: 0.8, offsetChange: 1.5, caseChange: 0.3 };
+
+/** Groups vertically aligned price cells, each column from top to bottom. */
+const groupIntoColumns = (priceCells) => {
+  const searchPrices = createCellSearch(priceCells);
+  const columnsByLastCell = new Map();
+  for (const cell of sortTopDown(priceCells)) {
+    const previous = findMinimum(
+      searchPrices(extendBox(cell, { top: MAX_COLUMN_GAP })).filter((other) =>
+        columnsByLastCell.has(other),
+      ),
+      (other) => cell.box.y - other.box.y,
+    );
+    const column = columnsByLastCell.get(previous) ?? [];
+    column.push(cell);
+    columnsByLastCell.delete(previous);
+    columnsByLastCell.set(cell, column);
+  }
+  return [...columnsByLastCell.values()];
+};
+
+const isItemNumberColumn = (column) => {
+  const numbers = column.map(({ text }) => Number(text));
+  const steps = numbers.slice(1).map((number, index) => number - numbers[index]);
+  return steps.length >= 2 && computeShare(steps, (step) => step === 1) > 0.7;
+};
+
+const getTransitionCost = (previous, link) => {
+  if (!previous?.cell || !link.cell) return 0;
+  if (previous.cell === link.cell) return Infinity;
+  if (previous.side !== link.side) return TRANSITION_COSTS.sideChange;
+  if (getCenterY(link.cell) < getCenterY(previous.cell)) return Infinity;
+
+  const changesCase =
+    previous.cell.style && link.cell.style && compareCase(previous.cell, link.cell);
+  return (
+    TRANSITION_COSTS.offsetChange * Math.abs(link.offset - previous.offset) +
+    (changesCase ? TRANSITION_COSTS.caseChange : 0)
+  );
+};
+
+/**
+ * Chooses one link per price with the Viterbi algorithm. Consecutive prices prefer the same side
+ * and vertical offset, so a column stays aligned where perspective shifts it against its names.
+ */
+const alignColumn = (column, searchCells) => {
+  let paths = [{ cost: 0 }];
+  for (const price of column) {
+    const links = findPriceLinks(price, searchCells)
+      .sort((a, b) => a.cost - b.cost)
+      .slice(0, MAX_LINK_COUNT);
+    paths = [...links, NO_LINK].map((link) => {
+      const getCost = (path) => path.cost + getTransitionCost(path.link, link) + link.cost;
+      const previous = findMinimum(paths, getCost);
+      return { price, link, previous, cost: getCost(previous) };
+    });
+  }
+  const links = [];
+  for (let path = findMinimum(paths, ({ cost }) => cost); path.link; path = path.previous) {
+    if (path.link.cell) links.push({ ...path.link, price: path.price });
+  }
+  return links.reverse();
+};
+
+const precedesText = (price, searchCells) =>
+  findPriceLinks(price, searchCells).some(({ side }) => side === 'right');
+
+/** Sets `priceCells` and `priceSide` on each text cell that has prices. */
+export const attachPrices = (cells) => {
+  const searchCells = createCellSearch(cells);
+  const columns = groupIntoColumns(cells.filter(({ prices }) => prices))
+    .filter((column) => !(isItemNumberColumn(column) && precedesText(column[0], searchCells)))
+    .map((column) => ({ column, x: computeMedian(column, ({ box }) => box.x) }))
+    .sort((a, b) => a.x - b.x);
+
+  const ownersByPrice = new Map();
+  for (const { column } of columns) {
+    for (const { price, cell, side } of alignColumn(column, searchCells)) {
+      const owner = cell.prices ? ownersByPrice.get(cell) : cell;
+      if (!owner) continue;
+      ownersByPrice.set(price, owner);
+      // A number before a name that also has a price after it is an item number.
+      if (!owner.priceCells || (owner.priceSide === 'right' && side === 'left')) {
+        Object.assign(owner, { priceCells: [], priceSide: side });
+      }
+      owner.priceCells.push(price);
+    }
+  }
+};

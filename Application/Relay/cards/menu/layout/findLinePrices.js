@@ -1,0 +1,56 @@
+import { findAmounts } from '../prices/findAmounts.js';
+import { parsePrice } from '../prices/parsePrice.js';
+import { MARKET_PRICE } from '../vocabulary.js';
+
+// An unmarked number this many times larger than the median price is a vintage or a code.
+const MAX_UNMARKED_RATIO = 25;
+const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
+
+const INTEGER_PREFIX = /(?:^|[\s/|:：~–—)）.·\p{Lo}\p{M}-]|\p{L}{3})$/u;
+const INTEGER_SUFFIX = /^(?:[ .*·|–—-]{0,3}(?:$|\t)| ?[/|·] ?\d| \d| \(?(?:V|VG|GF|DF)\b)/;
+const NEXT_IDEOGRAPHIC_NAME = /^ ?\p{Lo}{2}/u;
+
+const isDelimitedInteger = (text, { start, end }, { allowsIntegers }) => {
+  const before = text.slice(Math.max(0, start - 4), start);
+  const after = text.slice(end, end + 6);
+  if (/(?:^|\t)[^\p{L}\d(（]{0,2}$/u.test(before) && /^[^\p{L}\d]{0,2}$/u.test(after)) return true;
+  if (!allowsIntegers || !INTEGER_PREFIX.test(before) || /\d ?[-–]\s?$/.test(before)) return false;
+  return (
+    INTEGER_SUFFIX.test(after) || (/\p{Lo}{2}/u.test(before) && NEXT_IDEOGRAPHIC_NAME.test(after))
+  );
+};
+
+const isParenthesized = (text, { start }) =>
+  /\p{L}.*[(（][^)）]*$|[(（][^)）]*\p{L}[^)）]*$/u.test(
+    text.slice(Math.max(0, start - 40), start),
+  );
+
+const isSurcharge = (text, { start }) => /\+ ?$/.test(text.slice(Math.max(0, start - 2), start));
+
+const isPrice = (text, amount, convention) => {
+  if (Number(amount.price) === 0 || isSurcharge(text, amount)) return false;
+  const isAloneInParentheses = /^\(.+\)$/.test(text.slice(amount.start - 1, amount.end + 1));
+  if (amount.notation === 'marked') return isAloneInParentheses || !isParenthesized(text, amount);
+
+  if (isParenthesized(text, amount)) return false;
+  if (Number(amount.price) > MAX_UNMARKED_RATIO * convention.medianPrice) return false;
+  if (YEAR.test(amount.text) && !(amount.text.endsWith('0') && convention.medianPrice > 200)) {
+    return false;
+  }
+  return amount.notation === 'decimal' || isDelimitedInteger(text, amount, convention);
+};
+
+const findMarketPrice = (text) => {
+  const match = MARKET_PRICE.exec(text);
+  if (!match) return [];
+  const end = match.index + match[0].length;
+  return [{ text: match[0], start: match.index, end, price: null, currency: null }];
+};
+
+/** Returns the prices in one line of text, in order. "Market price" has a null `price`. */
+export const findLinePrices = (text, convention) => {
+  const prices = findAmounts(text)
+    .map((amount) => ({ ...amount, ...parsePrice(amount, convention) }))
+    .filter((amount) => isPrice(text, amount, convention));
+  return prices.length > 0 ? prices : findMarketPrice(text);
+};

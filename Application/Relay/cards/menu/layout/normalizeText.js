@@ -1,0 +1,34 @@
+const COMPATIBILITY_CHARACTER = /[\u00a0\u202f\u3000０-９Ａ-Ｚａ-ｚ＄．／￥￦￡]/g;
+const LEADER = /(?:[.·•_] ?){2,}|[…⋯‥]+|[-–—]{3,}/g;
+const LEADER_BEFORE_PRICE = /^[.·](?= ?(?:\p{Sc}|\d+[.,]\d|\d+ ?元))/u;
+const LETTER_IN_NUMBER = /(?<=\d[.,]?)[Oo]{1,3}(?![A-Za-z])/g;
+const KANJI_DIGITS = '〇一二三四五六七八九';
+const KANJI_UNITS = { 十: 10, 百: 100, 千: 1000 };
+const POSITIONAL_KANJI_PRICE =
+  /[一二三四五六七八九][〇一二三四五六七八九○◯0Oo]{0,3}(?:[〇○◯0Oo](?=$|[円元 ])|[一二三四五六七八九](?=円))/g;
+const KANJI_PRICE = /[一二三四五六七八九十百千]{1,7}(?=[円元](?:$|[ /]))/g;
+
+const convertKanjiDigit = (character) => Math.max(0, KANJI_DIGITS.indexOf(character));
+
+const convertKanjiNumber = (text) => {
+  let total = 0;
+  let digit = 0;
+  for (const character of text) {
+    if (character in KANJI_UNITS) total += (digit || 1) * KANJI_UNITS[character];
+    digit = convertKanjiDigit(character);
+  }
+  return String(total + digit);
+};
+
+const convertToTabs = (text) => '\t'.repeat(text.length);
+
+/** Writes prices in ASCII digits and replaces each character of a dot leader with a tab. */
+export const normalizeText = (text) =>
+  text
+    .replace(COMPATIBILITY_CHARACTER, (character) => character.normalize('NFKC'))
+    .replace(LEADER, convertToTabs)
+    .replace(LEADER_BEFORE_PRICE, convertToTabs)
+    .replace(POSITIONAL_KANJI_PRICE, (digits) => [...digits].map(convertKanjiDigit).join(''))
+    .replace(KANJI_PRICE, convertKanjiNumber)
+    .replace(LETTER_IN_NUMBER, (letters) => '0'.repeat(letters.length))
+    .replace(/^(\d) (\d ?元)/, '$1$2');

@@ -1,0 +1,73 @@
+import { sumBy } from '../../../engines/statistics.js';
+import { computeShare, countMatches } from '../collections.js';
+import { CONNECTOR } from '../vocabulary.js';
+
+const WIDE_CHARACTER = /[\u2e80-\u9fff\uac00-\ud7af\uf900-\ufaff\uff01-\uff60\uffe0-\uffe6]/;
+
+// Approximate advance widths in ems; the first match applies.
+const GLYPH_WIDTHS = [
+  [WIDE_CHARACTER, 1],
+  [/\p{M}/u, 0],
+  [/[iljI.,:;'’!| \t]/, 0.27],
+  [/[tfr()/-]/, 0.35],
+  [/[mwMW]/, 0.82],
+  [/[\p{Lu}&]/u, 0.65],
+];
+const DEFAULT_GLYPH_WIDTH = 0.54;
+const SIZE_TOLERANCE = 0.14;
+
+export const getGlyphWidth = (character) =>
+  GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_GLYPH_WIDTH;
+
+export const isLatinText = (text) =>
+  countMatches(text, /\p{Script=Latin}/gu) > 8 * countMatches(text, /[^\P{L}\p{Script=Latin}]/gu);
+
+/** Classifies the opening words, since a description can follow the name on one line. */
+const getLetterCase = (text) => {
+  if (countMatches(text, /\p{Lo}/gu) > 1) return 'none';
+  const [opening] = text.split(/(?<=\p{L}{3}) ?[(–—:]| - /u);
+  const allWords = opening.match(/\p{L}[\p{L}'’-]+/gu) ?? [];
+  const words = allWords.filter((word) => !CONNECTOR.test(word)).slice(0, 5);
+  if (allWords.length === 0 || /^\p{Ll}{2}/u.test(allWords[0])) return 'lower';
+
+  const isUpper = (word) => /^\p{Lu}['’]?\p{Lu}/u.test(word);
+  if (/^\p{Lu}{4}/u.test(allWords[0]) || computeShare(allWords, isUpper) > 0.6) return 'upper';
+  if (words.length < 2) return 'capitalized';
+  return computeShare(words.slice(1), (word) => /^\p{Lu}/u.test(word)) >= 0.5
+    ? 'title'
+    : 'sentence';
+};
+
+// The box height varies with ascenders and the width with letter spacing, so both contribute.
+const estimateFontSize = ({ text, box }, letterCase) => {
+  const emWidth = box.width / (sumBy([...text], getGlyphWidth) || 1);
+  if (letterCase === 'none') return Math.sqrt(box.height * Math.min(emWidth, 0.9 * box.height));
+  return box.height ** 0.35 * emWidth ** 0.65;
+};
+
+/** `wording` is the text of `cell` without its bullet or item number. */
+export const measureStyle = (cell, wording) => {
+  const letterCase = getLetterCase(wording);
+  const isPlainText = cell.lines[0].offset !== undefined;
+  return {
+    letterCase,
+    isLatin: isLatinText(wording),
+    size: isPlainText ? cell.box.height : estimateFontSize(cell, letterCase),
+  };
+};
+
+const CASE_PROMINENCE = { upper: 3, title: 2, capitalized: 1.5, sentence: 1, lower: 0 };
+
+/** Positive when the letter case of `a` is the more prominent; 0 when they may be equal. */
+export const compareCase = (a, b) => {
+  const difference = CASE_PROMINENCE[a.style.letterCase] - CASE_PROMINENCE[b.style.letterCase];
+  return Math.abs(difference) >= 1 ? Math.sign(difference) : 0;
+};
+
+/** The logarithm of the font size ratio; positive when `a` is larger. */
+export const compareSize = (a, b) => Math.log(a.style.size / b.style.size);
+
+export const hasSameStyle = (a, b) =>
+  a.style.isLatin === b.style.isLatin &&
+  compareCase(a, b) === 0 &&
+  Math.abs(compareSize(a, b)) < SIZE_TOLERANCE;

@@ -1,0 +1,79 @@
+import { computeMedian } from '../../../engines/statistics.js';
+import { computeShare, countMatches, getMode } from '../collections.js';
+import {
+  AMBIGUOUS_MARKERS,
+  CURRENCY_EVIDENCE,
+  CURRENCY_MARKERS,
+  SIMPLIFIED_CHARACTERS,
+  THOUSANDS_CURRENCIES,
+  THOUSANDS_LANGUAGES,
+  TRADITIONAL_CHARACTERS,
+} from './currencies.js';
+import { findAmounts } from './findAmounts.js';
+import { getMarkerCurrency, parsePrice } from './parsePrice.js';
+
+const MIN_INTEGER_SHARE = 0.3;
+const PRICE_NOTE = /price|preis|prix|precio|prezzi|preço|prijzen|fiyat|τιμές|harga|giá|单位|單位/iu;
+
+/** Finds a note such as "All prices in euros". */
+const findDeclaredCurrency = (texts) => {
+  const words = texts
+    .filter((text) => PRICE_NOTE.test(text))
+    .flatMap((text) => text.toLowerCase().split(/[\s.,:()]+/));
+  return Object.keys(CURRENCY_MARKERS).find((currency) =>
+    CURRENCY_MARKERS[currency].some((marker) => words.includes(marker)),
+  );
+};
+
+const getScriptCurrency = (text, language) => {
+  if (language === 'ja') return 'JPY';
+  const isSimplified =
+    countMatches(text, SIMPLIFIED_CHARACTERS) > countMatches(text, TRADITIONAL_CHARACTERS);
+  return language === 'zh' && isSimplified ? 'CNY' : null;
+};
+
+const inferCurrency = (amounts, texts, language) => {
+  const markers = amounts.map(({ marker }) => marker).filter(Boolean);
+  const mainMarker = getMode(markers);
+  const candidates = AMBIGUOUS_MARKERS[mainMarker];
+  if (!candidates) return getMarkerCurrency(mainMarker) ?? findDeclaredCurrency(texts) ?? null;
+
+  const pageText = texts.join('\n');
+  const evidence = [
+    ...markers.map(getMarkerCurrency),
+    findDeclaredCurrency(texts),
+    ...candidates.filter((currency) => CURRENCY_EVIDENCE[currency]?.test(pageText)),
+    getScriptCurrency(pageText, language),
+  ];
+  return evidence.find((currency) => candidates.includes(currency)) ?? null;
+};
+
+const findLikelyPrices = (text) =>
+  findAmounts(text).filter(
+    ({ notation, end }) => notation !== 'integer' || !/[\p{L}\d)]/u.test(text.slice(end, end + 4)),
+  );
+
+const getMedianPrice = (amounts, convention) =>
+  computeMedian(amounts, (amount) => Number(parsePrice(amount, convention).price));
+
+/**
+ * Infers how a menu writes its prices from the text of all its lines. `medianPrice` is for
+ * plausibility checks only and is undefined when no price is printed.
+ */
+export const inferConvention = (texts, language) => {
+  const amounts = texts.flatMap(findLikelyPrices);
+  const currency = inferCurrency(amounts, texts, language);
+  const hasMarkers = computeShare(amounts, ({ marker }) => marker) > 0.5;
+  const hasCents = computeShare(amounts, ({ number }) => /\D\d\d$/.test(number)) > 0.5;
+  const usesThousands =
+    THOUSANDS_CURRENCIES.includes(currency) ||
+    (THOUSANDS_LANGUAGES.includes(language) && !hasMarkers && !hasCents);
+  const omitsThousands = usesThousands && getMedianPrice(amounts, { currency }) < 1000;
+  return {
+    currency,
+    omitsThousands,
+    allowsIntegers:
+      computeShare(amounts, ({ notation }) => notation === 'integer') >= MIN_INTEGER_SHARE,
+    medianPrice: getMedianPrice(amounts, { currency, omitsThousands }),
+  };
+};
