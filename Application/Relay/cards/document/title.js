@@ -6,15 +6,23 @@ import { DOCUMENT_KINDS } from './vocabulary/documentKinds.js';
 
 const MAX_HEADING_INDEX = 60;
 const MAX_HEADING_WORD_COUNT = 8;
+const SUBJECT_PREFIX_PATTERN =
+  /^(?:re|subject|betreff|betreft|objet|asunto|oggetto|assunto|onderwerp) ?: ?(.)/i;
+const SALUTATION_PATTERN =
+  /^(?:dear|sehr geehrte|madame|monsieur|estimad|gentile|egregio|exm[oa]|prezad|geachte)/im;
 // A field label such as "Invoice date" or "Contract no." is not a heading.
 const FIELD_LABEL_PATTERN =
   /[:#]|\b(?:date|datum|fecha|data|number|acct|summary|total|to|your|votre)$|\b(?:no|nr)\.?$|^(?:date|fecha|data|total|your|votre)\b/;
 
 const findHeading = (lines) => {
   const candidates = lines.slice(0, MAX_HEADING_INDEX).flatMap((line, index) => {
-    const text = line.text.replace(/ ?(?:\b(?:du|vom|del)|N[or]\.?|[nN][°º.]|#)? ?\S*\d.*$/, '');
+    const text = line.text
+      .replace(SUBJECT_PREFIX_PATTERN, (prefix, initial) => initial.toUpperCase())
+      .replace(/ ?(?:\b(?:du|vom|del)|N[or]\.?|[nN][°º.]|#)? ?\S*\d.*$/, '');
     const foldedText = foldText(text);
     const kind = findFirstRule(foldedText, DOCUMENT_KINDS);
+    // Letters and bills quote a contract number; that does not make them contracts.
+    if (kind?.isContract && text !== line.text && !text.includes(' ')) return [];
     const isHeading =
       kind &&
       /^\p{Lu}.*[^.,]$/u.test(text) &&
@@ -54,8 +62,8 @@ export const identifyDocument = (lines, text) =>
     heading: text.match(/(?<=[Tt]his )(?:[A-Z][a-z]+ ){1,4}(?:Agreement|Contract)/)?.[0],
   };
 
-export const createTitle = ({ heading, kind, parties }) => {
-  const name = heading ?? kind?.name ?? 'Document';
+export const createTitle = ({ heading, kind, parties, text }) => {
+  const name = heading ?? kind?.name ?? (SALUTATION_PATTERN.test(text) ? 'Letter' : 'Document');
   const displayName = name === name.toUpperCase() ? capitalize(name) : name;
   const party = parties[0]?.value ?? '';
   const namesParty = foldText(name).includes(foldText(party.split(' ').slice(0, 2).join(' ')));

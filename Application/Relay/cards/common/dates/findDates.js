@@ -1,6 +1,7 @@
 import { foldPreservingIndexes } from '../foldText.js';
 import { formatIsoDate } from './calendar.js';
 import { MONTH_NUMBERS } from './monthNames.js';
+import { ORDINAL_WORDS, parseOrdinalWord } from './ordinals.js';
 
 const LEAP_YEAR = 2000;
 const TWO_DIGIT_YEAR_PIVOT = 60;
@@ -28,6 +29,7 @@ const DATE_PATTERNS = [
   String.raw`(?<![a-z])${MONTH_NAME} (?<day>\d\d?)(?<year>${FULL_YEAR})${NUMBER_END}`,
   String.raw`${NUMBER_START}${DAY} ?(?=[a-z]{3}[ \d])${MONTH_NAME} ?'?(?<year>[0-3]\d)(?![\d%a-z]|[.,:/]\d)`,
   String.raw`${NUMBER_START}${DAY}\.? ?(?:day of |of |de ?)?${MONTH_NAME}${YEAR_SUFFIX}`,
+  String.raw`(?<![a-z-])(?<ordinal>${ORDINAL_WORDS.join('|').replaceAll('-', '[- ]')}) (?:\(\w{3,4}\) )?(?:day )?of ${MONTH_NAME}${YEAR_SUFFIX}`,
   String.raw`(?<![a-z])${MONTH_NAME} (?:the )?${DAY}(?![.,:/]\d|[%a-z])${YEAR_SUFFIX}`,
 ].map((source) => new RegExp(source, 'g'));
 
@@ -39,10 +41,10 @@ const expandYear = (digits) => {
   return Number(digits) + (Number(digits) < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900);
 };
 
-const parseDayAndMonth = ({ first, second, day, month, monthName }) => {
+const parseDayAndMonth = ({ first, second, day, ordinal, month, monthName }) => {
   if (first === undefined) {
     return {
-      day: Number(day),
+      day: ordinal ? parseOrdinalWord(ordinal) : Number(day),
       month: MONTH_NUMBERS.get(monthName) ?? Number(month),
       isNumeric: false,
       isAmbiguous: false,

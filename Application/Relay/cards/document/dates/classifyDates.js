@@ -7,11 +7,12 @@ import { PRICE_CHANGE_CUE } from '../vocabulary/clauses.js';
 import {
   DATE_ROLE_RULES,
   DEFINED_DATE_PATTERN,
-  DISCOUNT_CUE,
+  PERIOD_BEFORE_PATTERN,
   RANGE_SEPARATOR_PATTERN,
   WEAK_DATE_ROLE_RULES,
 } from '../vocabulary/dateRoles.js';
 import { AGREEMENT_CUE } from '../vocabulary/durations.js';
+import { PREAMBLE_CUE } from '../vocabulary/parties.js';
 import { classifyDeadline } from './classifyDeadline.js';
 
 const MAX_LABEL_DISTANCE = 60;
@@ -31,7 +32,7 @@ const getContextText = (mention) => {
 const refineRole = (role, mention) => {
   const { foldedText } = mention.sentence;
   if (role === 'deadline') return classifyDeadline(mention);
-  if (role === 'due' && hasCue(getTextAfter(mention, 24), DISCOUNT_CUE)) return 'discount';
+  if (role === 'due' && classifyDeadline(mention) === 'discount') return 'discount';
   if (role !== 'start' && role !== 'other') return role;
   if (hasCue(foldedText, PRICE_CHANGE_CUE)) return 'priceChange';
   return hasCue(getContextText(mention), DIRECT_DEBIT_CUE) ? 'debit' : role;
@@ -48,6 +49,7 @@ const classifyPreposition = (role, mention) => {
 };
 
 const classifyByLabel = (mention, inlineLabel) => {
+  if (PERIOD_BEFORE_PATTERN.test(inlineLabel)) return { role: 'other' };
   const definedTerm = getTextAfter(mention, 70).match(DEFINED_DATE_PATTERN)?.[1];
   const labels = [definedTerm ?? inlineLabel, ...getCellLabels(mention)];
   const rule = findRule(labels, DATE_ROLE_RULES, MAX_LABEL_DISTANCE);
@@ -59,9 +61,9 @@ const classifyByLabel = (mention, inlineLabel) => {
 };
 
 const isDateline = (mention) =>
-  mention.role === 'other' &&
-  mention.year !== null &&
   mention.sentence.text.length <= mention.text.length + MAX_DATELINE_EXTRA_LENGTH;
+
+const isInPreamble = ({ sentence }) => hasCue(sentence.foldedText, PREAMBLE_CUE);
 
 /** Adds a `role` (a key of DATE_LABELS, or null) to each date mention. */
 export const classifyDates = (mentions, { isContract }) => {
@@ -84,7 +86,14 @@ export const classifyDates = (mentions, { isContract }) => {
     }
   }
 
-  const dateline = dates.find((date) => date.role === 'issued') ?? dates.find(isDateline);
+  const dateline =
+    dates.find((date) => date.role === 'issued') ??
+    dates.find(
+      (date) =>
+        date.role === 'other' &&
+        date.year &&
+        (isDateline(date) || (isContract && isInPreamble(date))),
+    );
   return dates.map((date) => {
     if (date === dateline) return { ...date, role: 'issued' };
     return date.role === 'issued' ? { ...date, role: 'other' } : date;

@@ -4,7 +4,7 @@ import { getTextAfter, getTextBefore } from '../text/mentions.js';
 import { CANCELLATION_CUE, DISCOUNT_CUE, PAYMENT_CUE, REPLY_CUE } from '../vocabulary/dateRoles.js';
 
 const MAX_CLAUSE_LENGTH = 120;
-const CLAUSE_SEPARATOR_PATTERN = /[,;] | (?:oder|or net) /;
+const CLAUSE_SEPARATOR_PATTERN = /[,;] (?!the |you )| (?:oder|or net) /;
 const ACTION_RULES = [
   { role: 'notice', cue: CANCELLATION_CUE },
   { role: 'reply', cue: REPLY_CUE },

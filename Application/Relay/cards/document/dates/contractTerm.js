@@ -1,14 +1,10 @@
+import { ORDINAL_WORDS, parseOrdinalWord } from '../../common/dates/ordinals.js';
 import { hasCue } from '../text/cues.js';
 import { findMentions, getTextAfter, getTextBefore } from '../text/mentions.js';
-import {
-  AGREEMENT_CUE,
-  ANNIVERSARY_ORDINALS,
-  RENEWAL_CUE,
-  TERM_CUE,
-} from '../vocabulary/durations.js';
+import { AGREEMENT_CUE, RENEWAL_CUE, TERM_CUE } from '../vocabulary/durations.js';
 
 const ANNIVERSARY_PATTERN = new RegExp(
-  String.raw`(?<=(?:until|(?:end|expir|terminat)\w{0,3} on) the )(?:(\d\d?)\w\w|(${ANNIVERSARY_ORDINALS.join('|')})(?: \(\w{3,4}\))?) anniversary`,
+  String.raw`(?<=(?:until|(?:end|expir|terminat)\w{0,3} on) the )(?:(\d\d?)\w\w|(${ORDINAL_WORDS.join('|')})(?: \(\w{3,4}\))?) anniversary`,
   'gi',
 );
 const OTHER_PERIOD_PATTERN =
@@ -19,7 +15,7 @@ const findAnniversaries = (text) =>
     ({ 0: matchedText, 1: digits, 2: ordinal, index }) => ({
       index,
       text: matchedText,
-      count: digits ? Number(digits) : ANNIVERSARY_ORDINALS.indexOf(ordinal.toLowerCase()) + 1,
+      count: digits ? Number(digits) : parseOrdinalWord(ordinal),
       unit: 'years',
       isAnniversary: true,
     }),

@@ -8,6 +8,7 @@ import {
   AMOUNT_RULES,
   PAID_CUE,
   PAID_EXCEPTION_CUE,
+  PAID_LABEL,
   TAX_LABEL,
   TOTAL_LABEL,
 } from '../vocabulary/amounts.js';
@@ -51,6 +52,11 @@ export const findLabelledAmounts = (sentences) => {
 export const findPaidSentence = ({ sentences, lines, amounts }) => {
   const amountDue = amounts.find(({ label }) => label === AMOUNT_DUE_LABEL);
   if (amountDue && !amountDue.isPositive) return amountDue.sentence;
+
+  const [total, paid] = [TOTAL_LABEL, PAID_LABEL].map((name) =>
+    amounts.find(({ label }) => label === name),
+  );
+  if (!amountDue && paid && paid.text === total?.text) return paid.sentence;
 
   // "Already paid   40.00" is a row of a calculation, not a status.
   const rowLabels = new Set(

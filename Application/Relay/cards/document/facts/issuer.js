@@ -2,8 +2,11 @@ import { maxBy, median } from 'es-toolkit';
 import { foldText } from '../../common/foldText.js';
 import { createSource } from '../../common/source.js';
 import { findFirstRule, hasCue } from '../text/cues.js';
+import { AMOUNT_RULES } from '../vocabulary/amounts.js';
+import { DATE_ROLE_RULES } from '../vocabulary/dateRoles.js';
 import { DOCUMENT_KINDS } from '../vocabulary/documentKinds.js';
 import { LEGAL_FORM, ORGANIZATION_CUE, RECIPIENT_CUE, SENDER_CUE } from '../vocabulary/parties.js';
+import { REFERENCE_RULES } from '../vocabulary/references.js';
 import { PROPER_NAME } from './names.js';
 
 const MAX_LINE_COUNT = 300;
@@ -16,7 +19,21 @@ const PROPER_NAME_PATTERN = new RegExp(PROPER_NAME, 'gu');
 const DOMAIN_PATTERN =
   /(?<![a-z\d-])([a-z\d-]{4,40})\.(?:com|org|net|gov|co|de|fr|es|it|pt|nl|be|at|ch|eu)\b/g;
 
+const LABEL_RULES = [
+  ...DOCUMENT_KINDS,
+  ...AMOUNT_RULES,
+  ...DATE_ROLE_RULES,
+  ...REFERENCE_RULES,
+  { cue: SENDER_CUE },
+];
+
 const removeSeparators = (text) => foldText(text).replace(/[^\p{L}\d]/gu, '');
+
+const isLabel = (foldedText) => {
+  if (hasCue(foldedText, ORGANIZATION_CUE) && !findFirstRule(foldedText, DOCUMENT_KINDS))
+    return false;
+  return findFirstRule(foldedText, LABEL_RULES) !== undefined;
+};
 
 /** Returns the company that `text` names, or `text` up to its address when it looks like a name. */
 const extractName = (text) => {
@@ -30,11 +47,13 @@ const extractName = (text) => {
     name.match(PROPER_NAME_PATTERN)?.[0] === name &&
     !/\d/.test(name) &&
     !/, [A-Z]{2} \d/.test(text.slice(name.length, name.length + 6));
-  return isName && !findFirstRule(foldText(name), DOCUMENT_KINDS) ? name : null;
+  return isName && !isLabel(foldText(name)) ? name : null;
 };
 
 const hasCueNearby = (line, cue) =>
-  [line, line.above, line.above?.above].some((other) => other && hasCue(foldText(other.text), cue));
+  [line, line.left]
+    .flatMap((cell) => [cell, cell?.above, cell?.above?.above])
+    .some((other) => other && hasCue(foldText(other.text), cue));
 
 const scoreCandidate = ({ line, name, index }, { pageText, domains, medianHeight }) => {
   const key = removeSeparators(name);

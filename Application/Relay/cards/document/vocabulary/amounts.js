@@ -3,6 +3,7 @@ import { compileCue } from '../text/cues.js';
 export const AMOUNT_DUE_LABEL = 'Amount due';
 export const MINIMUM_PAYMENT_LABEL = 'Minimum payment';
 export const OVERDUE_LABEL = 'Overdue';
+export const PAID_LABEL = 'Paid';
 export const TAX_LABEL = 'Tax';
 export const TOTAL_LABEL = 'Total';
 
@@ -75,7 +76,7 @@ export const AMOUNT_RULES = [
     ),
   },
   {
-    label: 'Paid',
+    label: PAID_LABEL,
     priority: 7,
     cue: compileCue(
       '(amount|total|already) paid|payments? received|anzahlung*|bereits (be|ge)zahlt|deja (regle|paye)|acompte|acconto|reeds betaald',

@@ -15,7 +15,7 @@ export const CANCELLATION_CUE = compileCue(
 );
 
 export const DISCOUNT_CUE = compileCue(
-  '(?<!(no|without|ohne|sans|sin|senza|sem|zonder) )(discount|skonto|escompte|descuento|sconto|desconto|korting)',
+  '(?<!(no|without|ohne|sans|sin|senza|sem|zonder) )(discount|reduced|skonto|escompte|descuento|sconto|desconto|korting)',
 );
 
 /** Display order and label of each role. */
@@ -67,7 +67,7 @@ export const DATE_ROLE_RULES = [
   {
     role: 'appointment',
     cue: compileCue(
-      'appointment( date)?|hearing( date)?|court date|scheduled|appear|interview|inspection|be held|takes? place|check-in|termin|rendez-vous|audience|convoque*|cita|appuntamento|udienza|consulta|afspraak|zitting',
+      'appointment( date)?|hearing( date)?|court date|scheduled|appear|interview|inspection|be held|will visit|takes? place|check-in|termin|rendez-vous|audience|convoque*|cita|appuntamento|udienza|consulta|afspraak|zitting',
     ),
   },
   {
@@ -125,7 +125,7 @@ export const DATE_ROLE_RULES = [
     role: 'issued',
     cue: compileCue(
       '(invoice|bill*|statement|issue|notice|letter) date|date of (issue|invoice|(this )?notice)|date (issued|mailed)|issued|dated|(is|agreement|lease|contract)\\W{0,3} (made|executed|signed)|entered into',
-      "(rechnungs|ausstellungs|beleg|factuur )datum|(rechnung|bescheid)~vom|date (de (la )?factur*|d'emission)|facture~du|fecha de (la )?(emision|factura|expedicion)|data (de emissao|da fatura|fattura|(di )?emissione)|fattura~del",
+      "(rechnungs|ausstellungs|beleg|factuur )datum|(*rechnung|*bescheid|gutschrift)~vom|date (de (la )?factur*|d'emission)|facture~du|fecha de (la )?(emision|factura|expedicion)|data (de emissao|da fatura|fattura|(di )?emissione)|fattura~del",
     ),
   },
 ];
@@ -148,6 +148,10 @@ export const WEAK_DATE_ROLE_RULES = [
 
 export const RANGE_SEPARATOR_PATTERN =
   /^[ ,]*(?:[-–—]|to|through|thru|until|bis(?: zum)?|au?|al|hasta(?: el)?|ate|t\/m|tot(?: en met)?) ?$/;
+
+/** In "two months before 1 May" the date is the anchor of a deadline, not the deadline. */
+export const PERIOD_BEFORE_PATTERN =
+  /(?:days?|weeks?|months?|jours|mois|dias|meses|dagen|maand(?:en)?) (?:before|prior to|avant|antes|voor)\b[a-z ]{0,8}$/;
 
 export const RECURRENCE_PATTERN =
   /^\W*(?:(?:of|in) )?(?:each|every|any|annually|jede|eines jeden|de chaque|de cada|di ogni|van (?:elk|ieder))/;

@@ -39,19 +39,6 @@ export const DURATION_UNITS = {
 export const BUSINESS_DAY_WORDS =
   'business|working|werk|arbeits|ouvres|ouvrables|habiles|laborables|lavorativi|uteis';
 
-export const ANNIVERSARY_ORDINALS = [
-  'first',
-  'second',
-  'third',
-  'fourth',
-  'fifth',
-  'sixth',
-  'seventh',
-  'eighth',
-  'ninth',
-  'tenth',
-];
-
 /** Text that ends directly before a period counted forwards. */
 export const WITHIN_PATTERN =
   /(?:within|(?:no|not) later than|due(?: in)?|you have|net|terms?|innerhalb(?: von)?|binnen|zahlungsziel|zahlbar(?: in)?|sous|dans (?:les|un delai d[e'])|(?:paiement|payable|reglement|echeance|pago|pagamento)(?: a)?|plazo(?: maximo)? de|dentro de(?: los)?|entro|prazo(?: maximo)? de|betalingstermijn)\W{0,3}$/;
@@ -62,7 +49,7 @@ export const BEFORE_PATTERN =
 export const NOTICE_PERIOD_PATTERN = /^\W{0,2}s? ?(?:prior |advance |written )*notice/;
 
 export const AFTER_PATTERN =
-  /^\W{0,3}(?:net(?:to)? )?(?:of|after|from|following|nach|ab|a compter|suivant|apres|a partir|desde|siguientes|contados|dalla|dal|apos|a contar|na|vanaf)\b/;
+  /^\W{0,3}(?:net(?:to)? )?(?:of|after|from|following|beginning|nach|ab|a compter|suivant|apres|a partir|desde|siguientes|contados|dalla|dal|apos|a contar|na|vanaf)\b/;
 
 /** Events that a period is counted from. `role` is null when the document cannot date the event. */
 export const ANCHOR_RULES = [

@@ -5,7 +5,7 @@ export const LEGAL_FORM = String.raw`(?:Inc|INC|Corp|CORP|Ltd|LTD|Ltda|Lda)\b\.?
 
 export const ORGANIZATION_CUE = compileCue(
   'bank|group|company|council|court|department|office of|agency|authority|university|school|hospital|clinic|insurance|utilities|energy|water|services?|association|(city|county) of',
-  '*versicherung*|stadtwerke|finanzamt|*kasse|*gericht|*verwaltung|banque|assurances?|mairie|caisse|banco|seguros|ayuntamiento|agencia|banca|comune|agenzia|camara|gemeente|belastingdienst',
+  '*versicherung*|stadtwerke|finanzamt|*kasse|*gericht|*verwaltung|banque|mutuelle|assurances?|mairie|caisse|banco|seguros|ayuntamiento|agencia|banca|comune|agenzia|camara|gemeente|belastingdienst',
 );
 
 export const RECIPIENT_CUE = compileCue(
@@ -26,6 +26,8 @@ export const PARTY_CONJUNCTIONS = {
   tra: 'e',
   tussen: 'en',
 };
+
+export const PREAMBLE_CUE = compileCue('by and (between|among)|(made|entered into)~between');
 
 export const PARTY_ROLE_RULES = [
   {

@@ -68,7 +68,7 @@ export const REFERENCE_RULES = [
       'vat|tax|gst|(tele)?phone|tel|fax|company|registration|routing|item|meter|steuer|ust(-?id)?|telefon|artikel|tva( client)?|iva|btw|kvk|exhibit|amendment|suite|box',
     ),
   },
-  { label: 'Document number', cue: compileCue(`^${NUMBER}`) },
+  { label: 'Number', cue: compileCue(`^${NUMBER}`) },
 ];
 
 export const PHONE_CUE = compileCue(
