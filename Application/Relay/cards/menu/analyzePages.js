@@ -1,3 +1,4 @@
+import { convertChineseScript, detectChineseScript } from './chineseScript.js';
 import { assignRoles } from './entries/assignRoles.js';
 import { groupEntries } from './entries/groupEntries.js';
 import { attachPrices } from './layout/attachPrices.js';
@@ -7,11 +8,15 @@ import { normalizeText } from './layout/normalizeText.js';
 import { applyLegend } from './legend/applyLegend.js';
 import { inferConvention } from './prices/inferConvention.js';
 
-const normalizePage = (page, language) => ({
-  ...page,
-  language,
-  lines: page.lines.map((line) => ({ ...line, text: normalizeText(line.text) })),
-});
+const normalizePage = (page, language) => {
+  const script =
+    language === 'zh' && detectChineseScript(page.lines.map(({ text }) => text).join(''));
+  const lines = page.lines.map((line) => ({
+    ...line,
+    text: normalizeText(script ? convertChineseScript(line.text, script) : line.text),
+  }));
+  return { ...page, language, lines };
+};
 
 const analyzePage = (page, convention) => {
   const cells = buildCells(page, convention);

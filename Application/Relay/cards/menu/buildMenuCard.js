@@ -35,7 +35,7 @@ const removeDuplicates = (items) => {
   const itemsByKey = new Map();
   for (const item of items) {
     const name = item.name.toLowerCase();
-    const key = JSON.stringify([name, item.price, item.description]);
+    const key = JSON.stringify([name, item.price, item.description, item.heading]);
     if ((item.price || !pricedNames.has(name)) && !itemsByKey.has(key)) itemsByKey.set(key, item);
   }
   return [...itemsByKey.values()];

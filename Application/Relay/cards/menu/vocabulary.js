@@ -17,20 +17,22 @@ const CONNECTORS = `with, w/, w\\., and, or, of, in, on, over, mit, und, oder, a
   do, da, ao, met, van, op, ve, ile, με, και, dan, dengan, với, và`;
 
 export const CONNECTOR = compileWhole(`${CONNECTORS}, the, a, la, le, los, las, for, to, n`);
-export const LEADING_CONNECTOR = compilePrefix(`${CONNECTORS}, served, topped, choice, your choice,
-  comes, includes?, contains?, made, dazu, serviert, servie?s?, servid[oa]s?, acompa\\p{L}+,
-  accompagn\\p{L}+, servit[oaie], geserveerd, disajikan, 配, 含, 附, 内含`);
+export const LEADING_CONNECTOR = compilePrefix(CONNECTORS);
+export const DESCRIPTION_OPENING =
+  compilePrefix(`served, serves, topped, choose, your choice, comes,
+  includes?, contains?, made, ask, dazu, serviert, servie?s?, servid[oa]s?, acompa\\p{L}+,
+  accompagn\\p{L}+, servit[oaie], geserveerd, disajikan, 含, 附, 内含`);
 export const TRAILING_CONNECTOR = new RegExp(`(?:[,&+、，]| ${joinWords(CONNECTORS)})$`, 'iu');
 
 /** Opens a surcharge, whose price is not the price of a dish. */
 export const ADD_ON =
   compileSearch(`add, add-ons?, additional, substitute, sub, upgrade, supplement,
-  suppl[eé]ment\\p{L}*, suplemento, aufpreis, aggiunta, adicional, toeslag, tambah, thêm, 另加, 加收,
+  suppl[eé]ment\\p{L}*, suplemento, aufpreis, aggiunta, adicional, toeslag, tambah, thêm, 另加, [大中][碗份杯]加, 加收,
   升级, 升級, 추가`);
 
 const SIZES = `s, m, l, xl, sm, sml, md, med, lg, lge, reg, small, medium, large, regular, mini, half,
   full, whole, single, double, cup, bowl, glass, bottle, pint, pitcher, carafe, slice, hot, iced?,
-  cold, klein, mittel, gro(?:ß|ss), glas, flasche, petite?, moyenne?, grande?, verre, bouteille,
+  cold, lrg, each, per person, klein, mittel, gro(?:ß|ss), glas, flasche, petite?, moyenne?, grande?, verre, bouteille,
   peque[nñ][oa], median[oa], m[eé]di[oa], tapa, ración, copa, botella, piccol[oa], calice, bottiglia,
   dose, meia dose, groot, fles, küçük, orta, büyük, kecil, besar, panas, sejuk, nhỏ, vừa, lớn,
   μικρ[όή], μεγάλ[οη], [大中小半][份碗杯盘盤锅鍋盛]?, 並盛?, [대중소], เล็ก, กลาง, ใหญ่, ธรรมดา, พิเศษ, ร้อน,
@@ -38,6 +40,14 @@ const SIZES = `s, m, l, xl, sm, sml, md, med, lg, lge, reg, small, medium, large
 
 export const SIZE_LABEL = new RegExp(`^${joinWords(SIZES)}(?: ${joinWords(SIZES)}){0,3}$`, 'iu');
 export const TRAILING_SIZE_LABEL = new RegExp(`${WORD_START}${joinWords(SIZES)}[ .:]{0,3}$`, 'iu');
+
+const PROTEINS = `chicken, beef, pork, lamb, goat, duck, shrimps?, prawns?, fish, salmon, seafood, steak,
+  tofu, paneer, veg, veggies?, vegetables?`;
+
+/** Labels one of several prices of a dish: "Chicken 12 / Beef 14". */
+export const PROTEIN_LABEL = compileWhole(
+  `${joinWords(PROTEINS)}(?: (?:or )?${joinWords(PROTEINS)})*`,
+);
 
 /** Printed in place of a price. */
 export const MARKET_PRICE =

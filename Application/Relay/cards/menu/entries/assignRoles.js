@@ -1,9 +1,10 @@
 import { countWords } from '../../common/phrases.js';
 import { computeShare } from '../collections.js';
+import { getPitch } from '../layout/geometry.js';
 import { isSizeLabel } from '../layout/splitLine.js';
 import { compareCase, compareSize, hasSameStyle } from '../layout/textStyle.js';
 import { measureFoodShare } from '../lexicon/measureFoodShare.js';
-import { ADD_ON, LEADING_CONNECTOR, MENU_TITLE } from '../vocabulary.js';
+import { ADD_ON, DESCRIPTION_OPENING, LEADING_CONNECTOR, MENU_TITLE } from '../vocabulary.js';
 import { getEntryCells, hasPrice, learnNameStyle } from './groupEntries.js';
 import { splitName } from './splitName.js';
 
@@ -16,25 +17,49 @@ const isMoreProminent = (cell, other) =>
     compareCase(cell, other) > 0 &&
     compareSize(cell, other) > -0.1);
 
+/** A heading such as "Toppings 0.50" prices the list below it. */
+const isPricedHeading = (entry, heading, standsOut) => {
+  const leadsUnpricedList = [entry.entryBelow, entry.entryBelow.entryBelow].every(
+    (other) => other && !hasPrice(other),
+  );
+  const hasOnlyOptions = getEntryCells(entry).every((cell) => cell.isOption || !cell.priceCells);
+  return (
+    leadsUnpricedList && (heading ? standsOut || !heading.isAlsoDish : standsOut && hasOnlyOptions)
+  );
+};
+
 const isHeading = (entry, { getNameShare }) => {
-  const [head] = entry.nameCells;
-  const heading = entry.nameCells.length === 1 && head.heading;
-  const nextHead = entry.entryBelow?.nameCells[0];
-  const standsOut = nextHead && isMoreProminent(head, nextHead);
-  if (hasPrice(entry)) {
-    const leadsUnpricedList = [entry.entryBelow, entry.entryBelow?.entryBelow].every(
-      (other) => other && !hasPrice(other),
+  const { nameCells, entryAbove, entryBelow, cellAbove } = entry;
+  const [head] = nameCells;
+  const heading = nameCells.length === 1 && head.heading;
+  if (!entryBelow) return heading && !heading.isAlsoDish && !hasPrice(entry);
+
+  const [nextHead] = entryBelow.nameCells;
+  if (head.hasItemNumber && nextHead.hasItemNumber) return false;
+  const standsOut = isMoreProminent(head, nextHead);
+  if (hasPrice(entry)) return isPricedHeading(entry, heading, standsOut);
+  if (/[:：】]$/.test(head.text)) return true;
+
+  // A heading is closer to the section below it than to the one above.
+  const spacingRatio = getPitch(cellAbove, head) / getPitch(getEntryCells(entry).at(-1), nextHead);
+  if (!heading)
+    return (
+      standsOut &&
+      getNameShare(head) < getNameShare(nextHead) &&
+      (spacingRatio > 1.1 || entry.foodShare < 0.8)
     );
-    return leadsUnpricedList && heading && (standsOut || !heading.isAlsoDish);
-  }
-  if (heading) return !heading.isAlsoDish || standsOut || (nextHead && hasPrice(entry.entryBelow));
-  return /[:：]$/.test(head.text) || (standsOut && getNameShare(head) < getNameShare(nextHead));
+  if (!heading.isAlsoDish) return spacingRatio > 0.5 || entryAbove.role !== 'dish';
+  if (standsOut || hasPrice(entryBelow))
+    return spacingRatio > 1.05 || (standsOut && hasPrice(entryBelow));
+  return spacingRatio > 1.3 && entryAbove?.role === 'dish' && entry.detailCells.length === 0;
 };
 
 const isPlausibleName = ({ name }) =>
   /\p{Lo}.*\p{L}|\p{L}.?\p{L}|^\d{4}$/u.test(name) &&
   countWords(name) <= MAX_NAME_WORD_COUNT &&
   !isSizeLabel(name) &&
+  !/^[(（][^)）]*[)）]$/.test(name) &&
+  !DESCRIPTION_OPENING.test(name) &&
   name.search(ADD_ON) !== 0;
 
 const isUnpricedDish = (entry, { getNameShare, pricedShare }) => {

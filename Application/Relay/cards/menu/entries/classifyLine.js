@@ -1,19 +1,21 @@
 import { clamp } from '../../../engines/statistics.js';
-import { getBottom, getCenterY } from '../layout/geometry.js';
-import { isSizeLabel } from '../layout/splitLine.js';
+import { getBottom, getPitch } from '../layout/geometry.js';
 import { compareCase, compareSize, hasSameStyle } from '../layout/textStyle.js';
-import { ADD_ON, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
+import { DESCRIPTION_OPENING, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
 
 // In multiples of the text height.
 const MAX_DETAIL_GAP = 1.8;
 const MAX_WRAP_GAP = 0.8;
 const MAX_WRAP_PITCH_RATIO = 0.82;
 const MAX_NAME_LINE_COUNT = 4;
+const MIN_WRAPPED_LENGTH = 7;
+
+const DETAIL_THRESHOLD = 1.6;
+const WRAP_SCORE = 2.5;
+const CERTAIN_SCORE = 5;
 
 const isPriced = (cell) => Boolean(cell.priceCells);
 const hasListMarker = (cell) => cell.hasItemNumber || cell.hasBullet;
-const getPitch = (upper, lower) =>
-  upper && lower ? getCenterY(lower) - getCenterY(upper) : Infinity;
 
 const getGap = (upper, lower) => {
   const pricesBetween = upper.priceSide === 'above' ? upper.priceCells : [];
@@ -23,30 +25,50 @@ const getGap = (upper, lower) => {
 
 /** A line wraps only when the next word would not have fitted on it. */
 const isFullLine = (line, cell, neighbors) => {
+  if (!line.style.isLatin && line.text.length < MIN_WRAPPED_LENGTH) return false;
   const peers = neighbors.filter((other) => hasSameStyle(line, other));
   const columnWidth = Math.max(...peers.map(({ box }) => box.width));
   const firstWordWidth = (cell.box.width * (cell.text.split(' ')[0].length + 1)) / cell.text.length;
   return line.box.width + firstWordWidth > 0.85 * columnWidth;
 };
 
-const isWrappedName = (cell, entry, { next, neighbors }) => {
-  const [head] = entry.nameCells;
-  const previous = entry.nameCells.at(-1);
-  if (entry.detailCells.length > 0 || entry.nameCells.length >= MAX_NAME_LINE_COUNT) return false;
-  if (hasListMarker(cell) || previous.priceSide === 'above') return false;
-  if (isPriced(cell) && entry.nameCells.some(isPriced)) return false;
-  if (getGap(previous, cell) > MAX_WRAP_GAP || /^[(（]/.test(cell.text)) return false;
-  if (TRAILING_CONNECTOR.test(previous.text)) return Math.abs(compareSize(previous, cell)) < 0.25;
-  if (!hasSameStyle(previous, cell) || !isFullLine(previous, cell, neighbors)) return false;
-  if (head.hasItemNumber && next?.hasItemNumber) return true;
-  if (isPriced(cell) && LEADING_CONNECTOR.test(cell.text)) return true;
+const canExtendName = (cell, { nameCells, detailCells }) => {
+  const previous = nameCells.at(-1);
+  return (
+    detailCells.length === 0 &&
+    nameCells.length < MAX_NAME_LINE_COUNT &&
+    !(isPriced(cell) && nameCells.some(isPriced)) &&
+    previous.priceSide !== 'above' &&
+    getGap(previous, cell) <= MAX_WRAP_GAP &&
+    !cell.hasItemNumber &&
+    !/[:：]$/.test(previous.text) &&
+    !/^[(（]/.test(cell.text) &&
+    !DESCRIPTION_OPENING.test(cell.text)
+  );
+};
 
+/** The lines of one name are closer to each other than to the names around them. */
+const isTightlySpaced = (cell, { nameCells, cellAbove }, next) => {
+  const [head] = nameCells;
   const startsNextName = next && hasSameStyle(cell, next) && (isPriced(next) || !isPriced(head));
   const outerPitch = Math.min(
-    getPitch(entry.cellAbove, head),
+    getPitch(cellAbove, head),
     startsNextName ? getPitch(cell, next) : Infinity,
   );
-  return getPitch(previous, cell) < MAX_WRAP_PITCH_RATIO * outerPitch;
+  return getPitch(nameCells.at(-1), cell) < MAX_WRAP_PITCH_RATIO * outerPitch;
+};
+
+const isWrappedName = (cell, entry, { following: [next], neighbors, hasUnstyledDetails }) => {
+  const previous = entry.nameCells.at(-1);
+  if (!canExtendName(cell, entry)) return false;
+  if (TRAILING_CONNECTOR.test(previous.text)) return Math.abs(compareSize(previous, cell)) < 0.25;
+  if (cell.hasBullet || !entry.nameCells.some((line) => hasSameStyle(line, cell))) return false;
+  if (hasUnstyledDetails || !isFullLine(previous, cell, neighbors)) return false;
+  return (
+    (entry.nameCells[0].hasItemNumber && next?.hasItemNumber) ||
+    (isPriced(cell) && LEADING_CONNECTOR.test(cell.text)) ||
+    (previous.proseScore < 2 && isTightlySpaced(cell, entry, next))
+  );
 };
 
 const scoreStyle = (cell, head, previous) => {
@@ -64,9 +86,11 @@ const scoreWording = (cell, head, previous) =>
   clamp(cell.proseScore - head.proseScore, -1, 2.5) +
   (TRAILING_CONNECTOR.test(previous.text) ? 2.5 : 0) +
   (cell.hasItemNumber && head.hasItemNumber ? -5 : 0) +
-  (cell.hasBullet && head.hasBullet ? -1.5 : 0) +
+  (cell.hasBullet && head.hasBullet ? -3 : 0) +
   (hasListMarker(head) && !hasListMarker(cell) && !isPriced(cell) ? 1 : 0) +
-  (cell.heading && !cell.heading.isAlsoDish && cell.style.letterCase !== 'lower' ? -2 : 0);
+  (cell.heading && !cell.heading.isAlsoDish && !isPriced(cell) && cell.style.letterCase !== 'lower'
+    ? -2
+    : 0);
 
 const scorePrices = (cell, entry) => {
   const entryHasPrice = [...entry.nameCells, ...entry.detailCells].some(isPriced);
@@ -83,27 +107,59 @@ const scoreSpacing = (cell, entry, previous, next) => {
   return clamp(2 * (outerGap - gap), -1, 1) - Math.max(0, gap - 0.6);
 };
 
+/** Under a heading, dishes follow each other. Under a name, the next name comes first. */
+const startsList = (cell, head, following) => {
+  const isPeer = (other) =>
+    other && hasSameStyle(cell, other) && isPriced(other) === isPriced(cell);
+  if (!isPriced(cell)) {
+    return [cell, following[0], following[1]].every(
+      (other) => isPeer(other) && other.proseScore < 0.5,
+    );
+  }
+  const nextPricedIndex = following.findIndex(isPriced);
+  return (
+    isPeer(following[nextPricedIndex]) &&
+    !following.slice(0, nextPricedIndex).some((other) => hasSameStyle(head, other))
+  );
+};
+
+/** Negative when `head` is more likely a section heading than the name of a dish. */
+const scoreHierarchy = (cell, head, { following, getNameShare }) => {
+  const nameShareDifference = 8 * (getNameShare(head) - getNameShare(cell));
+  const isProse = cell.proseScore >= 1.5;
+  const isKnownHeading = head.heading && !isProse;
+  if (isPriced(head)) {
+    const pricesSection = isKnownHeading && startsList(cell, head, following);
+    return clamp(nameShareDifference, -1, 0.5) + (pricesSection ? -8 : 0);
+  }
+  return (
+    clamp(nameShareDifference, isProse ? -1 : -7, 0.5) +
+    (startsList(cell, head, following) ? -5 : 0) +
+    (isKnownHeading && !head.heading.isAlsoDish ? -5 : 0)
+  );
+};
+
 /**
- * Decides whether `cell` continues the name of the entry above it ("name"), describes that entry
- * ("detail") or starts another ("entry"). `getNameShare` gives the fraction of the page's dish names
- * that have the style of a cell.
+ * Scores `cell` as the next line of `entry`; a positive score favors it over starting a new entry.
+ * `isName` tells a wrapped name from a description. `context` holds the page's style, the next
+ * cells of the stack (`following`) and the cells around it (`neighbors`).
  */
-export const classifyLine = (cell, entry, { next, neighbors, getNameShare }) => {
+export const classifyLine = (cell, entry, context) => {
   const [head] = entry.nameCells;
   const previous = entry.detailCells.at(-1) ?? entry.nameCells.at(-1);
-  if (getGap(previous, cell) > MAX_DETAIL_GAP) return 'entry';
-  if (cell.isNotice && !head.isNotice) return 'entry';
-  if (isSizeLabel(cell.text) || ADD_ON.test(cell.text)) return 'detail';
+  if (getGap(previous, cell) > MAX_DETAIL_GAP || (cell.isNotice && !head.isNotice)) {
+    return { score: -Infinity };
+  }
+  if (cell.isOption) return { score: CERTAIN_SCORE };
 
-  const isUnderHeading = head.heading && !head.heading.isAlsoDish && !isPriced(head);
-  if (isUnderHeading && entry.nameCells.length === 1) return 'entry';
-  if (isWrappedName(cell, entry, { next, neighbors })) return 'name';
-
-  const score =
+  const detailScore =
     scoreStyle(cell, head, previous) +
     scoreWording(cell, head, previous) +
     scorePrices(cell, entry) +
-    scoreSpacing(cell, entry, previous, next) +
-    clamp(8 * (getNameShare(head) - getNameShare(cell)), isPriced(head) ? -1 : -7, 0.5);
-  return score > 1.6 ? 'detail' : 'entry';
+    scoreSpacing(cell, entry, previous, context.following[0]) +
+    scoreHierarchy(cell, head, context) -
+    DETAIL_THRESHOLD;
+  return isWrappedName(cell, entry, context)
+    ? { isName: true, score: Math.max(WRAP_SCORE, detailScore) }
+    : { score: detailScore };
 };

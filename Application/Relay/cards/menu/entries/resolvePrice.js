@@ -25,9 +25,9 @@ export const resolvePrice = (entry, pageWideEntry) => {
   const priceCell = (ownCell ?? sharedCell)?.priceCells[0];
   if (!priceCell) return { price: null, currency: null, lowConfidence: false };
 
-  if (priceCell.lines[0].confidence < MIN_PRICE_CONFIDENCE) {
+  const [{ price, currency, isImplausible, isRepaired }] = priceCell.prices;
+  if (isImplausible || priceCell.lines[0].confidence < MIN_PRICE_CONFIDENCE) {
     return { price: null, currency: null, lowConfidence: true };
   }
-  const [{ price, currency }] = priceCell.prices;
-  return { price, currency, lowConfidence: !ownCell };
+  return { price, currency, lowConfidence: Boolean(isRepaired) || !ownCell };
 };

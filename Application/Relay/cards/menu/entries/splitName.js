@@ -5,9 +5,9 @@ const MAX_NAME_WORD_COUNT = 16;
 
 const DESCRIPTION_BOUNDARIES = [
   // A dash or a bar: "Ribeye – with pepper sauce".
-  /(?<=[\p{L})"”]) ?(?:[–—|]|(?<= )-|-(?= ))(?= ?[\p{L}\d]\S* \S)/u,
+  /(?<=[\p{L})"”*]) ?(?:[–—|]|(?<= )-|-(?= ))(?= ?[\p{L}\d]\S* \S)/u,
   // Upper case followed by lower case: "RIBEYE with pepper sauce".
-  /(?<=^\P{Ll}{0,80}\p{Lu}{3}\P{L}{0,6}) (?=\p{Lu}?\p{Ll}\S* (?:\S+ )?\p{Ll}|(?:\d+ )?\p{Ll}\S* \S)/u,
+  /(?<=^\P{Ll}{0,80}\p{Lu}{3}[^\p{L}\d]{0,3}(?:\(\d{1,2}\))?) (?=\p{Lu}?\p{Ll}\S* (?:\S+ )?\p{Ll}|\p{Ll}\S* \p{Lu}?\p{Ll})/u,
   // Another script followed by its English translation.
   /(?<=^\P{Script=Latin}{0,60}[^\P{L}\p{Script=Latin}]\p{M}?\)?)[ /]{0,3}(?=\(?[A-Za-z]{3}[ -~]{3,}$)/u,
 ];

@@ -54,10 +54,10 @@ const getTransitionCost = (previous, link) => {
  * Chooses one link per price with the Viterbi algorithm. Consecutive prices prefer the same side
  * and vertical offset, so a column stays aligned where perspective shifts it against its names.
  */
-const alignColumn = (column, searchCells) => {
+const alignColumn = (column, searchCells, usualSide) => {
   let paths = [{ cost: 0 }];
   for (const price of column) {
-    const links = findPriceLinks(price, searchCells)
+    const links = findPriceLinks(price, searchCells, usualSide)
       .sort((a, b) => a.cost - b.cost)
       .slice(0, MAX_LINK_COUNT);
     paths = [...links, NO_LINK].map((link) => {
@@ -85,8 +85,11 @@ export const attachPrices = (cells) => {
     .sort((a, b) => a.x - b.x);
 
   const ownersByPrice = new Map();
+  const sideCounts = { left: 0, right: 0, above: 0 };
   for (const { column } of columns) {
-    for (const { price, cell, side } of alignColumn(column, searchCells)) {
+    const usualSide = sideCounts.right > sideCounts.left + 2 ? 'right' : 'left';
+    for (const { price, cell, side } of alignColumn(column, searchCells, usualSide)) {
+      sideCounts[side] += 1;
       const owner = cell.prices ? ownersByPrice.get(cell) : cell;
       if (!owner) continue;
       ownersByPrice.set(price, owner);

@@ -1,7 +1,7 @@
 import { mergeBoxes } from '../../common/source.js';
 import { findMinimum } from '../collections.js';
 import { recognizeHeading } from '../lexicon/recognizeHeading.js';
-import { DIET_CODE, NOTICE_PATTERNS } from '../vocabulary.js';
+import { ADD_ON, DIET_CODE, NOTICE_PATTERNS } from '../vocabulary.js';
 import {
   createCellSearch,
   extendBox,
@@ -12,7 +12,8 @@ import {
 } from './geometry.js';
 import { orientLines } from './orientLines.js';
 import { scoreProse } from './scoreProse.js';
-import { splitLine } from './splitLine.js';
+import { isSizeLabel, splitLine } from './splitLine.js';
+import { splitLeadingNumbers } from './splitLeadingNumbers.js';
 import { measureStyle } from './textStyle.js';
 
 // In multiples of the text height.
@@ -80,6 +81,7 @@ const describeText = (cell, language) => {
   return {
     ...cell,
     text,
+    isOption: cell.isOption || isSizeLabel(text) || ADD_ON.test(text.slice(0, 14)),
     hasBullet: unbulleted !== cell.text,
     hasItemNumber: text !== unbulleted,
     style,
@@ -92,7 +94,8 @@ const describeText = (cell, language) => {
 /** Converts a page to text cells, which have a `style`, and price cells, which have `prices`. */
 export const buildCells = (page, convention) => {
   const fragments = orientLines(page).flatMap((line) => splitLine(line, convention));
-  return joinFragments(fragments.filter((cell) => !isIcon(cell))).map((cell) =>
-    cell.prices ? cell : describeText(cell, page.language),
-  );
+  return splitLeadingNumbers(
+    joinFragments(fragments.filter((cell) => !isIcon(cell))),
+    convention,
+  ).map((cell) => (cell.prices ? cell : describeText(cell, page.language)));
 };

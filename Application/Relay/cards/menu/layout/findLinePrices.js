@@ -1,6 +1,6 @@
 import { findAmounts } from '../prices/findAmounts.js';
 import { parsePrice } from '../prices/parsePrice.js';
-import { MARKET_PRICE } from '../vocabulary.js';
+import { ADD_ON, MARKET_PRICE } from '../vocabulary.js';
 
 // An unmarked number this many times larger than the median price is a vintage or a code.
 const MAX_UNMARKED_RATIO = 25;
@@ -25,7 +25,10 @@ const isParenthesized = (text, { start }) =>
     text.slice(Math.max(0, start - 40), start),
   );
 
-const isSurcharge = (text, { start }) => /\+ ?$/.test(text.slice(Math.max(0, start - 2), start));
+const isSurcharge = (text, { start }) => {
+  const before = text.slice(Math.max(0, start - 100), start);
+  return /\+ ?$/.test(before) || ADD_ON.test(before);
+};
 
 const isPrice = (text, amount, convention) => {
   if (Number(amount.price) === 0 || isSurcharge(text, amount)) return false;
@@ -40,6 +43,21 @@ const isPrice = (text, amount, convention) => {
   return amount.notation === 'decimal' || isDelimitedInteger(text, amount, convention);
 };
 
+/**
+ * Among whole prices, ".15" starts with the last dot of a leader. Among prices with cents, "650" has
+ * lost its decimal point and "95" its integer part.
+ */
+const checkDecimalPoint = (amount, { hasCents, medianPrice }) => {
+  if (!hasCents && /^\.[1-9]/.test(amount.text))
+    return { ...amount, price: amount.number.slice(1) };
+  if (!hasCents || amount.price !== amount.number || /\D/.test(amount.number)) return amount;
+  const ratio = Number(amount.price) / medianPrice;
+  if (ratio > 50 && ratio < 200 && /^\d{2,3}[059]$/.test(amount.price) && !YEAR.test(amount.text)) {
+    return { ...amount, price: amount.price.replace(/\d\d$/, '.$&'), isRepaired: true };
+  }
+  return { ...amount, isImplausible: ratio > 4 && /^\d[59]$/.test(amount.text) };
+};
+
 const findMarketPrice = (text) => {
   const match = MARKET_PRICE.exec(text);
   if (!match) return [];
@@ -51,6 +69,7 @@ const findMarketPrice = (text) => {
 export const findLinePrices = (text, convention) => {
   const prices = findAmounts(text)
     .map((amount) => ({ ...amount, ...parsePrice(amount, convention) }))
+    .map((amount) => checkDecimalPoint(amount, convention))
     .filter((amount) => isPrice(text, amount, convention));
   return prices.length > 0 ? prices : findMarketPrice(text);
 };

@@ -17,7 +17,7 @@ const COSTS = {
   rowOffset: 1.2,
   rowGap: 0.25,
   cellBetween: 2.5,
-  nameOnRight: 1.3,
+  unusualSide: 1.3,
   nameAbove: 1.2,
   priceOnLeft: 0.6,
   alreadyPriced: 3,
@@ -52,7 +52,6 @@ const createRowLink = (price, cell, neighbors) => {
     COSTS.rowOffset * Math.abs(offset) +
     COSTS.rowGap * Math.log1p(Math.max(0, gap)) +
     COSTS.cellBetween * countCellsBetween(left, right, cell, neighbors) +
-    (side === 'right' ? COSTS.nameOnRight : 0) +
     (cell.prices ? COSTS.priceOnLeft + 0.1 * gap : 0);
   return [{ cell, side, offset, cost }];
 };
@@ -66,10 +65,15 @@ const createColumnLink = (price, cell) => {
   return [{ cell, side: 'above', offset: 0, cost: COSTS.nameAbove + distance }];
 };
 
-const getCellCost = (cell) => {
+const getSideCost = (side, usualSide) =>
+  side === 'right' && usualSide !== 'right' ? COSTS.unusualSide : 0;
+
+const getCellCost = (cell, price) => {
   if (cell.prices) return 0;
   return (
-    (cell.priceCells ? COSTS.alreadyPriced : 0) +
+    (cell.priceCells || (cell.precedesPrice && !cell.lines.includes(price.lines[0]))
+      ? COSTS.alreadyPriced
+      : 0) +
     (cell.text.length === 1 ? COSTS.singleCharacter : 0) +
     COSTS.prose * Math.min(3, cell.proseScore)
   );
@@ -79,12 +83,15 @@ const getCellCost = (cell) => {
  * Returns the cells that `price` can belong to, as `{cell, side, offset, cost}`. A link to another
  * price makes it a further size of the same dish.
  */
-export const findPriceLinks = (price, searchCells) => {
+export const findPriceLinks = (price, searchCells, usualSide) => {
   const neighbors = searchCells(extendBox(price, SEARCH_EXTENT))
     .filter((cell) => cell !== price)
     .sort((a, b) => getHorizontalOverlap(price, b) - getHorizontalOverlap(price, a))
     .slice(0, MAX_NEIGHBOR_COUNT);
   return neighbors
     .flatMap((cell) => [...createRowLink(price, cell, neighbors), ...createColumnLink(price, cell)])
-    .map((link) => ({ ...link, cost: link.cost + getCellCost(link.cell) }));
+    .map((link) => ({
+      ...link,
+      cost: link.cost + getCellCost(link.cell, price) + getSideCost(link.side, usualSide),
+    }));
 };

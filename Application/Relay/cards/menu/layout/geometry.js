@@ -36,3 +36,7 @@ export const extendBox = (cell, { left = 0, top = 0, right = 0, bottom = 0 }) =>
     bottom: y + height + bottom * height,
   };
 };
+
+/** The vertical distance between two cells' centers; infinite when either is missing. */
+export const getPitch = (upper, lower) =>
+  upper && lower ? getCenterY(lower) - getCenterY(upper) : Infinity;

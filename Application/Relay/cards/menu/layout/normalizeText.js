@@ -1,7 +1,9 @@
 const COMPATIBILITY_CHARACTER = /[\u00a0\u202f\u3000０-９Ａ-Ｚａ-ｚ＄．／￥￦￡]/g;
 const LEADER = /(?:[.·•_] ?){2,}|[…⋯‥]+|[-–—]{3,}/g;
 const LEADER_BEFORE_PRICE = /^[.·](?= ?(?:\p{Sc}|\d+[.,]\d|\d+ ?元))/u;
+const MISREAD_CURRENCY_SYMBOL = /^(?:[vyY=>关羊半](?=\d{1,4}$)|[SLE](?=\d{1,3}\.\d\d$))/;
 const LETTER_IN_NUMBER = /(?<=\d[.,]?)[Oo]{1,3}(?![A-Za-z])/g;
+const HYPHEN_AS_DECIMAL_POINT = /(?<=\b\d{1,2})-(?=00\b)|(?<=[£$€]\d)-(?=[4-9][059]\b)/g;
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const KANJI_UNITS = { 十: 10, 百: 100, 千: 1000 };
 const POSITIONAL_KANJI_PRICE =
@@ -28,7 +30,9 @@ export const normalizeText = (text) =>
     .replace(COMPATIBILITY_CHARACTER, (character) => character.normalize('NFKC'))
     .replace(LEADER, convertToTabs)
     .replace(LEADER_BEFORE_PRICE, convertToTabs)
+    .replace(MISREAD_CURRENCY_SYMBOL, convertToTabs)
     .replace(POSITIONAL_KANJI_PRICE, (digits) => [...digits].map(convertKanjiDigit).join(''))
     .replace(KANJI_PRICE, convertKanjiNumber)
     .replace(LETTER_IN_NUMBER, (letters) => '0'.repeat(letters.length))
+    .replace(HYPHEN_AS_DECIMAL_POINT, '.')
     .replace(/^(\d) (\d ?元)/, '$1$2');

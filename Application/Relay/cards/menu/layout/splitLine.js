@@ -1,4 +1,4 @@
-import { SIZE_LABEL, TRAILING_SIZE_LABEL } from '../vocabulary.js';
+import { PROTEIN_LABEL, SIZE_LABEL, TRAILING_SIZE_LABEL } from '../vocabulary.js';
 import { findLinePrices } from './findLinePrices.js';
 import { getGlyphWidth } from './textStyle.js';
 
@@ -16,16 +16,19 @@ const locateCharacters = ({ text, words = [], box }) => {
   return positions.length === text.length + 1 ? positions : distributeCharacters(text, box);
 };
 
-/** True for text such as "Large", "(大)" or "Small (350 g)". */
-export const isSizeLabel = (text) =>
-  SIZE_LABEL.test(
-    text
-      .replace(/\d ?(?:g|ml|cl|oz|cm)\b/gi, '')
-      .replace(/[^\p{L}\p{M}]+/gu, ' ')
-      .trim(),
-  );
+const getLabelWords = (text) =>
+  text
+    .replace(/\d ?(?:g|ml|cl|oz|cm|pcs?)\b/gi, '')
+    .replace(/[^\p{L}\p{M}]+/gu, ' ')
+    .trim();
 
-const isPriceSeparator = (text) => !/\p{L}/u.test(text) || isSizeLabel(text);
+/** True for text such as "Large", "(大)" or "Small (350 g)". */
+export const isSizeLabel = (text) => SIZE_LABEL.test(getLabelWords(text));
+
+const isProteinLabel = (text) => PROTEIN_LABEL.test(getLabelWords(text));
+
+const isPriceSeparator = (text) =>
+  !getLabelWords(text) || isSizeLabel(text) || isProteinLabel(text);
 
 /** Groups adjacent prices, with their size labels: "S 3.50 / L 4.50" is one span. */
 const groupPrices = (text, prices) => {
@@ -71,9 +74,14 @@ export const splitLine = (line, convention) => {
     ...findTextSpans(text, priceSpans.at(-1)?.end ?? 0, text.length),
   ];
   const positions = locateCharacters(line);
-  return spans.map(({ start, end, prices }) => ({
+  return spans.map(({ start, end, prices }, index) => ({
     text: text.slice(start, end).replace(/\s+/g, ' '),
     prices,
+    isOption:
+      spans[index + 1]?.prices?.length > 1 &&
+      isProteinLabel(text.slice(start, end)) &&
+      /\p{L}{3}/u.test(text.slice(end, spans[index + 1].end)),
+    precedesPrice: Boolean(spans[index + 1]?.prices),
     lines: [line],
     box: {
       ...line.box,

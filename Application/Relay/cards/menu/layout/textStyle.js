@@ -26,7 +26,7 @@ export const isLatinText = (text) =>
 const getLetterCase = (text) => {
   if (countMatches(text, /\p{Lo}/gu) > 1) return 'none';
   const [opening] = text.split(/(?<=\p{L}{3}) ?[(–—:]| - /u);
-  const allWords = opening.match(/\p{L}[\p{L}'’-]+/gu) ?? [];
+  const allWords = opening.match(/(?<![\d\p{L}])\p{L}[\p{L}'’-]+/gu) ?? [];
   const words = allWords.filter((word) => !CONNECTOR.test(word)).slice(0, 5);
   if (allWords.length === 0 || /^\p{Ll}{2}/u.test(allWords[0])) return 'lower';
 

@@ -71,7 +71,3 @@ export const THOUSANDS_LANGUAGES = ['ko', 'vi'];
 
 /** Powers of ten of the suffixes that abbreviate an amount. */
 export const SUFFIX_EXPONENTS = { k: 3, rb: 3, ribu: 3, nghìn: 3, ngàn: 3, 천: 3, 만: 4 };
-
-/** Frequent characters on menus that Simplified Chinese writes differently. */
-export const TRADITIONAL_CHARACTERS = /[麵飯雞魚豬湯蝦燒鮮醬滷魯餃類鍋涼鴨蔥腸蘿鹽價單]/gu;
-export const SIMPLIFIED_CHARACTERS = /[饭鸡鱼猪汤虾烧鲜酱卤鲁饺类锅凉鸭葱肠萝盐价单]/gu;

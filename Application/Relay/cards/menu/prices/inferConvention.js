@@ -1,13 +1,12 @@
 import { computeMedian } from '../../../engines/statistics.js';
-import { computeShare, countMatches, getMode } from '../collections.js';
+import { detectChineseScript } from '../chineseScript.js';
+import { computeShare, getMode } from '../collections.js';
 import {
   AMBIGUOUS_MARKERS,
   CURRENCY_EVIDENCE,
   CURRENCY_MARKERS,
-  SIMPLIFIED_CHARACTERS,
   THOUSANDS_CURRENCIES,
   THOUSANDS_LANGUAGES,
-  TRADITIONAL_CHARACTERS,
 } from './currencies.js';
 import { findAmounts } from './findAmounts.js';
 import { getMarkerCurrency, parsePrice } from './parsePrice.js';
@@ -27,9 +26,7 @@ const findDeclaredCurrency = (texts) => {
 
 const getScriptCurrency = (text, language) => {
   if (language === 'ja') return 'JPY';
-  const isSimplified =
-    countMatches(text, SIMPLIFIED_CHARACTERS) > countMatches(text, TRADITIONAL_CHARACTERS);
-  return language === 'zh' && isSimplified ? 'CNY' : null;
+  return language === 'zh' && detectChineseScript(text) === 'simplified' ? 'CNY' : null;
 };
 
 const inferCurrency = (amounts, texts, language) => {
@@ -53,6 +50,12 @@ const findLikelyPrices = (text) =>
     ({ notation, end }) => notation !== 'integer' || !/[\p{L}\d)]/u.test(text.slice(end, end + 4)),
   );
 
+/** Bare integers may be item codes, so they count only where little else is printed. */
+const selectCertainPrices = (amounts) => {
+  const certainAmounts = amounts.filter(({ notation }) => notation !== 'integer');
+  return certainAmounts.length >= amounts.length / 3 ? certainAmounts : amounts;
+};
+
 const getMedianPrice = (amounts, convention) =>
   computeMedian(amounts, (amount) => Number(parsePrice(amount, convention).price));
 
@@ -71,9 +74,10 @@ export const inferConvention = (texts, language) => {
   const omitsThousands = usesThousands && getMedianPrice(amounts, { currency }) < 1000;
   return {
     currency,
+    hasCents,
     omitsThousands,
     allowsIntegers:
-      computeShare(amounts, ({ notation }) => notation === 'integer') >= MIN_INTEGER_SHARE,
-    medianPrice: getMedianPrice(amounts, { currency, omitsThousands }),
+      computeShare(amounts, ({ text }) => /^\d+(?:[.,]\d)?$/.test(text)) >= MIN_INTEGER_SHARE,
+    medianPrice: getMedianPrice(selectCertainPrices(amounts), { currency, omitsThousands }),
   };
 };
