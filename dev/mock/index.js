@@ -1,0 +1,18 @@
+import DevelopmentApp from '@pocketcue/dev/DevelopmentApp';
+import { createSandboxBilling } from '@pocketcue/dev/sandboxBilling';
+import { registerRootComponent } from 'expo';
+import { createFakeRelay } from './fakeRelay';
+import FakeRelayBar from './FakeRelayBar';
+
+const { relay, setBehavior } = createFakeRelay();
+const billing = createSandboxBilling({
+  issueReceipt: async ({ productId }) => ({ platform: 'ios', receipt: productId, productId }),
+});
+const serviceOverrides = { relay, billing };
+
+registerRootComponent(() => (
+  <>
+    <DevelopmentApp serviceOverrides={serviceOverrides} />
+    <FakeRelayBar onChange={setBehavior} />
+  </>
+));
