@@ -51,6 +51,34 @@ const startNativeRecorder = (nativeRecorder) => {
   }
 };
 
+const pauseNativeRecorder = (nativeRecorder) => {
+  if (nativeRecorder.getStatus().isRecording) nativeRecorder.pause();
+};
+
+const readNativeStatus = (nativeRecorder) => {
+  // On iOS, getStatus() reports isRecording even when a call kept the recorder from starting.
+  if (!nativeRecorder.isRecording) pauseNativeRecorder(nativeRecorder);
+  const status = nativeRecorder.getStatus();
+  return {
+    state: getRecorderState(status),
+    durationMs: status.durationMillis,
+    meteringDb: status.metering ?? SILENCE_DB,
+  };
+};
+
+const pauseDuringCalls = ({ nativeRecorder, callMonitor, onChange }) => {
+  let isPausedForCall = false;
+  return callMonitor.subscribe((isCallActive) => {
+    if (isCallActive) {
+      isPausedForCall = nativeRecorder.isRecording;
+      pauseNativeRecorder(nativeRecorder);
+    } else if (isPausedForCall) {
+      startNativeRecorder(nativeRecorder);
+    }
+    onChange();
+  });
+};
+
 const releaseNativeRecorder = async (nativeRecorder) => {
   nativeRecorder.release();
   await setAudioModeAsync(PLAYBACK_MODE);
@@ -78,23 +106,15 @@ const prepareRecording = async ({ callMonitor, onChange }) => {
   const nativeRecorder = await prepareNativeRecorder(canRecordInBackground);
   if (!canRecordInBackground) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 
-  let isCallActive = false;
   const statusSubscription = nativeRecorder.addListener('recordingStatusUpdate', onChange);
-  const unsubscribeFromCalls = callMonitor.subscribe((isActive) => {
-    isCallActive = isActive;
-    onChange();
-  });
+  const unsubscribeFromCalls = pauseDuringCalls({ nativeRecorder, callMonitor, onChange });
 
   return {
     audioPath: getRecordingPath(nativeRecorder.uri),
     canRecordInBackground,
-
+    getStatus: () => readNativeStatus(nativeRecorder),
     record: () => startNativeRecorder(nativeRecorder),
-
-    pause: () => {
-      if (nativeRecorder.getStatus().isRecording) nativeRecorder.pause();
-    },
-
+    pause: () => pauseNativeRecorder(nativeRecorder),
     stop: async () => {
       statusSubscription.remove();
       unsubscribeFromCalls();
@@ -104,16 +124,6 @@ const prepareRecording = async ({ callMonitor, onChange }) => {
         await releaseNativeRecorder(nativeRecorder);
         if (!canRecordInBackground) await deactivateKeepAwake(KEEP_AWAKE_TAG);
       }
-    },
-
-    getStatus: () => {
-      const status = nativeRecorder.getStatus();
-      return {
-        state: getRecorderState(status),
-        durationMs: status.durationMillis,
-        meteringDb: status.metering ?? SILENCE_DB,
-        isCallActive,
-      };
     },
   };
 };

@@ -21,6 +21,10 @@ export class AudioRecorder {
     deviceState.recorder = this;
   }
 
+  get isRecording() {
+    return this.state === 'recording' && !this.isInterrupted;
+  }
+
   addListener = addNativeListener;
 
   prepareToRecordAsync = createNativeFunction((options) => {
@@ -98,6 +102,7 @@ export class AudioRecorder {
 
   /** Pauses without an event, and later resumes any paused recorder, even one the user paused. */
   handleInterruption(isInterrupted) {
+    this.isInterrupted = isInterrupted;
     if (isInterrupted && this.state === 'recording') this.state = 'paused';
     else if (!isInterrupted && this.state === 'paused') this.state = 'recording';
   }

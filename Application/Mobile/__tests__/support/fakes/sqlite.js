@@ -12,10 +12,10 @@ const connections = new Map();
 const getConnection = (name) => {
   if (!connections.has(name)) {
     const connection = new Database(path.join(deviceState.storageDirectory, name));
-    // foreign_keys defaults to OFF on a phone and to ON in this build of SQLite.
-    connection.exec('PRAGMA foreign_keys = OFF; PRAGMA synchronous = OFF');
     // This build has no shared memory, so WAL mode requires exclusive locking.
     connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+    // foreign_keys defaults to OFF on a phone and to ON in this build of SQLite.
+    connection.exec('PRAGMA foreign_keys = OFF; PRAGMA synchronous = OFF');
     connections.set(name, connection);
   }
   return connections.get(name);

@@ -1,0 +1,1 @@
+export const returnToLibrary = (navigation) => navigation.popTo('Tabs', { screen: 'Library' });

@@ -1,0 +1,11 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * expo-notifications always adds the push entitlement, which local reminders do not need.
+ * Mods run in reverse order, so this plugin is listed before expo-notifications.
+ */
+module.exports = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
