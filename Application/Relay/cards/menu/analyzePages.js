@@ -4,6 +4,7 @@ import { groupEntries } from './entries/groupEntries.js';
 import { attachPrices } from './layout/attachPrices.js';
 import { buildCells } from './layout/buildCells.js';
 import { buildStacks } from './layout/buildStacks.js';
+import { mergeTableRows } from './layout/mergeTableRows.js';
 import { normalizeText } from './layout/normalizeText.js';
 import { applyLegend } from './legend/applyLegend.js';
 import { inferConvention } from './prices/inferConvention.js';
@@ -21,7 +22,7 @@ const normalizePage = (page, language) => {
 const analyzePage = (page, convention) => {
   const cells = buildCells(page, convention);
   attachPrices(cells);
-  const stacks = buildStacks(cells.filter(({ prices }) => !prices));
+  const stacks = buildStacks(mergeTableRows(cells));
   return assignRoles(groupEntries(stacks), page.language);
 };
 

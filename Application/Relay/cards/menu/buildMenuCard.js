@@ -1,5 +1,6 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
 import { MAX_RANKED_DISH_COUNT } from '@pocketcue/contract/limits.js';
+import { union, uniqBy } from 'es-toolkit';
 import { analyzePages } from './analyzePages.js';
 import { computeShare } from './collections.js';
 import { detectMenuLanguage } from './detectMenuLanguage.js';
@@ -18,8 +19,6 @@ const MIN_FOOD_ITEM_SHARE = 0.25;
 const NOT_A_MENU_MESSAGE =
   'This does not look like a menu: no dishes were found. Try a closer photo, or another mode.';
 
-const mergeLists = (first, second) => [...new Set([...first, ...second])];
-
 const isMenu = (items, language) =>
   computeShare(items, ({ name, description, heading }) =>
     [name, description, heading].some(
@@ -27,18 +26,17 @@ const isMenu = (items, language) =>
     ),
   ) >= MIN_FOOD_ITEM_SHARE;
 
-/** Overlapping photos and picture captions repeat a dish. */
+const getBaseName = ({ name }) => name.toLowerCase().replace(/(?<=.) ?[(（].*/, '');
+
+/** Overlapping photos repeat a dish, and picture captions repeat it without its price. */
 const removeDuplicates = (items) => {
-  const pricedNames = new Set(
-    items.filter(({ price }) => price).map(({ name }) => name.toLowerCase()),
+  const pricedNames = new Set(items.filter(({ price }) => price).map(getBaseName));
+  return uniqBy(
+    items.filter(
+      (item) => item.price || item.description || !pricedNames.has(item.name.toLowerCase()),
+    ),
+    ({ name, price, description, heading }) => JSON.stringify([name, price, description, heading]),
   );
-  const itemsByKey = new Map();
-  for (const item of items) {
-    const name = item.name.toLowerCase();
-    const key = JSON.stringify([name, item.price, item.description, item.heading]);
-    if ((item.price || !pricedNames.has(name)) && !itemsByKey.has(key)) itemsByKey.set(key, item);
-  }
-  return [...itemsByKey.values()];
 };
 
 const createDish = (item, language, targetLanguage) => {
@@ -52,9 +50,9 @@ const createDish = (item, language, targetLanguage) => {
     description: description === printedTranslation ? null : description,
     price: item.price,
     currency: item.currency,
-    allergens: mergeLists(facts.allergens, legendAllergens),
-    printedAllergens: mergeLists(facts.printedAllergens, legendAllergens),
-    dietConflicts: mergeLists(facts.dietConflicts, getDietConflicts(legendAllergens)),
+    allergens: union(facts.allergens, legendAllergens),
+    printedAllergens: union(facts.printedAllergens, legendAllergens),
+    dietConflicts: union(facts.dietConflicts, getDietConflicts(legendAllergens)),
     lowConfidence: item.lowConfidence,
     source: item.source,
   };

@@ -1,6 +1,5 @@
 import { LANGUAGE_NAMES } from '@pocketcue/contract/languages.js';
-import { computeMedian } from '../../engines/statistics.js';
-import { findMaximum } from './collections.js';
+import { maxBy, medianBy } from 'es-toolkit';
 import { hasPrice } from './entries/groupEntries.js';
 import { MENU_TITLE, VENUE } from './vocabulary.js';
 
@@ -26,8 +25,8 @@ const canBeTitle = (entry) => {
 /** Returns the restaurant's name or the headline among one page's `entries`, else a generic title. */
 export const findTitle = (entries, language) => {
   const dishHeads = entries.filter(({ role }) => role === 'dish').map(getHead);
-  const dishSize = computeMedian(dishHeads, ({ style }) => style.size) ?? 1;
-  const middleY = computeMedian(dishHeads, ({ box }) => box.y) ?? Infinity;
+  const dishSize = medianBy(dishHeads, ({ style }) => style.size) || 1;
+  const middleY = medianBy(dishHeads, ({ box }) => box.y) || Infinity;
   const scoreTitle = (entry) => {
     const { style, lines } = getHead(entry);
     const isNamed = VENUE.test(entry.name) || MENU_TITLE.test(entry.name) || lines[0].offset === 0;
@@ -39,5 +38,5 @@ export const findTitle = (entries, language) => {
   );
   const fallback =
     language in LANGUAGE_NAMES && language !== 'en' ? `${LANGUAGE_NAMES[language]} menu` : 'Menu';
-  return findMaximum(candidates, scoreTitle)?.name ?? fallback;
+  return maxBy(candidates, scoreTitle)?.name ?? fallback;
 };

@@ -1,10 +1,6 @@
 // Words that reveal a menu's structure. Food vocabulary is in lexicon/.
 
-const joinWords = (list) =>
-  `(?:${list
-    .trim()
-    .split(/\s*,\s*/)
-    .join('|')})`;
+const joinWords = (list) => `(?:${list.trim().split(/,\s+/).join('|')})`;
 const WORD_START = String.raw`(?<![\p{Ll}\p{Lu}])`;
 const WORD_END = String.raw`(?![\p{Ll}\p{Lu}])`;
 
@@ -53,11 +49,21 @@ export const PROTEIN_LABEL = compileWhole(
 export const MARKET_PRICE =
   compileSearch(`market price, mkt\\.? price, mkt, m\\.?p\\.?, seasonal price,
   tagespreis, prix du jour, selon arrivage, seg[uú]n mercado, s/m, s\\.q\\.?, sob consulta, dagprijs,
-  lütfen sorunuz, sorunuz, thời giá, [时時][价價価], (?:价格)?面议, 시가, ตามน้ำหนัก`);
+  lütfen sorunuz, thời giá, [时時][价價価], (?:价格)?面议, 시가, ตามน้ำหนัก`);
 
 export const MENU_TITLE = compileSearch(`men[uúüù]s?, speisekarte, getränkekarte, carte, carta,
   card[aá]pio, ementa, menukaart, μενο[υύ], κατ[αά]λογος, thực đơn, price list, 菜[单單谱譜], 食[谱譜],
   [价價][目格][表单單], メニュー, お?品書き?, 献立, 메뉴판?, 차림표, เมนู, รายการอาหาร`);
+
+/** Introduces a list of dishes to choose from. */
+export const CHOICE_HEADING =
+  compilePrefix(`(?:your )?choice of .{0,12}following, choose (?:one|two|any|from):?$,
+  (?:first|second|third|fourth|fifth) course`);
+
+/** The price of a set menu is not the price of each of its dishes. */
+export const SET_MENU =
+  compileSearch(`men[uúüù], set, courses?, prix fixe, formule, buffet, banquet, package,
+  套餐, 桌, 宴, コース, 세트`);
 
 export const VENUE =
   compileSearch(`restaurante?, ristorante, restoran, trattoria, osteria, pizzeria,
@@ -84,5 +90,9 @@ export const NOTICE_PATTERNS = [
   /^(?:rua|avenida|calle|via|piazza|jalan|jl\.|\d{1,4},? (?:rue|avenue|boulevard)) |(?:stra(?:ße|sse|at)|str\.) \d/i,
   /, ?[A-Z]{2},? \d{5}\b/,
 ];
+
+/** Opening hours such as "12.00 - 21.30", which also parse as two prices. */
+export const TIME_RANGE =
+  /(?<![\d\p{Sc}])[012]?\d[.:][03]0 ?(?:[-–]|to|bis|tot) ?[012]\d[.:][03]0(?! ?\p{Sc})/u;
 
 export const DIET_CODE = compileWhole('v, ve, vg, vgn, veg, gf, gfo, df, nf, vegan, vegetarian');

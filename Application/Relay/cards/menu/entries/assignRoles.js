@@ -2,7 +2,7 @@ import { countWords } from '../../common/phrases.js';
 import { computeShare } from '../collections.js';
 import { getPitch } from '../layout/geometry.js';
 import { isSizeLabel } from '../layout/splitLine.js';
-import { compareCase, compareSize, hasSameStyle } from '../layout/textStyle.js';
+import { compareCase, compareSize } from '../layout/textStyle.js';
 import { measureFoodShare } from '../lexicon/measureFoodShare.js';
 import { ADD_ON, DESCRIPTION_OPENING, LEADING_CONNECTOR, MENU_TITLE } from '../vocabulary.js';
 import { getEntryCells, hasPrice, learnNameStyle } from './groupEntries.js';
@@ -62,20 +62,23 @@ const isPlausibleName = ({ name }) =>
   !DESCRIPTION_OPENING.test(name) &&
   name.search(ADD_ON) !== 0;
 
+const isListPeer = ({ nameCells: [otherHead], foodShare }, head) =>
+  foodShare > 0.4 && !isMoreProminent(head, otherHead) && !isMoreProminent(otherHead, head);
+
 const isUnpricedDish = (entry, { getNameShare, pricedShare }) => {
   const [head] = entry.nameCells;
   if (head.isNotice || MENU_TITLE.test(entry.name) || LEADING_CONNECTOR.test(entry.name)) {
     return false;
   }
   const peers = [entry.entryAbove, entry.entryBelow].filter(
-    (other) => other && hasSameStyle(other.nameCells[0], head) && other.foodShare > 0.4,
+    (other) => other && isListPeer(other, head),
   );
   const score =
     2 * Math.min(entry.foodShare, 0.7) +
     Math.min(1, 3 * getNameShare(head)) +
     0.5 * peers.length -
     0.3 * head.proseScore -
-    pricedShare;
+    (peers.some((peer) => !hasPrice(peer)) ? 0.5 : 1) * pricedShare;
   return score > 1.5;
 };
 
@@ -103,7 +106,13 @@ const linkEntries = (entries) => {
 export const assignRoles = (groupedEntries, language) => {
   const entries = groupedEntries.map((entry) => {
     const { name, details } = splitName(entry.nameCells.map(({ text }) => text).join(' '));
-    return { ...entry, name, details, foodShare: measureFoodShare(name, language) };
+    const sideTexts = entry.nameCells.flatMap(({ sideCell }) => sideCell?.text ?? []);
+    return {
+      ...entry,
+      name,
+      details: [...details, ...sideTexts],
+      foodShare: measureFoodShare(name, language),
+    };
   });
   linkEntries(entries);
 

@@ -1,4 +1,4 @@
-import { clamp } from '../../../engines/statistics.js';
+import { clamp } from 'es-toolkit';
 import { getBottom, getPitch } from '../layout/geometry.js';
 import { compareCase, compareSize, hasSameStyle } from '../layout/textStyle.js';
 import { DESCRIPTION_OPENING, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
@@ -15,6 +15,7 @@ const WRAP_SCORE = 2.5;
 const CERTAIN_SCORE = 5;
 
 const isPriced = (cell) => Boolean(cell.priceCells);
+const isSectionTitle = ({ heading }) => Boolean(heading) && !heading.isAlsoDish;
 const hasListMarker = (cell) => cell.hasItemNumber || cell.hasBullet;
 
 const getGap = (upper, lower) => {
@@ -41,7 +42,8 @@ const canExtendName = (cell, { nameCells, detailCells }) => {
     previous.priceSide !== 'above' &&
     getGap(previous, cell) <= MAX_WRAP_GAP &&
     !cell.hasItemNumber &&
-    !/[:：]$/.test(previous.text) &&
+    !/[:：)）]$/.test(previous.text) &&
+    !(isSectionTitle(previous) && nameCells.length === 1) &&
     !/^[(（]/.test(cell.text) &&
     !DESCRIPTION_OPENING.test(cell.text)
   );
@@ -71,26 +73,35 @@ const isWrappedName = (cell, entry, { following: [next], neighbors, hasUnstyledD
   );
 };
 
-const scoreStyle = (cell, head, previous) => {
+const scoreStyle = (cell, head) => {
   const isTranslation = head.style.isLatin !== cell.style.isLatin;
-  const continuesDetail = previous !== head && compareCase(cell, previous) <= 0;
   return (
     1.6 * compareCase(head, cell) +
     clamp(9 * compareSize(head, cell), -3, 2.5) +
-    (isTranslation ? 2 : 0) +
-    (continuesDetail ? 0.3 : 0)
+    (isTranslation ? 2 : 0)
   );
+};
+
+/** After a description, a return to the style of the name starts the next dish. */
+const scoreContinuity = (cell, head, previous) => {
+  if (previous === head) return cell.box.width > 2 * head.box.width ? 0.6 : 0;
+  return hasSameStyle(cell, head) && !hasSameStyle(cell, previous) && cell.proseScore < 1
+    ? -1.5
+    : 0.3;
 };
 
 const scoreWording = (cell, head, previous) =>
   clamp(cell.proseScore - head.proseScore, -1, 2.5) +
   (TRAILING_CONNECTOR.test(previous.text) ? 2.5 : 0) +
   (cell.hasItemNumber && head.hasItemNumber ? -5 : 0) +
-  (cell.hasBullet && head.hasBullet ? -3 : 0) +
-  (hasListMarker(head) && !hasListMarker(cell) && !isPriced(cell) ? 1 : 0) +
-  (cell.heading && !cell.heading.isAlsoDish && !isPriced(cell) && cell.style.letterCase !== 'lower'
-    ? -2
-    : 0);
+  (cell.hasBullet && head.hasBullet ? -5 : 0) +
+  (hasListMarker(head) && !hasListMarker(cell) && !isPriced(cell) ? 1 : 0);
+
+const scoreSectionTitle = (cell, next) => {
+  if (!isSectionTitle(cell) || cell.priceSide === 'left' || cell.style.letterCase === 'lower')
+    return 0;
+  return cell.heading.isChoice || (next && compareSize(cell, next) > 0.15) ? -7 : -2;
+};
 
 const scorePrices = (cell, entry) => {
   const entryHasPrice = [...entry.nameCells, ...entry.detailCells].some(isPriced);
@@ -135,7 +146,7 @@ const scoreHierarchy = (cell, head, { following, getNameShare }) => {
   return (
     clamp(nameShareDifference, isProse ? -1 : -7, 0.5) +
     (startsList(cell, head, following) ? -5 : 0) +
-    (isKnownHeading && !head.heading.isAlsoDish ? -5 : 0)
+    (isSectionTitle(head) && !DESCRIPTION_OPENING.test(cell.text) ? -6 : 0)
   );
 };
 
@@ -153,11 +164,13 @@ export const classifyLine = (cell, entry, context) => {
   if (cell.isOption) return { score: CERTAIN_SCORE };
 
   const detailScore =
-    scoreStyle(cell, head, previous) +
+    scoreStyle(cell, head) +
+    scoreContinuity(cell, head, previous) +
     scoreWording(cell, head, previous) +
     scorePrices(cell, entry) +
     scoreSpacing(cell, entry, previous, context.following[0]) +
-    scoreHierarchy(cell, head, context) -
+    scoreHierarchy(cell, head, context) +
+    scoreSectionTitle(cell, context.following[0]) -
     DETAIL_THRESHOLD;
   return isWrappedName(cell, entry, context)
     ? { isName: true, score: Math.max(WRAP_SCORE, detailScore) }

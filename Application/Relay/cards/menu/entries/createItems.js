@@ -1,8 +1,11 @@
 import { createSource } from '../../common/source.js';
-import { getEntryCells } from './groupEntries.js';
+import { getEntryCells, hasPrice } from './groupEntries.js';
 import { findPageWidePrice, resolvePrice } from './resolvePrice.js';
+import { trimPunctuation } from './splitName.js';
 
 const MIN_CONFIDENCE = 0.85;
+const MIN_LIST_LENGTH = 4;
+const DRINK_CATEGORIES = ['softDrink', 'alcohol'];
 
 const getPriceCells = (cell) => cell.priceCells ?? [];
 
@@ -13,7 +16,9 @@ const buildDescription = (entry) => {
     .flatMap((cell) => cell.prices);
   const getPriceTexts = (cell) =>
     prices.length > 1 ? getPriceCells(cell).map(({ text }) => text) : [];
-  const details = entry.detailCells.flatMap((cell) => [cell.text, ...getPriceTexts(cell)]);
+  const details = entry.detailCells.flatMap((cell) =>
+    [cell.text, cell.sideCell?.text ?? [], getPriceTexts(cell)].flat(),
+  );
   const parts = [
     [...entry.details, ...details].join(' '),
     entry.nameCells.flatMap(getPriceTexts).join(' / '),
@@ -22,7 +27,9 @@ const buildDescription = (entry) => {
 };
 
 const createItem = (entry, pageWideEntry) => {
-  const cells = getEntryCells(entry).flatMap((cell) => [cell, ...getPriceCells(cell)]);
+  const cells = getEntryCells(entry).flatMap((cell) =>
+    [cell, cell.sideCell ?? [], getPriceCells(cell)].flat(),
+  );
   const { price, currency, lowConfidence } = resolvePrice(entry, pageWideEntry);
   const lines = cells.flatMap((cell) => cell.lines);
   const nameLines = entry.nameCells.flatMap((cell) => cell.lines);
@@ -40,10 +47,38 @@ const createItem = (entry, pageWideEntry) => {
   };
 };
 
+/** Drinks are often run together in one paragraph: "Cola, Lemonade, Iced Tea, Milk". */
+const splitDrinkList = (entry) => {
+  const category = entry.section?.nameCells[0].heading?.category;
+  if (
+    !DRINK_CATEGORIES.includes(category) ||
+    hasPrice(entry) ||
+    !entry.nameCells[0].text.includes(',')
+  )
+    return entry;
+
+  const names = getEntryCells(entry)
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/\([^()]*\)/g, '')
+    .split(',')
+    .map(trimPunctuation)
+    .filter(Boolean);
+  if (names.length < MIN_LIST_LENGTH) return entry;
+  return names.map((name) => ({
+    ...entry,
+    name,
+    details: [],
+    detailCells: [],
+    nameCells: getEntryCells(entry),
+  }));
+};
+
 /** Returns the dishes among one page's `entries`, as they are printed. */
 export const createItems = (entries) => {
   const pageWideEntry = findPageWidePrice(entries);
   return entries
     .filter(({ role }) => role === 'dish')
+    .flatMap(splitDrinkList)
     .map((entry) => createItem(entry, pageWideEntry));
 };

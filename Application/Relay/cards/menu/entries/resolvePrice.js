@@ -1,5 +1,5 @@
 import { isSizeLabel } from '../layout/splitLine.js';
-import { ADD_ON } from '../vocabulary.js';
+import { ADD_ON, SET_MENU } from '../vocabulary.js';
 import { getEntryCells, hasPrice } from './groupEntries.js';
 
 const MIN_PRICE_CONFIDENCE = 0.6;
@@ -19,7 +19,7 @@ export const findPageWidePrice = (entries) =>
 export const resolvePrice = (entry, pageWideEntry) => {
   const ownCell = findPricedCell(entry);
   const sharedCell = [entry.section, pageWideEntry]
-    .filter(Boolean)
+    .filter((other) => other && !SET_MENU.test(other.name))
     .map(findPricedCell)
     .find(Boolean);
   const priceCell = (ownCell ?? sharedCell)?.priceCells[0];

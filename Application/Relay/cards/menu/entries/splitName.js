@@ -10,8 +10,13 @@ const DESCRIPTION_BOUNDARIES = [
   /(?<=^\P{Ll}{0,80}\p{Lu}{3}[^\p{L}\d]{0,3}(?:\(\d{1,2}\))?) (?=\p{Lu}?\p{Ll}\S* (?:\S+ )?\p{Ll}|\p{Ll}\S* \p{Lu}?\p{Ll})/u,
   // Another script followed by its English translation.
   /(?<=^\P{Script=Latin}{0,60}[^\P{L}\p{Script=Latin}]\p{M}?\)?)[ /]{0,3}(?=\(?[A-Za-z]{3}[ -~]{3,}$)/u,
+  // English followed by another script.
+  /(?<=^[ -~]{3,80}[A-Za-z)])[ /]{1,3}(?=\(?[^\P{L}\p{Script=Latin}]\P{Script=Latin}+$)/u,
+  // A colon before at least four words.
+  /[:：](?= ?\S+ \S+ \S+ \S)/,
 ];
-const COLON = /[:：](?= ?\S+ \S+ \S+ \S)/;
+const TRAILING_CODES =
+  /(?:[ ,/]{1,2}(?:V|VE|VG|GF|DF)){1,4}$| (?:[A-Za-z]|\d{1,2})(?:, ?(?:[A-Za-z]|\d{1,2})){1,13}$/;
 const PARENTHESES = / ?[(（]([^()（）]*)(?:[)）]|$)/g;
 const EDGE_PUNCTUATION = /^[\s,.:;|/·•*~–—-]{1,8}|[\s,.:：;|/·•*~$€£¥–—-]{1,8}$/g;
 
@@ -23,7 +28,7 @@ const isRemark = (content, name) =>
   (content.length > 4 && content.length > 0.42 * name.length);
 
 const findDescriptionStart = (text) => {
-  const indexes = [...DESCRIPTION_BOUNDARIES, COLON]
+  const indexes = [...DESCRIPTION_BOUNDARIES, TRAILING_CODES]
     .map((boundary) => text.search(boundary))
     .filter((index) => index > 1 && !/[(（][^)）]*$/.test(text.slice(0, index)));
   if (indexes.length > 0) return Math.min(...indexes);

@@ -1,5 +1,5 @@
-import { computeMedian } from '../../../engines/statistics.js';
-import { computeShare, findMinimum } from '../collections.js';
+import { medianBy, minBy } from 'es-toolkit';
+import { computeShare } from '../collections.js';
 import { findPriceLinks } from './findPriceLinks.js';
 import { createCellSearch, extendBox, getCenterY, sortTopDown } from './geometry.js';
 import { compareCase } from './textStyle.js';
@@ -16,7 +16,7 @@ const groupIntoColumns = (priceCells) => {
   const searchPrices = createCellSearch(priceCells);
   const columnsByLastCell = new Map();
   for (const cell of sortTopDown(priceCells)) {
-    const previous = findMinimum(
+    const previous = minBy(
       searchPrices(extendBox(cell, { top: MAX_COLUMN_GAP })).filter((other) =>
         columnsByLastCell.has(other),
       ),
@@ -62,12 +62,12 @@ const alignColumn = (column, searchCells, usualSide) => {
       .slice(0, MAX_LINK_COUNT);
     paths = [...links, NO_LINK].map((link) => {
       const getCost = (path) => path.cost + getTransitionCost(path.link, link) + link.cost;
-      const previous = findMinimum(paths, getCost);
+      const previous = minBy(paths, getCost);
       return { price, link, previous, cost: getCost(previous) };
     });
   }
   const links = [];
-  for (let path = findMinimum(paths, ({ cost }) => cost); path.link; path = path.previous) {
+  for (let path = minBy(paths, ({ cost }) => cost); path.link; path = path.previous) {
     if (path.link.cell) links.push({ ...path.link, price: path.price });
   }
   return links.reverse();
@@ -81,7 +81,7 @@ export const attachPrices = (cells) => {
   const searchCells = createCellSearch(cells);
   const columns = groupIntoColumns(cells.filter(({ prices }) => prices))
     .filter((column) => !(isItemNumberColumn(column) && precedesText(column[0], searchCells)))
-    .map((column) => ({ column, x: computeMedian(column, ({ box }) => box.x) }))
+    .map((column) => ({ column, x: medianBy(column, ({ box }) => box.x) }))
     .sort((a, b) => a.x - b.x);
 
   const ownersByPrice = new Map();
@@ -94,7 +94,7 @@ export const attachPrices = (cells) => {
       if (!owner) continue;
       ownersByPrice.set(price, owner);
       // A number before a name that also has a price after it is an item number.
-      if (!owner.priceCells || (owner.priceSide === 'right' && side === 'left')) {
+      if (!owner.priceCells || (owner.priceSide === 'right' && side !== 'right' && !cell.prices)) {
         Object.assign(owner, { priceCells: [], priceSide: side });
       }
       owner.priceCells.push(price);

@@ -1,7 +1,7 @@
+import { minBy } from 'es-toolkit';
 import { mergeBoxes } from '../../common/source.js';
-import { findMinimum } from '../collections.js';
 import { recognizeHeading } from '../lexicon/recognizeHeading.js';
-import { ADD_ON, DIET_CODE, NOTICE_PATTERNS } from '../vocabulary.js';
+import { ADD_ON, CHOICE_HEADING, DIET_CODE, NOTICE_PATTERNS, TIME_RANGE } from '../vocabulary.js';
 import {
   createCellSearch,
   extendBox,
@@ -28,7 +28,7 @@ const ITEM_NUMBER =
 const isSingleCharacter = (cell) => /^\P{L}?\p{Lo}\P{L}?$/u.test(cell.text) && !cell.prices;
 
 const findNextInRow = (cell, searchCells) =>
-  findMinimum(
+  minBy(
     searchCells(extendBox(cell, { right: MAX_LETTER_SPACING })).filter(
       (other) => getCenterX(other) > getRight(cell) && isSameRow(cell, other),
     ),
@@ -74,6 +74,9 @@ const isIcon = ({ text, prices }) =>
     ? text.length < 6
     : !/\p{Lo}|\p{L}.?\p{L}|\d{4}/u.test(text));
 
+const isNotice = ({ text, lines: [line] }) =>
+  line.isLegend || line.hasTimeRange || NOTICE_PATTERNS.some((pattern) => pattern.test(text));
+
 const describeText = (cell, language) => {
   const unbulleted = cell.text.replace(BULLET, '');
   const text = unbulleted.replace(ITEM_NUMBER, '') || unbulleted;
@@ -86,14 +89,16 @@ const describeText = (cell, language) => {
     hasItemNumber: text !== unbulleted,
     style,
     proseScore: scoreProse(text, style),
-    heading: recognizeHeading(text, language),
-    isNotice: cell.lines[0].isLegend || NOTICE_PATTERNS.some((pattern) => pattern.test(text)),
+    heading: CHOICE_HEADING.test(text) ? { isChoice: true } : recognizeHeading(text, language),
+    isNotice: isNotice(cell),
   };
 };
 
 /** Converts a page to text cells, which have a `style`, and price cells, which have `prices`. */
 export const buildCells = (page, convention) => {
-  const fragments = orientLines(page).flatMap((line) => splitLine(line, convention));
+  const fragments = orientLines(page).flatMap((line) =>
+    splitLine({ ...line, hasTimeRange: TIME_RANGE.test(line.text) }, convention),
+  );
   return splitLeadingNumbers(
     joinFragments(fragments.filter((cell) => !isIcon(cell))),
     convention,

@@ -1,4 +1,4 @@
-import { findMinimum } from '../collections.js';
+import { minBy } from 'es-toolkit';
 import {
   createCellSearch,
   extendBox,
@@ -16,7 +16,7 @@ const getMisalignment = (a, b) =>
   Math.min(Math.abs(a.box.x - b.box.x), Math.abs(getCenterX(a) - getCenterX(b)));
 
 const findCellAbove = (cell, searchCells) =>
-  findMinimum(
+  minBy(
     searchCells(extendBox(cell, { top: MAX_STACK_GAP })).filter(
       (other) =>
         getCenterY(other) < getCenterY(cell) &&
@@ -39,7 +39,7 @@ export const buildStacks = (textCells) => {
   for (const [cell, parent] of parents) {
     if (!parent) continue;
     const getDistance = (child) => getCenterY(child) + 0.2 * getMisalignment(child, parent);
-    successors.set(parent, findMinimum([successors.get(parent) ?? cell, cell], getDistance));
+    successors.set(parent, minBy([successors.get(parent) ?? cell, cell], getDistance));
   }
 
   return cells

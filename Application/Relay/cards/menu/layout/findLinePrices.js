@@ -1,6 +1,6 @@
 import { findAmounts } from '../prices/findAmounts.js';
 import { parsePrice } from '../prices/parsePrice.js';
-import { ADD_ON, MARKET_PRICE } from '../vocabulary.js';
+import { ADD_ON, MARKET_PRICE, TRAILING_SIZE_LABEL } from '../vocabulary.js';
 
 // An unmarked number this many times larger than the median price is a vintage or a code.
 const MAX_UNMARKED_RATIO = 25;
@@ -14,6 +14,8 @@ const isDelimitedInteger = (text, { start, end }, { allowsIntegers }) => {
   const before = text.slice(Math.max(0, start - 4), start);
   const after = text.slice(end, end + 6);
   if (/(?:^|\t)[^\p{L}\d(（]{0,2}$/u.test(before) && /^[^\p{L}\d]{0,2}$/u.test(after)) return true;
+  if (allowsIntegers && TRAILING_SIZE_LABEL.test(text.slice(Math.max(0, start - 12), start)))
+    return true;
   if (!allowsIntegers || !INTEGER_PREFIX.test(before) || /\d ?[-–]\s?$/.test(before)) return false;
   return (
     INTEGER_SUFFIX.test(after) || (/\p{Lo}{2}/u.test(before) && NEXT_IDEOGRAPHIC_NAME.test(after))
@@ -22,7 +24,7 @@ const isDelimitedInteger = (text, { start, end }, { allowsIntegers }) => {
 
 const isParenthesized = (text, { start }) =>
   /\p{L}.*[(（][^)）]*$|[(（][^)）]*\p{L}[^)）]*$/u.test(
-    text.slice(Math.max(0, start - 40), start),
+    text.slice(Math.max(0, start - 100), start),
   );
 
 const isSurcharge = (text, { start }) => {

@@ -19,9 +19,13 @@ const COSTS = {
   cellBetween: 2.5,
   unusualSide: 1.3,
   nameAbove: 1.2,
+  nameBelow: 2.3,
+  columnGap: 0.5,
+  columnOffset: 0.2,
   priceOnLeft: 0.6,
   alreadyPriced: 3,
-  prose: 0.25,
+  prose: 0.4,
+  sizeMismatch: 2,
   singleCharacter: 1.2,
 };
 
@@ -57,25 +61,30 @@ const createRowLink = (price, cell, neighbors) => {
 };
 
 const createColumnLink = (price, cell) => {
-  if (cell.prices || getRowOffset(price, cell) < 0.6 || getHorizontalOverlap(price, cell) <= 0) {
-    return [];
-  }
-  const gap = Math.max(0, price.box.y - getBottom(cell)) / price.box.height;
-  const distance = gap / 2 + getRowOffset(price, cell) / 5;
-  return [{ cell, side: 'above', offset: 0, cost: COSTS.nameAbove + distance }];
+  const offset = getRowOffset(price, cell);
+  if (cell.prices || Math.abs(offset) < 0.6 || getHorizontalOverlap(price, cell) <= 0) return [];
+
+  const side = offset > 0 ? 'above' : 'below';
+  const gap = Math.max(0, price.box.y - getBottom(cell), cell.box.y - getBottom(price));
+  const cost =
+    (side === 'above' ? COSTS.nameAbove : COSTS.nameBelow) +
+    (COSTS.columnGap * gap) / price.box.height +
+    COSTS.columnOffset * Math.abs(offset);
+  return [{ cell, side, offset: 0, cost }];
 };
 
 const getSideCost = (side, usualSide) =>
   side === 'right' && usualSide !== 'right' ? COSTS.unusualSide : 0;
 
-const getCellCost = (cell, price) => {
+const getCellCost = ({ cell, side }, price) => {
   if (cell.prices) return 0;
   return (
     (cell.priceCells || (cell.precedesPrice && !cell.lines.includes(price.lines[0]))
       ? COSTS.alreadyPriced
       : 0) +
     (cell.text.length === 1 ? COSTS.singleCharacter : 0) +
-    COSTS.prose * Math.min(3, cell.proseScore)
+    (price.box.height < 0.45 * cell.box.height ? COSTS.sizeMismatch : 0) +
+    (side === 'above' ? 0 : COSTS.prose * Math.min(3, cell.proseScore))
   );
 };
 
@@ -92,6 +101,6 @@ export const findPriceLinks = (price, searchCells, usualSide) => {
     .flatMap((cell) => [...createRowLink(price, cell, neighbors), ...createColumnLink(price, cell)])
     .map((link) => ({
       ...link,
-      cost: link.cost + getCellCost(link.cell, price) + getSideCost(link.side, usualSide),
+      cost: link.cost + getCellCost(link, price) + getSideCost(link.side, usualSide),
     }));
 };

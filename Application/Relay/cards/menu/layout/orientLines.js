@@ -1,4 +1,4 @@
-import { sumBy } from '../../../engines/statistics.js';
+import { sumBy } from 'es-toolkit';
 
 const countCharacters = (lines) => sumBy(lines, ({ text }) => text.length);
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../engines/statistics.js';
+import { sumBy } from 'es-toolkit';
 import { computeShare, countMatches } from '../collections.js';
 import { CONNECTOR } from '../vocabulary.js';
 
@@ -28,7 +28,8 @@ const getLetterCase = (text) => {
   const [opening] = text.split(/(?<=\p{L}{3}) ?[(–—:]| - /u);
   const allWords = opening.match(/(?<![\d\p{L}])\p{L}[\p{L}'’-]+/gu) ?? [];
   const words = allWords.filter((word) => !CONNECTOR.test(word)).slice(0, 5);
-  if (allWords.length === 0 || /^\p{Ll}{2}/u.test(allWords[0])) return 'lower';
+  if (allWords.length === 0) return /\p{Lu}/u.test(opening) ? 'capitalized' : 'lower';
+  if (/^\p{Ll}{2}/u.test(allWords[0])) return 'lower';
 
   const isUpper = (word) => /^\p{Lu}['’]?\p{Lu}/u.test(word);
   if (/^\p{Lu}{4}/u.test(allWords[0]) || computeShare(allWords, isUpper) > 0.6) return 'upper';

@@ -1,17 +1,18 @@
-import { createCellSearch, extendBox, isSameRow } from '../layout/geometry.js';
+import { maxBy, partition } from 'es-toolkit';
+import { createCellSearch, extendBox, getBottom, getRight, isSameRow } from '../layout/geometry.js';
 import { CODE, findLegend } from './findLegend.js';
 
-const MAX_PRICE_DISTANCE = 70;
+const MAX_ROW_DISTANCE = 70;
 
 const CODE_LIST = new RegExp(
   String.raw`[([](?<enclosed>${CODE}(?:[,./ -]{1,2}${CODE}){0,13})[)\]]` +
-    String.raw`|(?<=[\p{L})] |\p{L}(?=\d))(?<bare>${CODE}(?:(?:, ?|/)${CODE}){0,13})(?=$|\t| [\d\s\p{Sc}])`,
+    String.raw`|(?<=^|[\p{L})] |\p{L}(?=\d))(?<bare>${CODE}(?:(?:, ?|/)${CODE}){0,13})(?=$|\t| [\d\s\p{Sc}])`,
   'gu',
 );
 
 const isFollowedByNumber = (line, end, searchLines) =>
   /\d/.test(line.text.slice(end, end + 200)) ||
-  searchLines(extendBox(line, { right: MAX_PRICE_DISTANCE })).some(
+  searchLines(extendBox(line, { right: MAX_ROW_DISTANCE })).some(
     (other) => other !== line && isSameRow(line, other) && /^\D{0,4}\d/.test(other.text),
   );
 
@@ -36,6 +37,21 @@ const resolveCodes = (line, allergensByCode, searchLines) => {
   return { ...line, text, allergens };
 };
 
+/** Codes that are a line of their own belong to the nearest text on their left, or above them. */
+const mergeCodeLines = (lines) => {
+  const [textLines, codeLines] = partition(lines, ({ text }) => text.trim());
+  const searchLines = createCellSearch(textLines);
+  for (const codeLine of codeLines) {
+    const rowLines = searchLines(extendBox(codeLine, { left: MAX_ROW_DISTANCE })).filter((line) =>
+      isSameRow(codeLine, line),
+    );
+    const adjacentLines = searchLines(extendBox(codeLine, { left: 1, top: 1 }));
+    const owner = maxBy(rowLines, getRight) ?? maxBy(adjacentLines, getBottom);
+    owner?.allergens.push(...codeLine.allergens);
+  }
+  return textLines;
+};
+
 /**
  * Replaces the allergen codes in each line with `allergens`, by the legend on any of `pages`, and
  * marks the legend's own lines with `isLegend`.
@@ -49,6 +65,6 @@ export const applyLegend = (pages) => {
         ? { ...line, isLegend: true, allergens: [] }
         : resolveCodes(line, legend.allergensByCode, searchLines),
     );
-    return { ...page, lines };
+    return { ...page, lines: mergeCodeLines(lines) };
   });
 };

@@ -1,4 +1,4 @@
-import { findMinimum } from '../collections.js';
+import { minBy } from 'es-toolkit';
 import { createCellSearch, extendBox, isSameRow } from '../layout/geometry.js';
 import { findAllergenNames } from '../lexicon/findAllergenNames.js';
 
@@ -33,7 +33,7 @@ const parseEntries = (text) => {
 
 /** In a tabular legend, the code and its label are separate lines on one row. */
 const getTextWithCode = (line, searchCodes) => {
-  const code = findMinimum(
+  const code = minBy(
     searchCodes(extendBox(line, { left: MAX_CODE_GAP })).filter(
       (other) => other.box.x < line.box.x && isSameRow(line, other),
     ),

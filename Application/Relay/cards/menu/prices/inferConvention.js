@@ -1,4 +1,4 @@
-import { computeMedian } from '../../../engines/statistics.js';
+import { medianBy } from 'es-toolkit';
 import { detectChineseScript } from '../chineseScript.js';
 import { computeShare, getMode } from '../collections.js';
 import {
@@ -57,7 +57,7 @@ const selectCertainPrices = (amounts) => {
 };
 
 const getMedianPrice = (amounts, convention) =>
-  computeMedian(amounts, (amount) => Number(parsePrice(amount, convention).price));
+  medianBy(amounts, (amount) => Number(parsePrice(amount, convention).price));
 
 /**
  * Infers how a menu writes its prices from the text of all its lines. `medianPrice` is for
