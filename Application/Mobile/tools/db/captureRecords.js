@@ -8,7 +8,7 @@ import { indexSourceText } from './searchIndex';
 const CHILD_TABLES = [...LIST_NAMES, 'quizSessions', 'emailDrafts', 'sourceTexts', 'results'];
 
 export const listCaptureIds = async (connection) => {
-  const sql = 'SELECT id FROM captures WHERE isDraft = FALSE ORDER BY createdAt, id';
+  const sql = 'SELECT id FROM captures WHERE isDraft = FALSE ORDER BY sortKey';
   return (await queryRows(connection, sql)).map((row) => row.id);
 };
 

@@ -1,6 +1,6 @@
 import { getLocalDate } from '../rules/calendarDates';
 import { getStatusChanges } from '../rules/captureStatus';
-import { findRow, insertRows, updateRows } from './rows';
+import { findRow, insertSortedRow, updateRows } from './rows';
 import { indexCard } from './searchIndex';
 import { getSettings } from './settingsStore';
 
@@ -30,7 +30,7 @@ export const buildCapture = async (services, { type, tripId, language, sourceLan
 /** Inserts `capture`. A `tripId` whose trip no longer exists is cleared. */
 export const insertCapture = async (transaction, capture) => {
   const trip = capture.tripId && (await findRow(transaction, 'trips', { id: capture.tripId }));
-  await insertRows(transaction, 'captures', [{ ...capture, tripId: trip ? trip.id : null }]);
+  await insertSortedRow(transaction, 'captures', { ...capture, tripId: trip ? trip.id : null });
   await indexCard(transaction, capture.id);
 };
 

@@ -47,7 +47,7 @@ export const findNextCapture = ({ database }) =>
            AS hasSubmittedJob
        FROM captures INDEXED BY queuedCaptures
        WHERE status IN ('pending', 'processing') AND NOT isPaused AND NOT isDraft
-       ORDER BY status = 'processing' DESC, hasSubmittedJob DESC, createdAt, searchId LIMIT 1`,
+       ORDER BY status = 'processing' DESC, hasSubmittedJob DESC, sortKey LIMIT 1`,
     ),
   );
 

@@ -1,7 +1,7 @@
 import { parseSearchTerms } from '../rules/searchText';
 import { withConnection } from './connection';
 import { queryRows } from './rows';
-import { buildMatchQuery, findSnippet } from './searchIndex';
+import { findSnippet } from './searchIndex';
 
 const FILTERS = {
   all: { captureType: null, includesTrips: true },
@@ -18,24 +18,29 @@ const TRIP_ROW_COLUMNS = `id, 'trip', name, createdAt, NULL, FALSE, NULL, destin
   (SELECT count(*) FROM captures JOIN dishes ON dishes.captureId = captures.id
    WHERE captures.tripId = trips.id AND dishes.savedToTrip = TRUE)`;
 
-// CROSS JOIN fixes the join order, so the search index drives the query.
-const buildSource = (table, terms) => {
-  if (terms.length === 0) return { sql: table, parameters: [] };
-  const { sql, parameters } = buildMatchQuery(table, terms);
-  return { sql: `(${sql}) CROSS JOIN ${table} USING (searchId)`, parameters };
+const SOURCES = {
+  captures: { columns: CAPTURE_ROW_COLUMNS, indexName: 'captureIndex' },
+  trips: { columns: TRIP_ROW_COLUMNS, indexName: 'tripIndex' },
+};
+
+const buildSelect = (table, terms) => {
+  const { columns, indexName } = SOURCES[table];
+  if (terms.length === 0)
+    return { sql: `SELECT sortKey, ${columns} FROM ${table}`, parameters: [] };
+  return {
+    // CROSS JOIN makes the index the outer loop, so the scan stops once the page is full.
+    sql: `SELECT ${indexName}.rowid AS sortKey, ${columns}
+          FROM ${indexName}(?) CROSS JOIN ${table} ON ${table}.sortKey = ${indexName}.rowid`,
+    // Folded terms contain no quotation marks, so quoting makes each a literal FTS5 phrase.
+    parameters: [terms.map((term) => `"${term}"`).join(' AND ')],
+  };
 };
 
 const buildCaptureSelect = (captureType, terms) => {
-  const source = buildSource('captures', terms);
-  const sql = `SELECT ${CAPTURE_ROW_COLUMNS} FROM ${source.sql} WHERE isDraft = FALSE`;
+  const { sql, parameters } = buildSelect('captures', terms);
   return captureType
-    ? { sql: `${sql} AND type = ?`, parameters: [...source.parameters, captureType] }
-    : { sql, parameters: source.parameters };
-};
-
-const buildTripSelect = (terms) => {
-  const { sql, parameters } = buildSource('trips', terms);
-  return { sql: `SELECT ${TRIP_ROW_COLUMNS} FROM ${sql}`, parameters };
+    ? { sql: `${sql} WHERE isDraft = FALSE AND type = ?`, parameters: [...parameters, captureType] }
+    : { sql: `${sql} WHERE isDraft = FALSE`, parameters };
 };
 
 /** Returns one page of captures and trips, newest first. */
@@ -46,11 +51,11 @@ export const listLibraryRows = ({ database }, { filter, searchText = '', limit, 
 
     const { captureType, includesTrips } = FILTERS[filter];
     const selects = [buildCaptureSelect(captureType, terms)];
-    if (includesTrips) selects.push(buildTripSelect(terms));
+    if (includesTrips) selects.push(buildSelect('trips', terms));
     const rows = await queryRows(
       connection,
       `${selects.map((select) => select.sql).join(' UNION ALL ')}
-       ORDER BY createdAt DESC, id DESC LIMIT ? OFFSET ?`,
+       ORDER BY sortKey DESC LIMIT ? OFFSET ?`,
       [...selects.flatMap((select) => select.parameters), limit, offset],
     );
     return Promise.all(

@@ -3,6 +3,7 @@ import { UserFacingError } from '../rules/errors';
 // Table and column names passed to these functions come from code. Values are always bound.
 
 const MAX_ROWS_PER_INSERT = 200;
+const SORT_KEYS_PER_SECOND = 1000;
 
 const BOOLEAN_COLUMNS = new Set([
   'done',
@@ -48,8 +49,8 @@ const decodeValue = (column, value) => {
 const encodeValues = (record) =>
   Object.entries(record).map(([column, value]) => encodeValue(column, value));
 
-// searchId is local to one database file, so it is not part of any record.
-const decodeRow = ({ searchId, ...row }) =>
+// sortKey is local to one database file, so it is not part of any record.
+const decodeRow = ({ sortKey, ...row }) =>
   Object.fromEntries(
     Object.entries(row).map(([column, value]) => [column, decodeValue(column, value)]),
   );
@@ -98,6 +99,18 @@ export const insertRows = async (transaction, table, rows) => {
   for (let index = 0; index < rows.length; index += MAX_ROWS_PER_INSERT) {
     await writeRows(transaction, 'INSERT', table, rows.slice(index, index + MAX_ROWS_PER_INSERT));
   }
+};
+
+/** Inserts a trip or a capture with the next free `sortKey` in the second of its `createdAt`. */
+export const insertSortedRow = async (transaction, table, row) => {
+  const firstKey = Math.floor(Date.parse(row.createdAt) / 1000) * SORT_KEYS_PER_SECOND;
+  const { lastKey } = await queryRow(
+    transaction,
+    `SELECT max(sortKey) AS lastKey FROM ${table} WHERE sortKey >= ? AND sortKey < ?`,
+    [firstKey, firstKey + SORT_KEYS_PER_SECOND],
+  );
+  const sortKey = lastKey === null ? firstKey : lastKey + 1;
+  await insertRows(transaction, table, [{ ...row, sortKey }]);
 };
 
 export const replaceRow = (transaction, table, row) =>

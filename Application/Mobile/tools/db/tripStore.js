@@ -6,7 +6,7 @@ import {
   deleteRows,
   findRow,
   findRows,
-  insertRows,
+  insertSortedRow,
   queryRows,
   requireRow,
   updateRows,
@@ -14,7 +14,7 @@ import {
 import { indexTrip } from './searchIndex';
 
 export const listTrips = ({ database }) =>
-  withConnection(database, (connection) => findRows(connection, 'trips', {}, 'createdAt DESC'));
+  withConnection(database, (connection) => findRows(connection, 'trips', {}, 'sortKey DESC'));
 
 /** Returns a trip with its saved meals and its menus, or null. */
 export const getTrip = ({ database }, tripId) =>
@@ -32,14 +32,14 @@ export const getTrip = ({ database }, tripId) =>
     const menus = await queryRows(
       connection,
       `SELECT ${CAPTURE_ROW_COLUMNS}, NULL AS snippet FROM captures
-       WHERE tripId = ? AND NOT isDraft ORDER BY createdAt DESC`,
+       WHERE tripId = ? AND NOT isDraft ORDER BY sortKey DESC`,
       [tripId],
     );
     return { ...trip, meals, menus };
   });
 
 export const insertTrip = async (transaction, trip) => {
-  await insertRows(transaction, 'trips', [trip]);
+  await insertSortedRow(transaction, 'trips', trip);
   await indexTrip(transaction, trip);
 };
 

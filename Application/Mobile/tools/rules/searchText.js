@@ -3,7 +3,8 @@ const TRIGRAM_LENGTH = 3;
 const TOKEN_PADDING = '  ';
 const MAX_QUERY_LENGTH = 200;
 const MAX_TERM_COUNT = 8;
-const PASSAGE_PATTERN = /[^]{1,2000}(?:\s|$)|[^]{1,2000}/gu;
+// Up to 400 characters, ending at a line break if possible, else at a space.
+const PASSAGE_PATTERN = /[^]{1,400}(?:\n|$)|[^]{1,400}\s|[^]{1,400}/gu;
 
 // Latin, Greek, Cyrillic, Hebrew and Arabic diacritics. Kana and Thai marks distinguish words.
 const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
@@ -47,5 +48,4 @@ export const parseSearchTerms = (searchText) => {
   return [...new Set(terms)].slice(0, MAX_TERM_COUNT).map(padToTrigram);
 };
 
-/** Splits `text` into passages of bounded length, at whitespace where there is any. */
 export const splitPassages = (text) => text.match(PASSAGE_PATTERN) ?? [];

@@ -16,8 +16,9 @@ const SEARCH_INDEX = `fts5 (
 )`;
 
 export default `
+-- sortKey increases with createdAt, so a search index yields its matches newest first.
 CREATE TABLE trips (
-  searchId INTEGER PRIMARY KEY,
+  sortKey INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   name TEXT NOT NULL,
   destination TEXT,
@@ -25,10 +26,9 @@ CREATE TABLE trips (
   endDate TEXT,
   createdAt TEXT NOT NULL
 );
-CREATE INDEX tripsByDate ON trips (createdAt, id);
 
 CREATE TABLE captures (
-  searchId INTEGER PRIMARY KEY,
+  sortKey INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   type TEXT NOT NULL,
   title TEXT NOT NULL,
@@ -51,8 +51,8 @@ CREATE TABLE captures (
   menuLanguage TEXT,
   droppedItemCount INTEGER NOT NULL DEFAULT 0
 );
-CREATE INDEX capturesByDate ON captures (isDraft, createdAt, id);
-CREATE INDEX capturesByType ON captures (type, isDraft, createdAt, id);
+CREATE INDEX capturesByDraftState ON captures (isDraft);
+CREATE INDEX capturesByType ON captures (type, isDraft);
 CREATE INDEX capturesByTrip ON captures (tripId) WHERE tripId IS NOT NULL;
 CREATE INDEX queuedCaptures ON captures (createdAt)
   WHERE status IN ('pending', 'processing') AND NOT isPaused AND NOT isDraft;
@@ -179,25 +179,23 @@ CREATE UNIQUE INDEX activeJobs ON jobs (captureId) WHERE state = 'active';
 
 CREATE TABLE fileDeletions (path TEXT PRIMARY KEY NOT NULL);
 
--- Derived: the search indexes, keyed by searchId, and the passages that snippets are taken from.
+-- Derived: the search indexes, keyed by sortKey, and the passages that snippets are taken from.
 CREATE VIRTUAL TABLE tripIndex USING ${SEARCH_INDEX};
-CREATE VIRTUAL TABLE cardIndex USING ${SEARCH_INDEX};
-CREATE VIRTUAL TABLE sourceIndex USING ${SEARCH_INDEX};
+CREATE VIRTUAL TABLE captureIndex USING ${SEARCH_INDEX};
 
 CREATE TABLE searchPassages (
   captureId TEXT NOT NULL REFERENCES captures (id) ON DELETE CASCADE,
-  indexName TEXT NOT NULL,
+  section TEXT NOT NULL,
   position INTEGER NOT NULL,
   foldedText TEXT NOT NULL,
   text TEXT NOT NULL
 );
-CREATE INDEX searchPassagesByCapture ON searchPassages (captureId, indexName, position);
+CREATE INDEX searchPassagesByCapture ON searchPassages (captureId, section, position);
 
 CREATE TRIGGER unindexTrip AFTER DELETE ON trips BEGIN
-  DELETE FROM tripIndex WHERE rowid = old.searchId;
+  DELETE FROM tripIndex WHERE rowid = old.sortKey;
 END;
 CREATE TRIGGER unindexCapture AFTER DELETE ON captures BEGIN
-  DELETE FROM cardIndex WHERE rowid = old.searchId;
-  DELETE FROM sourceIndex WHERE rowid = old.searchId;
+  DELETE FROM captureIndex WHERE rowid = old.sortKey;
 END;
 `;
