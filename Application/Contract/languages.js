@@ -21,4 +21,4 @@ export const LANGUAGE_NAMES = {
 export const MENU_LANGUAGES = Object.keys(LANGUAGE_NAMES);
 
 /** Languages that the relay's lexicon translates dish names into. */
-export const TARGET_LANGUAGES = ['en'];
+export const TARGET_LANGUAGES = ['en', 'nl', 'fr', 'de', 'it', 'pt', 'es'];

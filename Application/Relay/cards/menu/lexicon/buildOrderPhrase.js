@@ -1,11 +1,11 @@
+import { once, upperFirst } from 'es-toolkit';
+import { analyzeText } from './analyzeText.js';
 import { simplifyChinese } from './matching/keys.js';
-import { memoize } from './memoize.js';
 import { readTable } from './readTable.js';
 import { DRINK_ROLES } from './roles.js';
 import { transliterateName } from './transliterateName.js';
-import { analyzeText } from './analyzeText.js';
 
-const getTemplates = memoize(() => readTable('orderPhrases.tsv'));
+const getTemplates = once(() => readTable('orderPhrases.tsv'));
 
 const findTemplate = (language, usage) =>
   getTemplates().find((row) => row.language === language && row.usage === usage);
@@ -37,6 +37,6 @@ export const buildOrderPhrase = ({ name, language: menuLanguage, category }) => 
   const { phrase, transliteration } = reading ? template : findTemplate(locale, 'pointing');
   return {
     phrase: fillTemplate(phrase, spokenName),
-    phraseTranslit: fillTemplate(transliteration, reading),
+    phraseTranslit: upperFirst(fillTemplate(transliteration, reading)),
   };
 };

@@ -1,10 +1,12 @@
+import { maxBy } from 'es-toolkit';
 import pluralize from 'pluralize';
 import { isNoun, parseTerms } from './parseEnglish.js';
 import { DRINK_ROLES, FORM_ROLES, INGREDIENT_ROLES } from './roles.js';
 
 const MAX_ATTRIBUTE_COUNT = 2;
-const MAX_ATTRIBUTED_HEAD_WORD_COUNT = 2;
-const SPECIALITY_RANK = 8;
+const MAX_ATTRIBUTED_HEAD_WORD_COUNT = 3;
+const DRINK_RANK = 8;
+const SPECIALITY_RANK_BONUS = 1;
 const DISH_RANK = 6;
 // The noun with the highest rank names the dish. Any other role ranks lowest.
 const RANK_BY_ROLE = {
@@ -19,7 +21,7 @@ const RANK_BY_ROLE = {
   ingredient: 2,
   fruit: 2,
 };
-const ATTRIBUTE_ROLES = [...INGREDIENT_ROLES, ...DRINK_ROLES, 'seasoning', 'cut'];
+const ATTRIBUTE_ROLES = [...INGREDIENT_ROLES, ...DRINK_ROLES, 'seasoning', 'cut', 'dessert'];
 const LEADING_CUTS = ['shredded', 'sliced', 'diced', 'minced'];
 
 const listFormat = new Intl.ListFormat('en-GB');
@@ -30,8 +32,18 @@ export const formatAttribute = (noun) =>
     ? pluralize.singular(noun).replace(/chilly$/, 'chilli')
     : noun;
 
+const containsWords = (text, words) => ` ${text} `.includes(` ${words} `);
+
+/** Puts `attribute` after the adjectives that `head` starts with: "sliced beef steak". */
+const insertAttribute = (head, attribute) => {
+  if (!attribute) return head;
+  const noun = parseTerms(head).find((term) => isNoun(term) || term.role === 'unknown');
+  const offset = noun ? head.indexOf(` ${noun.text}`) + 1 : head.length;
+  return [head.slice(0, offset).trim(), attribute, head.slice(offset)].filter(Boolean).join(' ');
+};
+
 const formatGroup = ({ adjectives, head, tail }) =>
-  [...new Set(adjectives.filter((adjective) => !head.includes(adjective))), head].join(' ') + tail;
+  [...new Set(adjectives.filter((word) => !containsWords(head, word))), head].join(' ') + tail;
 
 /** Creates a group for each noun and gives every other item to the noun that it describes. */
 const groupAroundNouns = (items, { isHeadInitial }) => {
@@ -54,24 +66,35 @@ const groupAroundNouns = (items, { isHeadInitial }) => {
   return groups;
 };
 
-const mergeGroups = (owner, attribute) => {
-  const isLeadingCut = LEADING_CUTS.includes(owner.head);
-  return {
-    ...owner,
-    role: owner.role === 'cut' ? attribute.role : owner.role.replace('sauce', 'seasoning'),
-    adjectives: [...owner.adjectives, ...attribute.adjectives],
-    head: isLeadingCut
-      ? `${owner.head} ${attribute.head}`
-      : `${formatAttribute(attribute.head)} ${owner.head}`,
-    tail: owner.tail + attribute.tail,
-    hasAttribute: true,
-  };
+const joinHeads = (owner, attribute) => {
+  if (containsWords(attribute, owner)) return attribute;
+  if (containsWords(owner, attribute)) return owner;
+  if (LEADING_CUTS.includes(owner)) return `${owner} ${attribute}`;
+  return insertAttribute(owner, formatAttribute(attribute));
+};
+
+const mergeGroups = (owner, attribute) => ({
+  ...owner,
+  role: owner.role === 'cut' ? attribute.role : owner.role.replace('sauce', 'seasoning'),
+  adjectives: [...owner.adjectives, ...attribute.adjectives],
+  head: joinHeads(owner.head, attribute.head),
+  tail: owner.tail + attribute.tail,
+  hasAttribute: true,
+});
+
+const isSingleTerm = (text) => {
+  const terms = parseTerms(text);
+  return terms.length === 1 && terms[0].role !== 'unknown';
 };
 
 const canOwn = (owner, attribute) =>
   (owner.role === 'cut' && INGREDIENT_ROLES.includes(attribute.role)) ||
-  (owner.role === 'sauce' && ATTRIBUTE_ROLES.includes(attribute.role)) ||
-  parseTerms(`${formatAttribute(attribute.head)} ${owner.head}`).length === 1;
+  (owner.role === 'sauce' &&
+    attribute.role !== 'protein' &&
+    ATTRIBUTE_ROLES.includes(attribute.role)) ||
+  containsWords(attribute.head, owner.head) ||
+  containsWords(owner.head, attribute.head) ||
+  isSingleTerm(`${formatAttribute(attribute.head)} ${owner.head}`);
 
 const bindPair = (left, right, { isHeadInitial }) => {
   if (left.followedBy === 'conjunction') return undefined;
@@ -98,10 +121,10 @@ const selectHead = (groups, { isHeadInitial }) => {
   const candidates = isHeadInitial ? groups : groups.toReversed();
   // A drink away from the head position is a flavouring: "poires au vin", "啤酒鸭".
   const getRank = (group) => {
-    if (DRINK_ROLES.includes(group.role)) return group === candidates[0] ? SPECIALITY_RANK : 0;
-    return group.isSpeciality ? SPECIALITY_RANK : (RANK_BY_ROLE[group.role] ?? 0);
+    if (DRINK_ROLES.includes(group.role)) return group === candidates[0] ? DRINK_RANK : 0;
+    return (RANK_BY_ROLE[group.role] ?? 0) + (group.isSpeciality ? SPECIALITY_RANK_BONUS : 0);
   };
-  return candidates.reduce((best, group) => (getRank(group) > getRank(best) ? group : best));
+  return maxBy(candidates, getRank);
 };
 
 const selectAttributes = (head, others) => {
@@ -117,16 +140,18 @@ const selectAttributes = (head, others) => {
   return takesAttributes ? candidates : [];
 };
 
-const formatDish = (groups, methods, rules) => {
+const formatDish = (groups, prefixes, rules) => {
   const head = selectHead(groups, rules);
-  const headText = ` ${head.head}${head.tail} `;
-  const others = groups.filter((group) => group !== head && !headText.includes(` ${group.head} `));
+  const others = groups.filter(
+    (group) => group !== head && !containsWords(head.head + head.tail, group.head),
+  );
   const attributes = selectAttributes(head, others);
   const accompaniments = others.filter((group) => !attributes.includes(group)).map(formatGroup);
   const attributeText = listFormat.format(attributes.map(formatGroup).map(formatAttribute));
   const dish = formatGroup({
     ...head,
-    adjectives: [...head.adjectives, ...methods, attributeText].filter(Boolean),
+    adjectives: [...head.adjectives, ...prefixes],
+    head: insertAttribute(head.head, attributeText),
   });
   if (accompaniments.length === 0) return dish;
   if (head === groups[0] && head.followedBy === 'conjunction' && !head.hasAttribute) {
@@ -136,9 +161,9 @@ const formatDish = (groups, methods, rules) => {
   return `${dish} ${preposition} ${listFormat.format(accompaniments)}`;
 };
 
-const formatList = ([first, ...rest], methods) =>
+const formatList = ([first, ...rest], prefixes) =>
   listFormat.format(
-    [{ ...first, adjectives: [...methods, ...first.adjectives] }, ...rest].map(formatGroup),
+    [{ ...first, adjectives: [...prefixes, ...first.adjectives] }, ...rest].map(formatGroup),
   );
 
 /**
@@ -148,17 +173,18 @@ const formatList = ([first, ...rest], methods) =>
 export const composePhrase = (items, rules, isList) => {
   const hasFood = items.some((item) => isNoun(item) && item.role !== 'serving');
   const isSuffix = ({ role }) => role === 'complement' || role === 'serving';
-  const isDishMethod = ({ role }) => role === 'method' && (rules.hasVerbMethods || !hasFood);
+  const isPrefix = ({ role }) =>
+    role === 'house' || (role === 'method' && (rules.hasVerbMethods || !hasFood));
   const selectHeads = (predicate) => items.filter(predicate).map(({ head }) => head);
-  const methods = selectHeads(isDishMethod);
+  const prefixes = selectHeads(isPrefix);
   const suffixes = selectHeads(isSuffix);
-  const remaining = items.filter((item) => !isSuffix(item) && !isDishMethod(item));
+  const remaining = items.filter((item) => !isSuffix(item) && !isPrefix(item));
 
   if (!hasFood) {
     const words = remaining.map((item) => (item.role === 'genitive' ? item.text : item.head));
-    return [...methods, ...words, ...suffixes].join(' ');
+    return [...prefixes, ...words, ...suffixes].join(' ');
   }
   const groups = bindGroups(groupAroundNouns(remaining, rules), rules);
-  const text = isList ? formatList(groups, methods) : formatDish(groups, methods, rules);
+  const text = isList ? formatList(groups, prefixes) : formatDish(groups, prefixes, rules);
   return [text, ...suffixes].join(' ');
 };

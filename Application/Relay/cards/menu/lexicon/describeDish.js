@@ -6,6 +6,7 @@ import { computeFoodShare } from './measureFoodShare.js';
 import { isNoun } from './parseEnglish.js';
 import { recognizeHeading } from './recognizeHeading.js';
 import { DISH_ROLES, DRINK_ROLES, FORM_ROLES, INGREDIENT_ROLES } from './roles.js';
+import { translateName } from './translateName.js';
 
 const MAX_ANALYZED_LENGTH = 1000;
 const MAX_MAIN_INGREDIENT_COUNT = 3;
@@ -20,8 +21,11 @@ const getNameCategory = ({ phrases }) => {
   const headNoun = phrases
     .map(({ items }) => items.findLast((term) => isNoun(term) && term.role !== 'serving'))
     .find(Boolean);
+  const hasProtein = hasRole(terms, ['protein']);
+  // A pancake or a tart with ham is no dessert.
+  if (headNoun?.role === 'dessert' && hasProtein) return 'main';
   if (CATEGORY_ROLES.includes(headNoun?.role)) return headNoun.role;
-  if (hasRole(terms, ['protein'])) return 'main';
+  if (hasProtein || headNoun?.usually.includes('meat')) return 'main';
   if (headNoun?.role === 'staple') return 'side';
   return terms.find(({ role }) => DISH_ROLES.includes(role))?.role ?? null;
 };
@@ -40,7 +44,7 @@ const selectCategory = (nameCategory, headingCategory) => {
 /** "Regina" under "Pizzas" is a pizza, and an unknown name under "Fish" is a fish. */
 const getHeadingTags = (headingTerms, nameTerms) => {
   const nouns = headingTerms.filter((term) => isNoun(term) && term.role !== 'serving');
-  if (new Set(nouns).size !== 1) return [];
+  if (new Set(nouns.map(({ english }) => english)).size !== 1) return [];
   const [{ role, contains, usually }] = nouns;
   const isImplied =
     role === 'main' ? !hasRole(nameTerms, FORM_ROLES) : !nameTerms.some((term) => isNoun(term));
@@ -48,27 +52,14 @@ const getHeadingTags = (headingTerms, nameTerms) => {
   return [...contains, ...usually];
 };
 
-const getSeasoningTags = (language, category, nameTerms) => {
-  const isSavoury = category
-    ? SAVOURY_CATEGORIES.includes(category)
-    : hasRole(nameTerms, ['method', 'spicy']);
-  return (isSavoury && LANGUAGE_RULES[language]?.seasoningTags) || [];
-};
+const isSavoury = (category, nameTerms) =>
+  category ? SAVOURY_CATEGORIES.includes(category) : hasRole(nameTerms, ['method', 'spicy']);
 
 const listMainIngredients = (terms) => {
   const names = INGREDIENT_ROLES.flatMap((role) =>
     terms.filter((term) => term.role === role).map(({ english }) => english.toLowerCase()),
   );
   return [...new Set(names)].slice(0, MAX_MAIN_INGREDIENT_COUNT);
-};
-
-const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
-
-const translateName = (printedName, { language, english, subtitle }) => {
-  if (subtitle) return subtitle.replace(/^[^\p{L}\p{N}]+|(?<!\(.*)\)/gu, '').trim();
-  if (!language || language === 'en' || printedName.length > MAX_ANALYZED_LENGTH)
-    return printedName;
-  return capitalize(english) || printedName;
 };
 
 /** Describes a dish from its printed `name`, `description` and section `heading`. */
@@ -85,14 +76,15 @@ export const describeDish = ({ name, description, heading, language, targetLangu
     getNameCategory(nameAnalysis),
     recognizeHeading(heading ?? '', language)?.category,
   );
+  const { seasoningTags = [], atypicalTags = [] } = LANGUAGE_RULES[nameAnalysis.language] ?? {};
   const contextTags = [
     ...getHeadingTags(headingTerms, nameTerms),
-    ...getSeasoningTags(nameAnalysis.language, category, nameTerms),
+    ...(isSavoury(category, nameTerms) ? seasoningTags : []),
   ];
 
   return {
     translatedName: translateName(name, nameAnalysis, targetLanguage),
-    ...inferContents(nameAnalysis, descriptionAnalysis, contextTags),
+    ...inferContents(nameAnalysis, descriptionAnalysis, { contextTags, atypicalTags }),
     category,
     isLocalSpeciality: nameAnalysis.tokens.some(
       ({ entry }) =>

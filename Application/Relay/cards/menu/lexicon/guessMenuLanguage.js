@@ -1,7 +1,7 @@
+import { maxBy, once, sumBy } from 'es-toolkit';
 import { LATIN_SCRIPT_LANGUAGES } from './languageRules.js';
 import { getFullIndex } from './loadLexicon.js';
 import { matchWords } from './matching/matchWords.js';
-import { memoize } from './memoize.js';
 import { readTable, splitTerms } from './readTable.js';
 import { countTokenLetters } from './tokenizeText.js';
 
@@ -10,14 +10,14 @@ const MIN_EVIDENCE_LETTER_COUNT = 12;
 // On a bilingual menu, the English half is the translation and is often the wordier one.
 const MIN_BILINGUAL_RATIO = 0.5;
 
-const getMalayMarkerRows = memoize(() => readTable('ms/markers.tsv'));
+const getMalayMarkerRows = once(() => readTable('ms/markers.tsv'));
 
 const countKnownLetters = (text, language) =>
   countTokenLetters(matchWords(text, [getFullIndex(language)]).filter(({ entry }) => entry));
 
 /** Sums, line by line, the letters that `counts` explains beyond `otherCounts`. */
 const sumAdvantage = (counts, otherCounts) =>
-  counts.reduce((sum, count, index) => sum + Math.max(0, count - otherCounts[index]), 0);
+  sumBy(counts, (count, index) => Math.max(0, count - otherCounts[index]));
 
 const selectMalayOrIndonesian = (lines) => {
   const words = new Set(
@@ -27,9 +27,7 @@ const selectMalayOrIndonesian = (lines) => {
       .match(/\p{L}+/gu),
   );
   const countMarkers = ({ terms }) => splitTerms(terms).filter((term) => words.has(term)).length;
-  return getMalayMarkerRows().reduce((best, row) =>
-    countMarkers(row) > countMarkers(best) ? row : best,
-  ).language;
+  return maxBy(getMalayMarkerRows(), countMarkers).language;
 };
 
 /** Returns the language of a Latin-script menu, or null when its food words do not settle it. */
@@ -43,9 +41,7 @@ export const guessMenuLanguage = (lineTexts) => {
     counts: lines.map((text) => countKnownLetters(text, language)),
   }));
   const getEvidence = ({ counts }) => sumAdvantage(counts, english.counts);
-  const best = others.reduce((first, second) =>
-    getEvidence(second) > getEvidence(first) ? second : first,
-  );
+  const best = maxBy(others, getEvidence);
 
   const englishEvidence = sumAdvantage(english.counts, best.counts);
   const threshold = Math.max(MIN_EVIDENCE_LETTER_COUNT, englishEvidence * MIN_BILINGUAL_RATIO);

@@ -1,4 +1,5 @@
 import { ALLERGENS, DIETS } from '@pocketcue/contract/dietary.js';
+import { difference, takeWhile } from 'es-toolkit';
 import { isNoun } from './parseEnglish.js';
 
 const FLESH_TAGS = ['meat', 'pork', 'fish', 'crustaceans', 'molluscs'];
@@ -27,7 +28,7 @@ const selectPresentTerms = ({ boundary, items }) =>
 
 // A named animal replaces the usual one: "chicken sausage", "tuna steak".
 const getUsualTags = (term, previousTerm) =>
-  namesFlesh(previousTerm)
+  namesFlesh(previousTerm) && ['cut', 'protein', 'main'].includes(term.role)
     ? term.usually.filter((tag) => tag !== 'pork' && tag !== 'meat')
     : term.usually;
 
@@ -58,20 +59,28 @@ export const collectTags = (phrases) => {
   };
 };
 
-/** Returns the claims about the whole dish: those beside its name or in a phrase of their own. */
-const findDishClaims = (name, description) =>
-  [name, description].flatMap(({ phrases }) => {
-    const isOptional = phrases.some(
-      ({ boundary, items }) =>
-        items.some(({ role }) => role === 'option') ||
-        (boundary?.english === 'or' && items.some(isClaim)),
-    );
-    if (isOptional) return [];
-    return phrases
-      .filter((phrase) => phrase.boundary?.role !== 'negation')
-      .filter((phrase) => phrase === name.phrases[0] || !phrase.items.some(isNoun))
-      .flatMap(({ items }) => items.filter(isClaim));
-  });
+const hasOption = ({ items }) => items.some(({ role }) => role === 'option');
+
+const isAlternative = ({ boundary }) => ['or', '/'].includes(boundary?.english);
+
+const isBareClaim = (phrase) =>
+  (phrase.boundary?.role ?? 'punctuation') === 'punctuation' &&
+  !isAlternative(phrase) &&
+  !phrase.items.some(isNoun);
+
+/**
+ * Returns the claims about the whole dish: those that lead its name or stand in a phrase of their
+ * own. A claim about a variant ("vegan on request", "vegan or beef") does not count.
+ */
+const findDishClaims = (name, description) => {
+  const listBareTerms = ({ phrases }) => phrases.filter(isBareClaim).flatMap(({ items }) => items);
+  const leadingTerms = takeWhile(name.phrases[0].items, ({ role }) => role !== 'conjunction');
+  const nameOffersVariants = name.phrases.some(hasOption) || name.phrases.some(isAlternative);
+  return [
+    ...(nameOffersVariants ? [] : [...leadingTerms, ...listBareTerms(name)]),
+    ...(description.phrases.some(hasOption) ? [] : listBareTerms(description)),
+  ].filter(isClaim);
+};
 
 // The usual contents of English terms are in the phrases already.
 const getEntryTags = (tokens) =>
@@ -79,9 +88,9 @@ const getEntryTags = (tokens) =>
 
 /**
  * Infers allergens and diet conflicts from the analysed `name` and `description` of a dish.
- * `contextTags` are likely because of its section or cuisine.
+ * `contextTags` are likely because of its section or cuisine. `atypicalTags` count only when named.
  */
-export const inferContents = (name, description, contextTags) => {
+export const inferContents = (name, description, { contextTags, atypicalTags }) => {
   const claims = findDishClaims(name, description);
   const claimedTags = getExcludedTags(claims);
   // Cheese in a vegan dish is a substitute. Under any other claim a named ingredient stands.
@@ -90,7 +99,7 @@ export const inferContents = (name, description, contextTags) => {
   const { contained, usual } = collectTags([...name.phrases, ...description.phrases]);
   const likelyTags = new Set([
     ...contained,
-    ...usual,
+    ...difference(usual, atypicalTags),
     ...getEntryTags([...name.tokens, ...description.tokens]),
     ...contextTags,
   ]);

@@ -1,5 +1,6 @@
 const ROMANCE = { isHeadInitial: true, isEuropean: true };
 const GERMANIC = { hasCompounds: true, isEuropean: true };
+const ASIAN = { hasVerbMethods: true, atypicalTags: ['celery'] };
 const MALAY = { directory: 'ms', isHeadInitial: true, inflections: [[/nya$/, '']] };
 const SOY_SAUCE = ['soy', 'gluten'];
 
@@ -11,6 +12,7 @@ const SOY_SAUCE = ['soy', 'gluten'];
  * - hasVerbMethods: a cooking method applies to the whole dish, not to the adjacent noun.
  * - inflections: replacements that reduce a folded word to its stem, applied in order.
  * - seasoningTags: what the cuisine's basic seasoning adds to a savoury dish.
+ * - atypicalTags: what English terms usually imply but this cuisine does not use.
  */
 export const LANGUAGE_RULES = {
   en: {
@@ -49,6 +51,7 @@ export const LANGUAGE_RULES = {
     ],
   },
   tr: {
+    atypicalTags: ['pork', 'celery'],
     inflections: [
       [/(l[ae]r[i]?|l[iu]|(?<=[aeiou])s[iu]|[dt][ae](?<=.{6})|[iu])$/, ''],
       [/g$/, 'k'],
@@ -57,13 +60,13 @@ export const LANGUAGE_RULES = {
     ],
   },
   el: { isHeadInitial: true, inflections: [[/(ακι)?ι?(ου?σ?|οι|ων|[αεη]σ?|ι)$/, '']] },
-  vi: { isHeadInitial: true, hasVerbMethods: true, seasoningTags: ['fish'] },
+  vi: { ...ASIAN, isHeadInitial: true, seasoningTags: ['fish'] },
   id: MALAY,
   ms: MALAY,
-  zh: { hasVerbMethods: true, seasoningTags: SOY_SAUCE },
-  ja: { hasVerbMethods: true, seasoningTags: SOY_SAUCE },
-  ko: { hasVerbMethods: true, seasoningTags: [...SOY_SAUCE, 'sesame'] },
-  th: { isHeadInitial: true, hasVerbMethods: true, seasoningTags: ['fish'] },
+  zh: { ...ASIAN, seasoningTags: SOY_SAUCE },
+  ja: { ...ASIAN, seasoningTags: SOY_SAUCE },
+  ko: { ...ASIAN, seasoningTags: [...SOY_SAUCE, 'sesame'] },
+  th: { ...ASIAN, isHeadInitial: true, seasoningTags: ['fish'] },
 };
 
 /** Malay is absent because it shares its lexicon with Indonesian. */

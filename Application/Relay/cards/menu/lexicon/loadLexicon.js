@@ -1,13 +1,13 @@
+import { memoize, once } from 'es-toolkit';
 import { getDataDirectory, LANGUAGE_RULES } from './languageRules.js';
 import { createTermIndex } from './matching/termIndex.js';
-import { memoize } from './memoize.js';
 import { readTable, splitTags, splitTerms } from './readTable.js';
 
 const MIN_KANA_SPELLING_LENGTH = 3;
 
-export const getEuropeanRows = memoize(() => readTable('european.tsv'));
+const getEuropeanRows = once(() => readTable('european.tsv'));
 
-const getEnglishEntries = memoize(() =>
+const getEnglishEntries = once(() =>
   readTable('en/terms.tsv').flatMap((row) => {
     const facts = {
       role: row.role,
@@ -37,13 +37,11 @@ const createEntry = ({ terms, english, usually, reading }, language, isSpecialit
 };
 
 const getWordEntries = memoize((language) => {
-  if (language === 'en') return getEnglishEntries();
   const sharedRows = LANGUAGE_RULES[language].isEuropean
     ? getEuropeanRows().map((row) => ({ terms: row[language], english: splitTerms(row.en)[0] }))
     : [];
-  return [...readTable(`${getDataDirectory(language)}/words.tsv`), ...sharedRows].map((row) =>
-    createEntry(row, language, false),
-  );
+  const rows = [...readTable(`${getDataDirectory(language)}/words.tsv`), ...sharedRows];
+  return rows.map((row) => createEntry(row, language, false));
 });
 
 const readDishEntries = (language) =>
@@ -51,17 +49,38 @@ const readDishEntries = (language) =>
     createEntry(row, language, true),
   );
 
+const listVocabulary = (language) => [
+  ...(language === 'en' ? getEnglishEntries() : []),
+  ...getWordEntries(language),
+];
+
+/** The English terms in which every gloss is written. */
+export const getTermIndex = once(() => createTermIndex(getEnglishEntries(), 'en'));
+
+/** The English loanwords and dish names that need an explanation. */
+export const getLoanwordIndex = once(() =>
+  createTermIndex([...getWordEntries('en'), ...readDishEntries('en')], 'en'),
+);
+
 /** The words of `language` without its named dishes, for a word-by-word reading. */
 export const getWordIndex = memoize((language) =>
-  createTermIndex(getWordEntries(language), language),
+  createTermIndex(listVocabulary(language), language),
 );
 
-/** The words and named dishes of `language`. */
+/** The named dishes and the words of `language`. */
 export const getFullIndex = memoize((language) =>
-  createTermIndex([...getWordEntries(language), ...readDishEntries(language)], language),
+  createTermIndex([...listVocabulary(language), ...readDishEntries(language)], language),
 );
 
-export const getHeadingIndex = memoize(() =>
+/** The rows of european.tsv by their English terms. */
+export const getEuropeanIndex = once(() =>
+  createTermIndex(
+    getEuropeanRows().map((row) => ({ terms: splitTerms(row.en), translations: row })),
+    'en',
+  ),
+);
+
+export const getHeadingIndex = once(() =>
   createTermIndex(
     readTable('en/headings.tsv').map((row) => ({ ...row, terms: splitTerms(row.terms) })),
     'en',

@@ -1,17 +1,19 @@
-import { getWordIndex } from './loadLexicon.js';
+import { memoize } from 'es-toolkit';
+import { getTermIndex } from './loadLexicon.js';
 import { matchWords } from './matching/matchWords.js';
-import { memoize } from './memoize.js';
 import { BOUNDARY_ROLES, NOUN_ROLES } from './roles.js';
 
 const UNKNOWN_TERM = { role: 'unknown', contains: [], usually: [] };
 const TAIL_START = /(?:^| )(?:with|in|on|over|without|for|from) | \(|,/;
 const ADJECTIVE_FORM = /^[\p{Lu}\d]|(ed|y)$/u;
 
-/** Returns the terms of English `text` as `{english, role, contains, usually}`. */
+/** Returns the terms of English `text` as `{text, english, role, contains, usually}`. */
 export const parseTerms = (text) =>
-  matchWords(text, [getWordIndex('en')]).map(
-    (token) => token.entry ?? { ...UNKNOWN_TERM, english: token.text },
-  );
+  matchWords(text, [getTermIndex()]).map((token) => ({
+    text: token.text,
+    english: token.text,
+    ...(token.entry ?? UNKNOWN_TERM),
+  }));
 
 /** Splits `items` at punctuation and prepositions into `{boundary, items}` phrases. */
 export const splitPhrases = (items) => {

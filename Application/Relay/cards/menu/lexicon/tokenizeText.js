@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { getDataDirectory, LATIN_SCRIPT_LANGUAGES } from './languageRules.js';
 import { getFullIndex } from './loadLexicon.js';
 import { matchCharacters } from './matching/matchCharacters.js';
@@ -23,8 +24,7 @@ export const getRole = ({ entry }) => (entry ? parseGloss(entry.english).role : 
 
 export const isContentToken = (token) => !FUNCTION_ROLES.includes(getRole(token));
 
-export const countTokenLetters = (tokens) =>
-  tokens.reduce((sum, { text }) => sum + countLetters(text), 0);
+export const countTokenLetters = (tokens) => sumBy(tokens, ({ text }) => countLetters(text));
 
 /** Returns the share of the letters of `tokens`, function words aside, that the lexicon knows. */
 export const computeKnownShare = (tokens) => {
@@ -65,7 +65,11 @@ const readSpacedRun = (text, menuLanguage) => {
   });
 
   const knownShare = computeKnownShare(tokens);
-  if (language !== 'en' && tokens.some(({ entry }) => entry?.language === 'en')) {
+  const mayBeEnglish =
+    language !== 'en' &&
+    tokens.some(({ entry }) => entry?.language === 'en') &&
+    !tokens.some(({ entry }) => entry?.language === language && entry.isSpeciality);
+  if (mayBeEnglish) {
     const englishRun = readIn('en');
     if (knownShare > 0 && computeKnownShare(englishRun.tokens) >= knownShare) return englishRun;
   }

@@ -39,10 +39,8 @@ export const joinWords = (words) =>
     .replace(/ (?=[,)])|(?<=\() /g, '')
     .replace(/ ?\(\)|^[,/] ?| ?[,/]$/g, '');
 
-/** Translates the `tokens` of a text in `language`. An unknown token stays as printed. */
-export const translateToEnglish = (tokens, language) => {
-  if (language === 'en') return joinWords(tokens.map(({ text, entry }) => entry?.english ?? text));
-
+/** Arranges the glosses of `tokens`, which are in the word order of `language`, as English. */
+export const composeEnglish = (tokens, language) => {
   const words = [];
   let previousText = '';
   let followsWith = false;
@@ -58,3 +56,9 @@ export const translateToEnglish = (tokens, language) => {
   }
   return joinWords(words);
 };
+
+/** Translates the `tokens` of a text in `language`. An unknown token stays as printed. */
+export const translateToEnglish = (tokens, language) =>
+  language === 'en'
+    ? joinWords(tokens.map(({ text, entry }) => entry?.english ?? text))
+    : composeEnglish(tokens, language);

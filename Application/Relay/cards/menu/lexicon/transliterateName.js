@@ -1,9 +1,9 @@
+import { once } from 'es-toolkit';
 import { romanize } from 'es-hangul';
 import greekUtils from 'greek-utils';
 import { pinyin } from 'pinyin-pro';
 import { isKana, toKatakana, toRomaji } from 'wanakana';
 import { simplifyChinese } from './matching/keys.js';
-import { memoize } from './memoize.js';
 import { readTable } from './readTable.js';
 import { tokenizeRuns } from './tokenizeText.js';
 
@@ -23,7 +23,7 @@ const LOANWORD_SYLLABLES = {
 };
 const NON_LATIN_LETTER = /(?!\p{Script=Latin})\p{L}/u;
 
-const getCulinaryPinyin = memoize(
+const getCulinaryPinyin = once(
   () => new Map(readTable('zh/readings.tsv').map(({ character, reading }) => [character, reading])),
 );
 

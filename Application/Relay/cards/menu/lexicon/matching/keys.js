@@ -1,7 +1,7 @@
+import { once } from 'es-toolkit';
 import { Converter } from 'opencc-js/t2cn';
 import { foldText } from '../../../common/foldText.js';
 import { LANGUAGE_RULES } from '../languageRules.js';
-import { memoize } from '../memoize.js';
 
 const MIN_STEM_LENGTH = 3;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
@@ -28,7 +28,7 @@ const replaceSimilarKana = createReplacer(
   zipCharacters('ぁぃぅぇぉっゃゅょ力口一卜二夕工才八', 'あいうえおつやゆよかろーとにたえおは'),
 );
 
-const getChineseConverter = memoize(() => Converter({ from: 'tw', to: 'cn' }));
+const getChineseConverter = once(() => Converter({ from: 'tw', to: 'cn' }));
 
 export const simplifyChinese = (text) => getChineseConverter()(text);
 

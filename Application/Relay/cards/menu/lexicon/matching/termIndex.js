@@ -1,5 +1,5 @@
+import { memoize, once } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
-import { memoize } from '../memoize.js';
 import { getExactKey, getFoldedKey, getShapeKey, getStemKey } from './keys.js';
 
 const WORD_SEPARATOR = /[\s'’-]+/;
@@ -28,13 +28,13 @@ const maskCharacter = (key, index) => key.slice(0, index) + WILDCARD + key.slice
 
 /** Lookups that tolerate OCR errors. Their tables are built on first use. */
 const createApproximateLookups = (entriesByFoldedKey) => {
-  const getEntriesByShape = memoize(
+  const getEntriesByShape = once(
     () => new Map([...entriesByFoldedKey].map(([key, entry]) => [getShapeKey(key), entry])),
   );
   const getKeysOfLength = memoize((length) =>
     [...entriesByFoldedKey.keys()].filter((key) => key.length === length),
   );
-  const getSpecialitiesByMask = memoize(() => {
+  const getSpecialitiesByMask = once(() => {
     const specialities = new Map();
     for (const [key, entry] of entriesByFoldedKey) {
       if (!entry.isSpeciality) continue;
