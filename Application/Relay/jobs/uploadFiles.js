@@ -8,7 +8,7 @@ import { RESULT_RETENTION_HOURS } from '@pocketcue/contract/limits.js';
 const FILE_NAME_PATTERN = /^pocketcue-upload-(?<pid>\d+)-(?<timestamp>\d+)-/;
 const MAX_FILE_AGE_MS = RESULT_RETENTION_HOURS * 3_600_000;
 
-const isProcessRunning = (pid) => {
+export const isProcessRunning = (pid) => {
   try {
     return process.kill(pid, 0);
   } catch (error) {

@@ -1,30 +1,20 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
 import pRetry from 'p-retry';
-import wavefile from 'wavefile';
 import { z } from 'zod';
 import { detectLanguage } from '../../cards/common/detectLanguage.js';
 import { createVoiceDetector } from '../asr/createVoiceDetector.js';
-import { SAMPLE_RATE } from '../asr/decodeAudio.js';
 import { findUtterances } from '../asr/findUtterances.js';
-import { clamp } from '../statistics.js';
+import { encodeWav } from './encodeWav.js';
 import { postToServer } from './postToServer.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const RETRY_OPTIONS = { retries: 2, minTimeout: 250 };
-const MAX_INT16 = 2 ** 15 - 1;
 
 const responseSchema = z.object({ text: z.string() });
 
-const encodeWav = (samples) => {
-  const wav = new wavefile.WaveFile();
-  const pcmSamples = Int16Array.from(samples, (sample) => clamp(sample, -1, 1) * MAX_INT16);
-  wav.fromScratch(1, SAMPLE_RATE, '16', pcmSamples);
-  return new File([wav.toBuffer()], 'speech.wav', { type: 'audio/wav' });
-};
-
 const requestText = async (server, samples, language) => {
   const form = new FormData();
-  form.set('file', encodeWav(samples));
+  form.set('file', new File([encodeWav(samples)], 'speech.wav', { type: 'audio/wav' }));
   form.set('model', server.model);
   form.set('response_format', 'json');
   form.set('temperature', '0');
