@@ -9,6 +9,7 @@ import InputNotices from './InputNotices';
 import { PRIMARY_INPUTS, SECONDARY_INPUTS } from './inputs';
 import InputTile from './InputTile';
 import MenuOptions from './MenuOptions';
+import SpokenLanguages from './SpokenLanguages';
 import { useStartCapture } from './useStartCapture';
 
 const InputStep = ({ options, onChange }) => {
@@ -50,6 +51,7 @@ const InputStep = ({ options, onChange }) => {
           />
         ))}
       </View>
+      {canRecord && <SpokenLanguages />}
       <RowGroup>
         {SECONDARY_INPUTS.filter(isOffered).map(({ name, icon, label, limit }) => (
           <ValueRow
