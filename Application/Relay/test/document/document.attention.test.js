@@ -96,3 +96,8 @@ test('the excerpt of a long clause keeps its figure', () => {
   ]).attentionItems;
   assert.match(text, /^.{0,150}a late fee of \$25 applies.{0,170}$/);
 });
+
+test('a sentence that ends in a group of digits is not quoted with the next one', () => {
+  const card = buildFromRows(['Quote account 7741 32. A late fee of $5 applies.']);
+  assert.equal(card.attentionItems[0].text, 'Paying late costs extra: “A late fee of $5 applies.”');
+});

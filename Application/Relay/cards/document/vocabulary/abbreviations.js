@@ -8,6 +8,6 @@ const ABBREVIATIONS = [
 
 /** Matches text after which a period does not end a sentence: initials and ordinals too. */
 export const ABBREVIATION_PATTERN = new RegExp(
-  String.raw`(?:(?<![\p{L}\d])(?:${ABBREVIATIONS}|\p{L})|(?<![\d.,/$£€-])\d\d?)$`,
+  String.raw`(?:(?<![\p{L}\d])(?:${ABBREVIATIONS}|\p{L})|(?<![\d.,/$£€-]|\d )\d\d?)$`,
   'iu',
 );
