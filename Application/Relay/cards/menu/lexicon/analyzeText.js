@@ -1,12 +1,15 @@
 import { getWordIndex } from './loadLexicon.js';
+import { computeFoodShare } from './measureFoodShare.js';
 import { parseTerms, splitPhrases } from './parseEnglish.js';
-import { countLetters, isContentToken, retokenizeText, tokenizeRuns } from './tokenizeText.js';
+import { computeKnownShare, countLetters, retokenizeText, tokenizeRuns } from './tokenizeText.js';
 import { translateToEnglish } from './translateToEnglish.js';
 
+const MIN_KNOWN_SHARE_WITHOUT_FOOD = 0.6;
 const MIN_SUBTITLE_LETTER_COUNT = 6;
 
+// Translating a stray adjective in an otherwise unknown name would only garble it.
 const hasKnownContent = ({ tokens }) =>
-  tokens.some((token) => token.entry && isContentToken(token));
+  computeFoodShare(tokens) > 0 || computeKnownShare(tokens) >= MIN_KNOWN_SHARE_WITHOUT_FOOD;
 
 const isSpeciality = ({ entry }) => entry?.isSpeciality;
 
@@ -43,7 +46,7 @@ export const analyzeText = (text, menuLanguage) => {
   const translateTokens = (runTokens) => translateToEnglish(runTokens, language ?? 'en');
   const subtitleTranslation = subtitle && translateToEnglish(subtitle.tokens, 'en');
   const parsePhrases = (english) =>
-    splitPhrases(parseTerms([language && english, subtitleTranslation].filter(Boolean).join(', ')));
+    splitPhrases(parseTerms([english, subtitleTranslation].filter(Boolean).join(', ')));
 
   const english = translateTokens(tokens);
   const phrases = parsePhrases(english);
@@ -58,7 +61,3 @@ export const analyzeText = (text, menuLanguage) => {
       : phrases,
   };
 };
-
-/** Returns the terms of `phrases`, except those that follow "without". */
-export const listTerms = (phrases) =>
-  phrases.flatMap(({ boundary, items }) => (boundary?.role === 'negation' ? [] : items));

@@ -4,6 +4,7 @@ import { isNoun, parseTerms } from './parseEnglish.js';
 import { DRINK_ROLES, FORM_ROLES, INGREDIENT_ROLES } from './roles.js';
 
 const MAX_ATTRIBUTE_COUNT = 2;
+const MAX_MERGE_COUNT = 3;
 const MAX_ATTRIBUTED_HEAD_WORD_COUNT = 3;
 const DRINK_RANK = 8;
 const SPECIALITY_RANK_BONUS = 1;
@@ -22,7 +23,6 @@ const RANK_BY_ROLE = {
   fruit: 2,
 };
 const ATTRIBUTE_ROLES = [...INGREDIENT_ROLES, ...DRINK_ROLES, 'seasoning', 'cut', 'dessert'];
-const LEADING_CUTS = ['shredded', 'sliced', 'diced', 'minced'];
 
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -52,7 +52,7 @@ const groupAroundNouns = (items, { isHeadInitial }) => {
   for (const item of items) {
     const previous = groups.at(-1);
     if (isNoun(item)) {
-      groups.push({ ...item, adjectives: pendingAdjectives });
+      groups.push({ ...item, adjectives: pendingAdjectives, mergeCount: 0 });
       pendingAdjectives = [];
     } else if (item.role === 'genitive' || item.role === 'conjunction') {
       if (previous) previous.followedBy = item.role;
@@ -62,15 +62,18 @@ const groupAroundNouns = (items, { isHeadInitial }) => {
       pendingAdjectives.push(item.head);
     }
   }
-  groups.at(-1).adjectives.unshift(...pendingAdjectives);
+  const last = groups.at(-1);
+  last.adjectives = [...pendingAdjectives, ...last.adjectives];
   return groups;
 };
 
 const joinHeads = (owner, attribute) => {
   if (containsWords(attribute, owner)) return attribute;
   if (containsWords(owner, attribute)) return owner;
-  if (LEADING_CUTS.includes(owner)) return `${owner} ${attribute}`;
-  return insertAttribute(owner, formatAttribute(attribute));
+  return insertAttribute(
+    owner,
+    parseTerms(owner).some(isNoun) ? formatAttribute(attribute) : attribute,
+  );
 };
 
 const mergeGroups = (owner, attribute) => ({
@@ -79,7 +82,7 @@ const mergeGroups = (owner, attribute) => ({
   adjectives: [...owner.adjectives, ...attribute.adjectives],
   head: joinHeads(owner.head, attribute.head),
   tail: owner.tail + attribute.tail,
-  hasAttribute: true,
+  mergeCount: owner.mergeCount + attribute.mergeCount + 1,
 });
 
 const isSingleTerm = (text) => {
@@ -87,7 +90,12 @@ const isSingleTerm = (text) => {
   return terms.length === 1 && terms[0].role !== 'unknown';
 };
 
+// Sausages and meatballs can be made of any animal.
+const isMeatProduct = ({ role, head }) =>
+  role === 'protein' && parseTerms(head).at(-1).usually.includes('pork');
+
 const canOwn = (owner, attribute) =>
+  (attribute.role === 'protein' && isMeatProduct(owner)) ||
   (owner.role === 'cut' && INGREDIENT_ROLES.includes(attribute.role)) ||
   (owner.role === 'sauce' &&
     attribute.role !== 'protein' &&
@@ -97,11 +105,11 @@ const canOwn = (owner, attribute) =>
   isSingleTerm(`${formatAttribute(attribute.head)} ${owner.head}`);
 
 const bindPair = (left, right, { isHeadInitial }) => {
-  if (left.followedBy === 'conjunction') return undefined;
+  if (left.followedBy === 'conjunction' || right.mergeCount >= MAX_MERGE_COUNT) return undefined;
   if (left.followedBy === 'genitive') return mergeGroups(left, right);
   const [owner, attribute] = isHeadInitial ? [left, right] : [right, left];
   if (canOwn(owner, attribute)) return mergeGroups(owner, attribute);
-  const isReversed = attribute.role === 'cut' && owner.role === 'protein' && !owner.hasAttribute;
+  const isReversed = attribute.role === 'cut' && owner.role === 'protein' && owner.mergeCount === 0;
   return isReversed ? mergeGroups(attribute, owner) : undefined;
 };
 
@@ -127,14 +135,17 @@ const selectHead = (groups, { isHeadInitial }) => {
   return maxBy(candidates, getRank);
 };
 
+const canBeAttribute = ({ role, head, tail }) =>
+  !tail &&
+  (ATTRIBUTE_ROLES.includes(role)
+    ? !/(sauce|oil)$/.test(head)
+    : ['main', 'starter'].includes(role) && !head.includes(' '));
+
 const selectAttributes = (head, others) => {
-  const candidates = others.filter(
-    (group) =>
-      ATTRIBUTE_ROLES.includes(group.role) && !group.tail && !/(sauce|oil)$/.test(group.head),
-  );
+  const candidates = others.filter(canBeAttribute);
   const takesAttributes =
     FORM_ROLES.includes(head.role) &&
-    !head.hasAttribute &&
+    head.mergeCount === 0 &&
     head.head.split(' ').length <= MAX_ATTRIBUTED_HEAD_WORD_COUNT &&
     candidates.length <= MAX_ATTRIBUTE_COUNT;
   return takesAttributes ? candidates : [];
@@ -154,7 +165,7 @@ const formatDish = (groups, prefixes, rules) => {
     head: insertAttribute(head.head, attributeText),
   });
   if (accompaniments.length === 0) return dish;
-  if (head === groups[0] && head.followedBy === 'conjunction' && !head.hasAttribute) {
+  if (head === groups[0] && head.followedBy === 'conjunction' && head.mergeCount === 0) {
     return listFormat.format([dish, ...accompaniments]);
   }
   const preposition = head.tail.startsWith(' with ') ? 'and' : 'with';

@@ -1,6 +1,5 @@
-import { analyzeText, listTerms } from './analyzeText.js';
-import { isHouseTerm } from './hasHouseMarker.js';
-import { inferContents } from './inferContents.js';
+import { analyzeText } from './analyzeText.js';
+import { inferContents, selectPresentTerms } from './inferContents.js';
 import { getDataDirectory, LANGUAGE_RULES } from './languageRules.js';
 import { computeFoodShare } from './measureFoodShare.js';
 import { isNoun } from './parseEnglish.js';
@@ -8,10 +7,11 @@ import { recognizeHeading } from './recognizeHeading.js';
 import { DISH_ROLES, DRINK_ROLES, FORM_ROLES, INGREDIENT_ROLES } from './roles.js';
 import { translateName } from './translateName.js';
 
-const MAX_ANALYZED_LENGTH = 1000;
 const MAX_MAIN_INGREDIENT_COUNT = 3;
 const SAVOURY_CATEGORIES = ['main', 'starter', 'soup'];
 const CATEGORY_ROLES = [...DISH_ROLES, ...DRINK_ROLES, 'side'];
+
+const listTerms = (phrases) => phrases.flatMap(selectPresentTerms);
 
 const hasRole = (terms, roles) => terms.some(({ role }) => roles.includes(role));
 
@@ -64,9 +64,7 @@ const listMainIngredients = (terms) => {
 
 /** Describes a dish from its printed `name`, `description` and section `heading`. */
 export const describeDish = ({ name, description, heading, language, targetLanguage }) => {
-  const analyses = [name, description, heading].map((text) =>
-    analyzeText((text ?? '').slice(0, MAX_ANALYZED_LENGTH), language),
-  );
+  const analyses = [name, description, heading].map((text) => analyzeText(text ?? '', language));
   const [nameAnalysis, descriptionAnalysis] = analyses;
   const [nameTerms, descriptionTerms, headingTerms] = analyses.map(({ phrases }) =>
     listTerms(phrases),
@@ -90,7 +88,7 @@ export const describeDish = ({ name, description, heading, language, targetLangu
       ({ entry }) =>
         entry?.isSpeciality && getDataDirectory(entry.language) === getDataDirectory(language),
     ),
-    isHouseSpecial: [...dishTerms, ...headingTerms].some(isHouseTerm),
+    isHouseSpecial: hasRole([...dishTerms, ...headingTerms], ['house']),
     isSpicy: dishTerms.some(({ role, usually }) => role === 'spicy' || usually.includes('chilli')),
     mainIngredients: listMainIngredients(dishTerms),
     // A method further on describes a garnish: "salmon with roast potatoes".

@@ -1,6 +1,5 @@
 import { ALLERGENS, DIETS } from '@pocketcue/contract/dietary.js';
 import { difference, takeWhile } from 'es-toolkit';
-import { isNoun } from './parseEnglish.js';
 
 const FLESH_TAGS = ['meat', 'pork', 'fish', 'crustaceans', 'molluscs'];
 const CONFLICTING_TAGS_BY_DIET = {
@@ -22,9 +21,9 @@ const getExcludedTags = (claims) => new Set(claims.flatMap(({ contains }) => con
 
 const namesFlesh = (term) => term?.contains.some((tag) => FLESH_TAGS.includes(tag));
 
-/** Drops the noun that follows "without", and stops there: "without onion and with egg". */
-const selectPresentTerms = ({ boundary, items }) =>
-  boundary?.role === 'negation' ? items.slice(items.findIndex(isNoun) + 1) : items;
+/** Drops the one term that follows "without" or "no", so "No 5 prawns" keeps its prawns. */
+export const selectPresentTerms = ({ boundary, items }) =>
+  boundary?.role === 'negation' ? items.slice(1) : items;
 
 // A named animal replaces the usual one: "chicken sausage", "tuna steak".
 const getUsualTags = (term, previousTerm) =>
@@ -66,7 +65,7 @@ const isAlternative = ({ boundary }) => ['or', '/'].includes(boundary?.english);
 const isBareClaim = (phrase) =>
   (phrase.boundary?.role ?? 'punctuation') === 'punctuation' &&
   !isAlternative(phrase) &&
-  !phrase.items.some(isNoun);
+  phrase.items.every((term) => isClaim(term) || term.role === 'conjunction');
 
 /**
  * Returns the claims about the whole dish: those that lead its name or stand in a phrase of their

@@ -4,7 +4,7 @@ import { matchWords } from './matching/matchWords.js';
 import { BOUNDARY_ROLES, NOUN_ROLES } from './roles.js';
 
 const UNKNOWN_TERM = { role: 'unknown', contains: [], usually: [] };
-const TAIL_START = /(?:^| )(?:with|in|on|over|without|for|from) | \(|,/;
+const TAIL_START = /^of |(?:^| )(?:with|in|on|over|without|for|from) | \(|,/;
 const ADJECTIVE_FORM = /^[\p{Lu}\d]|(ed|y)$/u;
 
 /** Returns the terms of English `text` as `{text, english, role, contains, usually}`. */

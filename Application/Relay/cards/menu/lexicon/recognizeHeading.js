@@ -1,4 +1,3 @@
-import { isHouseTerm } from './hasHouseMarker.js';
 import { getHeadingIndex } from './loadLexicon.js';
 import { matchWords } from './matching/matchWords.js';
 import { parseTerms } from './parseEnglish.js';
@@ -8,18 +7,19 @@ const MAX_HEADING_LENGTH = 80;
 
 const isSubject = (entry) => entry?.kind === 'section' || entry?.kind === 'food';
 
-// Two foods with no "and" between them name a dish: "chicken soup".
-const hasAdjacentFoods = (entries) =>
+// A food directly before another subject names a dish: "chicken soup", "lamb chops".
+const namesDish = (entries) =>
   entries
     .filter(({ kind }) => kind !== 'qualifier')
-    .some(
-      (entry, index, all) =>
-        isSubject(entry) &&
-        isSubject(all[index + 1]) &&
-        entry.text !== all[index + 1].text &&
-        [entry, all[index + 1]].every(({ category }) => category) &&
-        [entry, all[index + 1]].some(({ kind }) => kind === 'food'),
-    );
+    .some((entry, index, all) => {
+      const next = all[index + 1];
+      return entry.kind === 'food' && Boolean(next?.category) && entry.text !== next.text;
+    });
+
+// "Grilled dishes" is a title, whereas "grilled fish" is not.
+const hasStrayMethod = (entries) =>
+  entries.some(({ kind }) => kind === 'method') &&
+  !entries.some(({ kind, category }) => kind === 'section' && !category);
 
 const translateWordByWord = (text, language) =>
   tokenizeRuns(text, language)
@@ -47,10 +47,10 @@ export const recognizeHeading = (text, language) => {
   const english = translateWordByWord(text, language);
   const entries = matchHeadingEntries(english) ?? matchHeadingEntries(text) ?? [];
   const subjects = entries.filter(isSubject);
-  if (subjects.length === 0 || hasAdjacentFoods(entries)) return null;
+  if (subjects.length === 0 || namesDish(entries) || hasStrayMethod(entries)) return null;
   return {
     category: subjects.find(({ category }) => category)?.category ?? null,
-    isHouseSpecial: parseTerms(english).some(isHouseTerm),
+    isHouseSpecial: parseTerms(english).some(({ role }) => role === 'house'),
     isAlsoDish: subjects.every(({ kind }) => kind === 'food'),
   };
 };

@@ -28,7 +28,7 @@ export const translateName = (printedName, { language, english, subtitle }, targ
   if (!language || (isPivotTarget && language === targetLanguage)) return printedName;
   if (language !== 'en') return localize(english);
 
-  const explanation = explainLoanwords(printedName);
-  if (isPivotTarget) return localize(explanation ?? english);
+  if (isPivotTarget) return localize(explainLoanwords(printedName) ?? english);
+  const explanation = explainLoanwords(printedName.split('(')[0]);
   return explanation ? `${printedName} (${explanation})` : printedName;
 };

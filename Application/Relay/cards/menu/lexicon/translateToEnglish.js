@@ -6,8 +6,11 @@ import { INGREDIENT_ROLES } from './roles.js';
 const createItem = ({ text, entry }) => {
   if (!entry) return { text, head: text, tail: '', role: 'unknown' };
   const item = { ...parseGloss(entry.english), text, isSpeciality: entry.isSpeciality };
-  // The head of "beef stewed in wine" ends in a participle, but the gloss is still a noun.
-  return (entry.isSpeciality || item.tail) && !isNoun(item) ? { ...item, role: 'protein' } : item;
+  // A shape follows its noun in Chinese, as a cut does: "肉丝", "鸡腿".
+  if (item.role === 'shape') return { ...item, role: 'cut' };
+  // A named dish is a noun even where its gloss ends in an adjective or a proper name.
+  const isNamedDish = entry.isSpeciality && item.role !== 'complement';
+  return isNamedDish && !isNoun(item) ? { ...item, role: 'protein' } : item;
 };
 
 // German and Dutch compounds already have English word order.
@@ -37,6 +40,7 @@ export const joinWords = (words) =>
     .filter(Boolean)
     .join(' ')
     .replace(/ (?=[,)])|(?<=\() /g, '')
+    .replace(/,+/g, ',')
     .replace(/ ?\(\)|^[,/] ?| ?[,/]$/g, '');
 
 /** Arranges the glosses of `tokens`, which are in the word order of `language`, as English. */

@@ -3,10 +3,12 @@ import { getExactKey, getFoldedKey, simplifyChinese } from './keys.js';
 const MAX_TERM_UNIT_COUNT = 14;
 const MIN_FOLDED_MATCH_LENGTH = 3;
 const MASKED_MATCH_UNIT_COUNTS = [6, 5, 4];
-const UNKNOWN_UNIT_COST = 3;
-const EXACT_MATCH_COST = 1;
-const FOLDED_MATCH_COST = 1.5;
-const SINGLE_UNIT_SURCHARGE = 0.1;
+const UNKNOWN_UNIT_COST = 30;
+const EXACT_MATCH_COST = 10;
+const FOLDED_MATCH_COST = 15;
+const SINGLE_UNIT_SURCHARGE = 1;
+// A term with this suffix matches only at the end of a name: 汁 is juice there and sauce elsewhere.
+const FINAL_TERM_MARKER = '$';
 
 // A Thai consonant is inseparable from its vowel signs. Any other character is a unit by itself.
 const UNIT = /[เแโใไ]?[ก-ฮ][\p{M}ะาำ]{0,4}|\S/gu;
@@ -46,7 +48,9 @@ const findCheapestSpans = (units, index) => {
     for (let end = start + 1; end <= maxEnd; end += 1) {
       exact += units[end - 1].exact;
       folded += units[end - 1].folded;
-      const exactEntry = index.exact.get(exact);
+      const exactEntry =
+        (end === units.length && index.exact.get(exact + FINAL_TERM_MARKER)) ||
+        index.exact.get(exact);
       const entry =
         exactEntry ?? (folded.length >= MIN_FOLDED_MATCH_LENGTH && index.folded.get(folded));
       if (!entry) continue;
@@ -54,7 +58,8 @@ const findCheapestSpans = (units, index) => {
         (exactEntry ? EXACT_MATCH_COST : FOLDED_MATCH_COST) +
         (end - start === 1 ? SINGLE_UNIT_SURCHARGE : 0) +
         bestFrom[end].cost;
-      if (cost < bestFrom[start].cost) bestFrom[start] = { start, end, cost, entry };
+      // A tie goes to the longer first term: 牛肉丝 is beef shreds, not cow and shredded pork.
+      if (cost <= bestFrom[start].cost) bestFrom[start] = { start, end, cost, entry };
     }
   }
   const spans = [];

@@ -20,14 +20,18 @@ const ENGLISH_BY_PUNCTUATION = {
 
 /** Returns the longest term that starts at word `start`, as `{entry, length}`. */
 const findLongestTerm = (wordKeys, start, index) => {
+  const isKnown = ({ folded }) => index.folded.has(folded);
   let match;
   let keys;
   for (let length = 1; length <= MAX_TERM_WORD_COUNT; length += 1) {
     const nextKeys = wordKeys[start + length - 1];
     if (!nextKeys) break;
     keys = keys ? joinKeys(keys, nextKeys) : nextKeys;
+    const inflected = index.stems.get(keys.stem);
+    // OCR may split a word in two, but two known words stay apart: "poire au" is not "poireau".
+    if (!inflected && length > 1 && [wordKeys[start], nextKeys].every(isKnown)) continue;
     const uninflected = index.exact.get(keys.exact) ?? index.folded.get(keys.folded);
-    const entry = uninflected ?? index.stems.get(keys.stem);
+    const entry = uninflected ?? inflected;
     if (entry) match = { entry, length, isInflected: !uninflected };
   }
   return match;
@@ -57,8 +61,9 @@ const matchApproximately = (text, index) => {
  */
 export const matchWords = (text, indexes, { isApproximate = false } = {}) => {
   const pieces = [...text.matchAll(WORD_OR_PUNCTUATION)];
+  const words = pieces.map((piece) => (piece[0] === '&' ? 'and' : piece.groups.word));
   const wordKeysByIndex = indexes.map(({ language }) =>
-    pieces.map(({ groups }) => groups.word && getWordKeys(groups.word, language)),
+    words.map((word) => word && getWordKeys(word, language)),
   );
   const sliceText = (first, last) =>
     text.slice(pieces[first].index, pieces[last].index + pieces[last][0].length);
