@@ -29,6 +29,10 @@ describe('printed and likely allergens', () => {
     assert.deepEqual(dish.printedAllergens, ['milk', 'nuts']);
   });
 
+  test('expects flour on fried fish', () => {
+    assert.deepEqual(describeName('el', 'Γαύρος τηγανητός').allergens, ['gluten', 'fish']);
+  });
+
   test('takes the kind of dish from the heading', () => {
     const dish = describeName('it', 'Zorblax', { heading: 'Le nostre pizze' });
     assert.deepEqual(dish.allergens, ['gluten', 'milk']);

@@ -47,6 +47,8 @@ describe('matching', () => {
     ['keeps the unknown part of a compound', 'de', 'Räubersalat', 'Räuber salad'],
     ['removes Turkish suffixes', 'tr', 'Mantarlı Tavuk Çorbası', 'Mushroom and chicken soup'],
     ['undoes a Turkish consonant change', 'tr', 'Patlıcan Kebabı', 'Eggplant kebab'],
+    ['keeps a short stem whole', 'es', 'Boquerones fritos', 'Fried anchovies'],
+    ['removes a Dutch diminutive', 'nl', 'Sliptongetjes', 'Sole'],
     ['ignores missing accents', 'fr', 'PUREE DE CELERI', 'Celery purée'],
     ['reads an umlaut spelled with e', 'de', 'Haehnchen', 'Chicken'],
     ['prefers the word with the printed marks', 'vi', 'Kem dứa', 'Pineapple ice cream'],

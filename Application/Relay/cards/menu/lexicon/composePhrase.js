@@ -18,6 +18,7 @@ const RANK_BY_ROLE = {
   staple: DISH_RANK,
   protein: 4,
   cut: 3,
+  softDrink: 3,
   side: 2,
   ingredient: 2,
   fruit: 2,
@@ -129,8 +130,9 @@ const selectHead = (groups, { isHeadInitial }) => {
   const candidates = isHeadInitial ? groups : groups.toReversed();
   // A drink away from the head position is a flavouring: "poires au vin", "啤酒鸭".
   const getRank = (group) => {
-    if (DRINK_ROLES.includes(group.role)) return group === candidates[0] ? DRINK_RANK : 0;
-    return (RANK_BY_ROLE[group.role] ?? 0) + (group.isSpeciality ? SPECIALITY_RANK_BONUS : 0);
+    if (DRINK_ROLES.includes(group.role) && group === candidates[0]) return DRINK_RANK;
+    const rank = RANK_BY_ROLE[group.role] ?? 0;
+    return group.isSpeciality ? Math.max(rank, RANK_BY_ROLE.protein) + SPECIALITY_RANK_BONUS : rank;
   };
   return maxBy(candidates, getRank);
 };

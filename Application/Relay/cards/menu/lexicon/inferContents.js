@@ -2,6 +2,7 @@ import { ALLERGENS, DIETS } from '@pocketcue/contract/dietary.js';
 import { difference, takeWhile } from 'es-toolkit';
 
 const FLESH_TAGS = ['meat', 'pork', 'fish', 'crustaceans', 'molluscs'];
+const FRYING_TERMS = ['fried', 'deep-fried', 'crispy'];
 const CONFLICTING_TAGS_BY_DIET = {
   vegetarian: FLESH_TAGS,
   vegan: [...FLESH_TAGS, 'milk', 'eggs', 'honey'],
@@ -25,6 +26,9 @@ const namesFlesh = (term) => term?.contains.some((tag) => FLESH_TAGS.includes(ta
 export const selectPresentTerms = ({ boundary, items }) =>
   boundary?.role === 'negation' ? items.slice(1) : items;
 
+const isFloured = (term, previousTerm) =>
+  term.role === 'protein' && FRYING_TERMS.includes(previousTerm?.english);
+
 // A named animal replaces the usual one: "chicken sausage", "tuna steak".
 const getUsualTags = (term, previousTerm) =>
   namesFlesh(previousTerm) && ['cut', 'protein', 'main'].includes(term.role)
@@ -44,6 +48,7 @@ const collectPhraseTags = (phrase) => {
     } else {
       tags.contained.push(...term.contains.filter(isAllowed));
       tags.usual.push(...getUsualTags(term, terms[index - 1]).filter(isAllowed));
+      if (isFloured(term, terms[index - 1]) && isAllowed('gluten')) tags.usual.push('gluten');
     }
   });
   return tags;

@@ -1,7 +1,12 @@
 const ROMANCE = { isHeadInitial: true, isEuropean: true };
 const GERMANIC = { hasCompounds: true, isEuropean: true };
 const ASIAN = { hasVerbMethods: true, atypicalTags: ['celery'] };
-const MALAY = { directory: 'ms', isHeadInitial: true, inflections: [[/nya$/, '']] };
+const MALAY = {
+  directory: 'ms',
+  atypicalTags: ['celery'],
+  isHeadInitial: true,
+  inflections: [[/nya$/, '']],
+};
 const SOY_SAUCE = ['soy', 'gluten'];
 
 /**
@@ -22,7 +27,7 @@ export const LANGUAGE_RULES = {
     ],
   },
   fr: { ...ROMANCE, inflections: [[/e{0,2}[sx]?$/, '']] },
-  es: { ...ROMANCE, inflections: [[/(c?it)?[aeo]s?$/, '']] },
+  es: { ...ROMANCE, inflections: [[/((?<=...)c?it)?[aeo]s?$/, '']] },
   it: { ...ROMANCE, inflections: [[/h?i?[aeio]$/, '']] },
   pt: {
     ...ROMANCE,
@@ -30,7 +35,7 @@ export const LANGUAGE_RULES = {
       [/[oa]es$/, 'ao'],
       [/(?<=[aeo])is$/, 'l'],
       [/ns$/, 'm'],
-      [/(z?inh)?[aeo]s?$/, ''],
+      [/((?<=...)z?inh)?[aeo]s?$/, ''],
     ],
   },
   de: {
@@ -44,7 +49,7 @@ export const LANGUAGE_RULES = {
   nl: {
     ...GERMANIC,
     inflections: [
-      [/((?<=[aeioulnr])t)?jes?$|en$|e$|(?<=e[lnr]|[aeo])s$/, ''],
+      [/((?<=ng|ll|mm|nn)et|(?<=[aeioulnr])t)?jes?$|en$|e$|(?<=e[lnrt]|on|[aeo])s$/, ''],
       [/(.)\1/g, '$1'],
       [/z$/, 's'],
       [/v$/, 'f'],
@@ -53,7 +58,7 @@ export const LANGUAGE_RULES = {
   tr: {
     atypicalTags: ['pork', 'celery'],
     inflections: [
-      [/(l[ae]r[i]?|l[iu]|(?<=[aeiou])s[iu]|[dt][ae](?<=.{6})|[iu])$/, ''],
+      [/(l[ae]r[i]?|l[iu]|(?<=[aeiou])s[iu]|[iu])$/, ''],
       [/g$/, 'k'],
       [/b$/, 'p'],
       [/d$/, 't'],

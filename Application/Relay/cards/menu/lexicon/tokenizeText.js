@@ -10,7 +10,7 @@ const MIN_NATIVE_SHARE = 0.6;
 const MIN_FOREIGN_SHARE = 0.8;
 const MIN_FOREIGN_TERM_LENGTH = 5;
 
-const CJK = '\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}ー';
+const CJK = '\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}ー〆';
 const UNSPACED_RUN = new RegExp(
   `(${[CJK, '\\p{Script=Hangul}', '\\p{Script=Thai}']
     .map((script) => `[${script}][${script} ]*`)

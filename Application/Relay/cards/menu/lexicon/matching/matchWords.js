@@ -2,7 +2,7 @@ import { LANGUAGE_RULES } from '../languageRules.js';
 import { splitCompound, splitPartialCompound } from './splitCompound.js';
 import { getWordKeys, joinKeys } from './termIndex.js';
 
-const MAX_TERM_WORD_COUNT = 6;
+const MAX_FRAGMENT_COUNT = 2;
 const MAX_WORD_LENGTH = 40;
 const WORD_OR_PUNCTUATION =
   /(?<word>(?:\d[.,/](?=\d)|[\p{L}\p{M}\p{N}%])+)|[,;:.!()[\]/&+|·•、。・【】–—]|(?<=\s)-(?=\s)/gu;
@@ -23,9 +23,9 @@ const findLongestTerm = (wordKeys, start, index) => {
   const isKnown = ({ folded }) => index.folded.has(folded);
   let match;
   let keys;
-  for (let length = 1; length <= MAX_TERM_WORD_COUNT; length += 1) {
+  for (let length = 1; start + length <= wordKeys.length; length += 1) {
     const nextKeys = wordKeys[start + length - 1];
-    if (!nextKeys) break;
+    if (!nextKeys || (length > MAX_FRAGMENT_COUNT && !index.stemPrefixes.has(keys.stem))) break;
     keys = keys ? joinKeys(keys, nextKeys) : nextKeys;
     const inflected = index.stems.get(keys.stem);
     // OCR may split a word in two, but two known words stay apart: "poire au" is not "poireau".

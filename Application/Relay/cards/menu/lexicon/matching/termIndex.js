@@ -74,16 +74,20 @@ export const createTermIndex = (entries, language) => {
   const exact = new Map();
   const folded = new Map();
   const stems = new Map();
+  const stemPrefixes = new Set();
   for (const entry of entries) {
     for (const term of entry.terms) {
       const keys = term
         .split(WORD_SEPARATOR)
         .map((word) => getWordKeys(word, language))
-        .reduce(joinKeys);
+        .reduce((prefix, next) => {
+          stemPrefixes.add(prefix.stem);
+          return joinKeys(prefix, next);
+        });
       setIfAbsent(exact, keys.exact, entry);
       setIfAbsent(folded, keys.folded, entry);
       setIfAbsent(stems, keys.stem, entry);
     }
   }
-  return { language, exact, folded, stems, ...createApproximateLookups(folded) };
+  return { language, exact, folded, stems, stemPrefixes, ...createApproximateLookups(folded) };
 };
