@@ -1,6 +1,8 @@
 import { createOverloadedError } from '../failures.js';
 import { createBodyTooLargeError } from './parseRequest.js';
 
+const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
+
 /**
  * Returns a function that yields the chunks of a request's body. One body is limited to
  * `maxBytes`, and the bodies of all open requests together to `capacityBytes`. Unlike Express's
@@ -14,6 +16,7 @@ export const createBodyReader = ({ maxBytes, capacityBytes }) => {
     if (Number(request.get('Content-Length')) > maxBytes) throw createBodyTooLargeError();
     let byteCount = 0;
     response.once('close', () => (totalBytes -= byteCount));
+    request.setTimeout(UPLOAD_IDLE_TIMEOUT_MS);
     try {
       for await (const chunk of request.iterator({ destroyOnReturn: false })) {
         if (response.closed) throw new Error('Client disconnected during the upload');
@@ -24,6 +27,7 @@ export const createBodyReader = ({ maxBytes, capacityBytes }) => {
         yield chunk;
       }
     } finally {
+      request.setTimeout(0);
       // Discards the remainder, for clients that read the response only after they have sent.
       request.resume();
     }

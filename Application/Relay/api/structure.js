@@ -28,12 +28,11 @@ export const createStructureRouter = (dependencies) => {
     const { installId, parameters, fingerprint, size } = await inspectRequest(request, response);
     assertBodyInstallId(install, installId);
 
-    const { type, language, capturedOn = install.today } = parameters;
-    const engineTask = engines.createTask({
-      method: 'structureCapture',
-      parameters: { ...parameters, capturedOn },
-      size,
-      owner: install.id,
+    const { images, pdf, capturedOn = install.today, ...cardOptions } = parameters;
+    const { type, language, sourceLanguage } = cardOptions;
+    const engineTask = engines.createTask({ size, owner: install.id }, async (runStep) => {
+      const pages = (images || pdf) && (await runStep('ocr', { images, pdf, sourceLanguage }));
+      return runStep('structuring', { ...cardOptions, capturedOn, pages });
     });
     const run = async ({ signal, onProgress }) => {
       const card = await engineTask.run({ signal, onProgress });

@@ -31,12 +31,10 @@ export const createTranscribeRouter = (dependencies) => {
 
     const upload = await saveUpload(configuration.uploadDirectory, readBody(request, response));
     const durationSeconds = await measureDuration(upload);
-    const engineTask = engines.createTask({
-      method: 'transcribeAudio',
-      parameters: { audioPath: upload.filePath, language, durationSeconds },
-      size: { byteCount: upload.byteCount, durationSeconds },
-      owner: install.id,
-    });
+    const size = { byteCount: upload.byteCount, durationSeconds };
+    const engineTask = engines.createTask({ size, owner: install.id }, (runStep) =>
+      runStep('transcription', { audioPath: upload.filePath, language, durationSeconds }),
+    );
 
     await submitJob(dependencies, request, response, {
       ...engineTask,

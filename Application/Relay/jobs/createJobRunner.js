@@ -9,6 +9,7 @@ import { repeatTask } from './repeatTask.js';
 const HEARTBEAT_INTERVAL_MS = 500;
 const POLL_INTERVAL_MS = 500;
 
+// Appears only in logs and metrics: the ledger no longer accepts an outcome for such a job.
 const createCancelledError = () => new RelayError('cancelled', 'Processing was cancelled.');
 
 /** Runs this instance's jobs and keeps their leases and progress current in the ledger. */
@@ -97,21 +98,19 @@ export const createJobRunner = ({ configuration, database, ledger, logger, metri
     return job;
   };
 
-  const abortJobs = (predicate, reason) =>
+  const abortJobs = (jobIds, reason) =>
     Promise.all(
-      [...localJobs.values()].filter(predicate).map(({ controller, finished }) => {
-        controller.abort(reason);
-        return finished;
+      jobIds.map((id) => {
+        const job = localJobs.get(id);
+        job?.controller.abort(reason);
+        return job?.finished;
       }),
     );
 
-  /** Like ledger.discardJobs, and stops the discarded jobs that run on this instance. */
-  const cancelJobs = async (install, options = {}) => {
-    const isRefunded = await ledger.discardJobs(install.hash, options);
-    await abortJobs(
-      (job) => (options.id ? job.id === options.id : job.install.id === install.id),
-      createCancelledError(),
-    );
+  /** Calls ledger.discardJobs, stops those that run here, and resolves to `isRefunded`. */
+  const cancelJobs = async (install, options) => {
+    const { jobIds, isRefunded } = await ledger.discardJobs(install.hash, options);
+    await abortJobs(jobIds, createCancelledError());
     return isRefunded;
   };
 
@@ -127,7 +126,7 @@ export const createJobRunner = ({ configuration, database, ledger, logger, metri
     isClosing = true;
     const drained = Promise.all([...localJobs.values()].map(({ finished }) => finished));
     await Promise.race([drained, delay(timeoutMs, undefined, { ref: false })]);
-    await abortJobs(() => true, createInterruptedError());
+    await abortJobs([...localJobs.keys()], createInterruptedError());
     stopHeartbeat();
   };
 

@@ -127,7 +127,7 @@ export const createLedger = ({ configuration, database, getCurrentTime }) => {
   /**
    * Deletes the job with `id`, or every job of the install, and refunds undelivered results. With
    * `isRefundRequested`, a delivered result is refunded too, up to the monthly cap. Resolves to
-   * true if no charge remains.
+   * {jobIds, isRefunded}, where `isRefunded` means that no charge remains.
    */
   const discardJobs = (installHash, { id, isRefundRequested = false } = {}) =>
     database.runTransaction(async (transaction) => {
@@ -142,7 +142,8 @@ export const createLedger = ({ configuration, database, getCurrentTime }) => {
       for (const job of refundedJobs) {
         await installStore.refundAction(transaction, installHash, job);
       }
-      return refundedJobs.length === chargedJobs.length;
+      const jobIds = jobs.map((job) => job.id);
+      return { jobIds, isRefunded: refundedJobs.length === chargedJobs.length };
     });
 
   return { getUsage, checkAllowance, findJob, openJob, settleJob, deliverResult, discardJobs };

@@ -16,41 +16,33 @@ const SHORT_TASK_LIMITS = {
 const selectLaneName = (size) =>
   Object.entries(SHORT_TASK_LIMITS).some(([name, limit]) => size[name] > limit) ? 'long' : 'short';
 
+/** One pool for each step, so that a lecture leaves the OCR worker loaded and free. */
+const createPools = ({ configuration, logger, metrics }) => {
+  const { engines, uploadDirectory } = configuration;
+  const createPool = (name, minSize, options) =>
+    createWorkerPool({ name, minSize, options, logger, metrics });
+  return {
+    inspection: createPool('inspection', 1, { uploadDirectory, relayPid: process.pid }),
+    ocr: createPool('ocr', engines.concurrency, engines),
+    transcription: createPool('transcription', engines.concurrency, engines),
+    structuring: createPool('structuring', engines.concurrency),
+  };
+};
+
 /**
  * Runs the engines in child processes. Short and long tasks wait in separate lanes and share one
  * thread budget: a long task is throttled for as long as a short one needs its threads.
  */
 export const createEngines = ({ configuration, logger, metrics }) => {
-  const { concurrency, maxQueuedJobs, timeoutsMs, ...engineOptions } = configuration.engines;
-  const enginePool = createWorkerPool({
-    name: 'engine',
-    moduleUrl: new URL('./engineWorker.js', import.meta.url),
-    options: engineOptions,
-    minSize: concurrency,
-    logger,
-    metrics,
-  });
-  const inspectionPool = createWorkerPool({
-    name: 'inspection',
-    moduleUrl: new URL('./inspectionWorker.js', import.meta.url),
-    options: { uploadDirectory: configuration.uploadDirectory, relayPid: process.pid },
-    minSize: 1,
-    logger,
-    metrics,
-  });
-  const pools = [enginePool, inspectionPool];
+  const { concurrency, maxQueuedJobs, timeoutsMs } = configuration.engines;
+  const pools = createPools({ configuration, logger, metrics });
   const limitInspections = pLimit(INSPECTION_CONCURRENCY);
   const longTaskWorkers = new Set();
   let spokenLanguages;
 
   const updateThrottling = () => {
     const freeSlotCount = concurrency - lanes.short.getCounts().running;
-    // A call fails only if the worker has exited, which its task reports.
-    Promise.allSettled(
-      [...longTaskWorkers].map((worker, index) =>
-        worker.call('setThrottled', index >= freeSlotCount),
-      ),
-    );
+    [...longTaskWorkers].forEach((worker, index) => worker.setThrottled(index >= freeSlotCount));
   };
 
   const createNamedLane = (name) =>
@@ -70,47 +62,55 @@ export const createEngines = ({ configuration, logger, metrics }) => {
   /** Validates an upload with a method of inspectionWorker.js, without waiting for the engines. */
   const inspectInput = (method, input) =>
     limitInspections(() =>
-      inspectionPool.useWorker({ timeoutMs: INSPECTION_TIMEOUT_MS }, (worker) =>
+      pools.inspection.useWorker({ timeoutMs: INSPECTION_TIMEOUT_MS }, (worker) =>
         worker.call(method, input),
       ),
     );
 
-  /** Returns {assertCapacity, run} for a method of engineWorker.js. */
-  const createTask = ({ method, parameters, size, owner }) => {
-    const laneName = selectLaneName(size);
-
-    const callWorker = async (worker, onProgress) => {
+  const runStep = (step, parameters, { laneName, signal, onProgress }) =>
+    pools[step].useWorker({ signal, timeoutMs: timeoutsMs[laneName] }, async (worker) => {
+      const reportProgress = (progress) => onProgress({ step, progress });
+      reportProgress(0);
       if (laneName === 'long') longTaskWorkers.add(worker);
       updateThrottling();
       try {
-        return await worker.call(method, parameters, onProgress);
+        return await worker.call('runStep', parameters, reportProgress);
       } finally {
-        if (longTaskWorkers.delete(worker)) {
-          await Promise.allSettled([worker.call('setThrottled', false)]);
-        }
+        if (longTaskWorkers.delete(worker)) worker.setThrottled(false);
       }
-    };
+    });
 
-    const run = ({ signal, onProgress }) =>
-      lanes[laneName].runTask({ owner, byteCount: size.byteCount, signal }, () =>
-        enginePool.useWorker({ signal, timeoutMs: timeoutsMs[laneName] }, (worker) =>
-          callWorker(worker, onProgress),
+  /**
+   * Returns {assertCapacity, run} for `work`, which receives a function `(step, parameters)` that
+   * runs "ocr", "transcription" or "structuring". `size` selects the lane.
+   */
+  const createTask = ({ size, owner }, work) => {
+    const laneName = selectLaneName(size);
+    const { byteCount } = size;
+    return {
+      assertCapacity: () => lanes[laneName].assertCapacity(byteCount),
+      run: ({ signal, onProgress }) =>
+        lanes[laneName].runTask({ owner, byteCount, signal }, () =>
+          work((step, parameters) => runStep(step, parameters, { laneName, signal, onProgress })),
         ),
-      );
-
-    return { assertCapacity: () => lanes[laneName].assertCapacity(size.byteCount), run };
+    };
   };
 
   const waitUntilReady = async () => {
-    [{ spokenLanguages }] = await Promise.all(pools.map((pool) => pool.waitUntilReady()));
+    try {
+      const results = await Promise.all(Object.values(pools).map((pool) => pool.waitUntilReady()));
+      ({ spokenLanguages } = Object.assign({}, ...results));
+    } catch (error) {
+      throw new Error(`Cannot load the engines: ${error.message}`, { cause: error });
+    }
   };
 
   const getStatus = () => ({
-    isHealthy: spokenLanguages !== undefined && pools.every((pool) => pool.isHealthy()),
+    isHealthy: Boolean(spokenLanguages) && Object.values(pools).every((pool) => pool.isHealthy()),
     spokenLanguages,
   });
 
-  const close = () => Promise.all(pools.map((pool) => pool.close()));
+  const close = () => Promise.all(Object.values(pools).map((pool) => pool.close()));
 
   return { inspectInput, createTask, waitUntilReady, getStatus, close };
 };

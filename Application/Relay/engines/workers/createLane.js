@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { createOverloadedError } from '../../failures.js';
 import { createFairQueue } from './fairQueue.js';
 
@@ -11,7 +12,7 @@ export const createLane = ({ concurrency, maxQueuedCount, maxQueuedBytes, onChan
 
   const assertCapacity = (byteCount) => {
     const entries = queue.listItems();
-    const queuedBytes = entries.reduce((sum, entry) => sum + entry.byteCount, byteCount);
+    const queuedBytes = byteCount + sumBy(entries, (entry) => entry.byteCount);
     if (entries.length >= maxQueuedCount || queuedBytes > maxQueuedBytes) {
       throw createOverloadedError();
     }

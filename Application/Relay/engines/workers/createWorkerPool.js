@@ -8,11 +8,12 @@ const createTimeoutError = () =>
   new RelayError('timeout', 'This took too long to process. Please try again.');
 
 /**
- * Keeps `minSize` initialized processes of `moduleUrl`, and starts more while all are in use.
+ * Keeps `minSize` initialized processes of `<name>Worker.js`, and starts more while all are busy.
  * Callers bound the concurrency. Each process serves one task at a time, so that killing it on a
  * cancellation or a timeout affects no other task.
  */
-export const createWorkerPool = ({ name, moduleUrl, options, minSize, logger, metrics }) => {
+export const createWorkerPool = ({ name, options, minSize, logger, metrics }) => {
+  const moduleUrl = import.meta.resolve(`./${name}Worker.js`);
   const workers = new Set();
   let isHealthy = false;
   let isClosed = false;
@@ -31,8 +32,9 @@ export const createWorkerPool = ({ name, moduleUrl, options, minSize, logger, me
       },
       (error) => {
         if (error instanceof RelayError || isClosed) return;
+        // A failure at start-up is reported by waitUntilReady.
+        if (isHealthy) logger.error({ ...fields, error }, 'Worker failed to initialize');
         isHealthy = false;
-        logger.debug({ ...fields, error }, 'Worker failed to initialize');
         worker.kill(error);
       },
     );
@@ -70,11 +72,12 @@ export const createWorkerPool = ({ name, moduleUrl, options, minSize, logger, me
     signal?.throwIfAborted();
     const worker = acquireWorker();
     const handleAbort = () => worker.kill(signal.reason);
-    signal?.addEventListener('abort', handleAbort);
-    let timer;
+    const timer = setTimeout(() => worker.kill(createTimeoutError()), timeoutMs);
     try {
+      // A worker that is still loading survives a cancellation, for the next task.
       await worker.initialized;
-      timer = setTimeout(() => worker.kill(createTimeoutError()), timeoutMs);
+      signal?.throwIfAborted();
+      signal?.addEventListener('abort', handleAbort);
       return await work(worker);
     } catch (error) {
       // Native and WebAssembly state is undefined after an unexpected exception.

@@ -3,21 +3,21 @@ import { RelayError } from '@pocketcue/contract/errors.js';
 import { structureRequestSchema } from '@pocketcue/contract/requests.js';
 import { parseJsonBody, parseRequest } from '../../api/parseRequest.js';
 import { removeOrphanedUploads } from '../../jobs/uploadFiles.js';
-import { getAudioDuration } from '../asr/decodeAudio.js';
 import { openImage } from '../ocr/decodeImage.js';
 import { getPdfPageCount } from '../pdf/openPdf.js';
-import { serveMethods } from './serveMethods.js';
+
+export { getAudioDuration } from '../asr/decodeAudio.js';
 
 let relayOptions;
 
-const initialize = (options) => {
+export const initialize = (options) => {
   relayOptions = options;
 };
 
 const decodeBase64 = (text) => Buffer.from(text, 'base64');
 
 /** Parses and validates a /structure body, which at up to 80 MB would stall the request thread. */
-const inspectStructureBody = async (body) => {
+export const inspectStructureBody = async (body) => {
   const { installId, ...fields } = parseRequest(structureRequestSchema, parseJsonBody(body));
   const images = fields.images?.map(decodeBase64);
   const pdf = fields.pdf && decodeBase64(fields.pdf);
@@ -40,7 +40,5 @@ const inspectStructureBody = async (body) => {
 };
 
 // This process outlives a relay that is killed, long enough to remove its files.
-const removeRelayUploads = () =>
+export const handleRelayExit = () =>
   removeOrphanedUploads(relayOptions.uploadDirectory, relayOptions.relayPid);
-
-serveMethods({ initialize, inspectStructureBody, getAudioDuration }, removeRelayUploads);

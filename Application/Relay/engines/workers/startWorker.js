@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { RelayError } from '@pocketcue/contract/errors.js';
 
+const WORKER_ENTRY_URL = new URL('./workerMain.js', import.meta.url);
 const WORKER_ENVIRONMENT = {
   // With its default of eight arenas per core, glibc retains freed image buffers indefinitely.
   MALLOC_ARENA_MAX: '2',
@@ -9,12 +10,15 @@ const WORKER_ENVIRONMENT = {
 const createExitError = (status) =>
   Object.assign(new Error(`Worker process exited with ${status}`), { code: status });
 
+const restoreError = ({ error, code, isExpected }) =>
+  isExpected ? new RelayError(code, error.message) : Object.assign(error, { code });
+
 /**
- * Forks `moduleUrl`, which calls serveMethods, and returns {pid, call, kill, isAlive, exited}.
+ * Starts a child process that serves the exports of `moduleUrl` through `call`.
  * `exited` resolves to an Error if the process ended without a call to `kill`.
  */
 export const startWorker = (moduleUrl) => {
-  const child = fork(moduleUrl, {
+  const child = fork(WORKER_ENTRY_URL, [moduleUrl], {
     serialization: 'advanced',
     execArgv: [],
     env: { ...WORKER_ENVIRONMENT, ...process.env },
@@ -37,14 +41,13 @@ export const startWorker = (moduleUrl) => {
     child.on('error', handleExit);
   });
 
-  child.on('message', ({ callId, report, result, failure, error }) => {
-    const pendingCall = pendingCalls.get(callId);
+  child.on('message', (message) => {
+    const pendingCall = pendingCalls.get(message.callId);
     if (!pendingCall) return;
-    if (report) return pendingCall.onProgress(report);
-    pendingCalls.delete(callId);
-    if (failure) pendingCall.reject(new RelayError(failure.code, failure.message));
-    else if (error) pendingCall.reject(error);
-    else pendingCall.resolve(result);
+    if ('progress' in message) return pendingCall.onProgress(message.progress);
+    pendingCalls.delete(message.callId);
+    if ('error' in message) pendingCall.reject(restoreError(message));
+    else pendingCall.resolve(message.result);
   });
 
   const call = (method, parameters, onProgress) =>
@@ -55,6 +58,9 @@ export const startWorker = (moduleUrl) => {
       child.send({ callId, method, parameters });
     });
 
+  // The call fails only if the process has exited, which the running task reports.
+  const setThrottled = (value) => call('setThrottled', value).catch(() => {});
+
   /** Ends the process, even inside native code. Pending calls reject with `reason` on exit. */
   const kill = (reason = new Error('Worker process was stopped')) => {
     terminationError ??= reason;
@@ -62,5 +68,5 @@ export const startWorker = (moduleUrl) => {
     return exited;
   };
 
-  return { pid: child.pid, call, kill, isAlive: () => !terminationError, exited };
+  return { pid: child.pid, call, setThrottled, kill, isAlive: () => !terminationError, exited };
 };

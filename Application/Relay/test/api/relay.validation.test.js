@@ -65,7 +65,9 @@ const OVERSIZED_REQUESTS = {
 
 for (const [name, send] of Object.entries(OVERSIZED_REQUESTS)) {
   test(`the ${name} limit is enforced without an engine`, async (context) => {
-    await suspendEngine(context, relay);
+    for (const step of ['ocr', 'transcription', 'structuring']) {
+      await suspendEngine(context, relay, step);
+    }
     const { status, body } = await send(createClient(relay.url));
     assert.deepEqual([status, body.code], [413, 'limit_exceeded']);
   });

@@ -46,18 +46,6 @@ const startBothJobs = async (context, relay) => {
   return client;
 };
 
-/** Runs each kind of job into a fault and resolves to the error codes that the polls give. */
-const failBothJobs = async (context, relay, client, injectFault) => {
-  const codes = [];
-  for (const [key, startJob] of Object.entries({ card: startCardJob, audio: startAudioJob })) {
-    const engine = await suspendEngine(context, relay);
-    await startJob(client);
-    injectFault(engine.pid);
-    codes.push((await client.waitForOutcome(key)).body.code);
-  }
-  return codes;
-};
-
 const expireLeases = () => database.query(`UPDATE jobs SET lease_expires_at = '-infinity'`);
 
 /** No file remains, and all five actions can be spent: neither a charge nor a reservation does. */
@@ -79,8 +67,15 @@ test('a cancellation leaves no charge and no file', async (context) => {
 test('a crashed engine leaves no charge and no file', async (context) => {
   const relay = await startRelay(context);
   const client = createClient(relay.url);
-  const codes = await failBothJobs(context, relay, client, (pid) => process.kill(pid, 'SIGKILL'));
-  assert.deepEqual(codes, ['internal_error', 'internal_error']);
+  for (const [step, key, startJob] of [
+    ['structuring', 'card', startCardJob],
+    ['transcription', 'audio', startAudioJob],
+  ]) {
+    const engine = await suspendEngine(context, relay, step);
+    await startJob(client);
+    process.kill(engine.pid, 'SIGKILL');
+    assert.equal((await client.waitForOutcome(key)).body.code, 'internal_error');
+  }
   await assertRecovered(client);
 });
 
@@ -90,7 +85,7 @@ test('a timeout leaves no charge and no file', async (context) => {
   const longRequest = { ...MEETING_REQUEST, transcript: MEETING_REQUEST.transcript.repeat(1000) };
   await suspendEngine(context, relay);
   assert.equal((await client.postStructure(longRequest)).status, 504);
-  await suspendEngine(context, relay);
+  await suspendEngine(context, relay, 'transcription');
   assert.equal((await client.postAudio(createSilentAudio(600))).status, 504);
   await assertRecovered(client);
 });

@@ -30,9 +30,11 @@ const completeJob = async () => {
 test('another instance reports progress at the Location of a 202', async (context) => {
   const { client, response } = await startSuspendedJob(context);
   const location = response.headers.get('Location');
-  const { status, body } = await connectToOtherRelay(client).sendRequest('GET', location);
+  const pollJob = () => connectToOtherRelay(client).sendRequest('GET', location);
+  await waitUntil(async () => (await pollJob()).body.step !== 'queued');
+  const { status, body } = await pollJob();
   assert.deepEqual([response.status, status], [202, 202]);
-  assert.deepEqual(jobProgressSchema.parse(body), { step: 'queued', progress: 0 });
+  assert.deepEqual(jobProgressSchema.parse(body), { step: 'structuring', progress: 0 });
 });
 
 test('another instance delivers the result by idempotency key', async (context) => {
@@ -94,7 +96,7 @@ test('a full queue gives a 503 with Retry-After', async (context) => {
 
 test('a short job finishes while a two-hour recording is being transcribed', async (context) => {
   const student = createClient(relay.url);
-  await suspendEngine(context, relay);
+  await suspendEngine(context, relay, 'transcription');
   await student.postAudio(createSilentAudio(7200), ASYNC_JOB);
   assert.equal((await createClient(relay.url).postStructure()).status, 200);
   assert.equal((await student.getJob(JOB_KEY)).status, 202);

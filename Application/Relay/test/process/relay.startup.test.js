@@ -34,7 +34,7 @@ test('a port in use is reported in one line', async (context) => {
 test('missing models are reported in one line', async (context) => {
   const directory = await createTemporaryDirectory();
   context.after(directory.remove);
-  await assertOneLineFailure({ MODEL_DIRECTORY: directory.path }, 'pocketcue-test-');
+  await assertOneLineFailure({ MODEL_DIRECTORY: directory.path }, 'Cannot load the engines');
 });
 
 test('a sandbox-store receipt is accepted in development only', async (context) => {
@@ -74,5 +74,5 @@ test('a shutdown past its timeout fails the job and ends the workers', async (co
   const shutdown = await stopDuringJob(context, { SHUTDOWN_TIMEOUT_SECONDS: '0' });
   assert.equal((await shutdown.response).body.code, 'internal_error');
   assert.equal(await shutdown.exitCode, 0);
-  assert.deepEqual(listWorkerPids(shutdown.relay, 'engine'), []);
+  assert.deepEqual(listWorkerPids(shutdown.relay, 'structuring'), []);
 });

@@ -8,11 +8,11 @@ export const listWorkerPids = ({ logEntries }, pool) =>
     .filter(isProcessRunning);
 
 /**
- * Suspends the relay's engine process, so that its next job stays running for as long as the test
+ * Suspends the relay's worker for `step`, so that its next job stays running as long as the test
  * needs. Resolves to {pid, resume}; the process also resumes when the test ends.
  */
-export const suspendEngine = async (testContext, relay) => {
-  const pid = await waitUntil(() => listWorkerPids(relay, 'engine')[0]);
+export const suspendEngine = async (testContext, relay, step = 'structuring') => {
+  const pid = await waitUntil(() => listWorkerPids(relay, step)[0]);
   const resume = () => isProcessRunning(pid) && process.kill(pid, 'SIGCONT');
   process.kill(pid, 'SIGSTOP');
   testContext.after(resume);
