@@ -10,6 +10,7 @@ import { reconcileReminders } from '../queue/reconcileReminders';
 import { BACKUP_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
 import { openArchive } from './archiveReader';
 import {
+  createCorruptBackupError,
   getCaptureEntryName,
   isCaptureEntryName,
   LIBRARY_ENTRY_NAME,
@@ -25,8 +26,14 @@ const READ_PASS_COUNT = 2;
 /** Validates every record, one at a time, and returns only the capture rows. */
 const readCaptures = async (archive) => {
   const captures = [];
+  const rowIds = new Set();
   for (const name of archive.entryNames.filter(isCaptureEntryName)) {
-    captures.push((await archive.readJson(name, captureRecordSchema)).capture);
+    const { capture, tables } = await archive.readJson(name, captureRecordSchema);
+    for (const { id } of [capture, ...Object.values(tables).flat()].filter((row) => row.id)) {
+      if (rowIds.has(id)) throw createCorruptBackupError();
+      rowIds.add(id);
+    }
+    captures.push(capture);
   }
   return captures;
 };

@@ -16,7 +16,7 @@ import {
 // Kinds: transcribe, structure, regenerate, email, and purge (erase every job of the install).
 // States:
 //   active       to be run or resumed
-//   delivered    the result is saved; the relay's copy is to be released
+//   finished     the result or rejection is saved; the relay's copy is to be released
 //   cancelled    to be cancelled and refunded on the relay
 //   unreachable  as cancelled, but Retry resumes it if the relay has not been told yet
 

@@ -1,5 +1,8 @@
 import ICAL from 'ical.js';
 
+// A line holds 75 bytes, and ical.js does not count the space that starts a continuation.
+ICAL.foldLength = 74;
+
 // RFC 5545 text allows no control characters other than the tab and an escaped line break.
 const removeControlCharacters = (text) =>
   text.replace(/\r\n?/g, '\n').replace(/(?![\t\n])\p{Cc}/gu, ' ');

@@ -1,3 +1,4 @@
+import { HTTP_STATUS_BY_ERROR_CODE } from '@pocketcue/contract/errors.js';
 import { onlineManager } from '@tanstack/react-query';
 import { applyStatusEvent } from '../db/captureStore';
 import { subscribeToChanges } from '../db/changeEvents';
@@ -18,6 +19,7 @@ export const failCardJob = (services, job, error) =>
   });
 
 const getStateAfterFailure = (job, error) => {
+  if (HTTP_STATUS_BY_ERROR_CODE[error.code] < 500) return 'finished';
   if (error.code !== 'network_error') return 'cancelled';
   // A transcription has no charge to refund, and keeping it avoids a second upload on Retry.
   return job.kind === 'transcribe' ? 'active' : 'unreachable';
@@ -78,7 +80,7 @@ const completeJob = async (services, job, signal) => {
     if (!signal.aborted) await failJob(services, job, error);
     return;
   }
-  await finishJob(services, job, 'delivered', writeOutcome);
+  await finishJob(services, job, 'finished', writeOutcome);
 };
 
 /**

@@ -4,9 +4,9 @@ import { subscribeToChanges } from '../db/changeEvents';
 import { deferCapture, findNextCapture, findNextCardJob, startCaptureJob } from '../db/jobStore';
 import { getSettings } from '../db/settingsStore';
 import { createCoalescedTask } from './createCoalescedTask';
+import { createSettlementTask } from './createSettlementTask';
 import { requestScreen, useQueueStore } from './queueStore';
 import { failCardJob, runJob } from './runJob';
-import { CANCELLATION_GRACE_MS, settleClosedJobs } from './settleClosedJobs';
 
 const canProcessCapture = async (services, capture) => {
   const { uploadConsent } = await getSettings(services);
@@ -51,20 +51,6 @@ const processNextCardJob = async (services, signal) => {
   return true;
 };
 
-const createSettlementTask = (services, signal) => {
-  let retryTimer;
-  signal.addEventListener('abort', () => clearTimeout(retryTimer));
-  const scheduleRetry = () => {
-    if (!signal.aborted) retryTimer = setTimeout(settleJobs, CANCELLATION_GRACE_MS);
-  };
-  const settleJobs = createCoalescedTask(async () => {
-    clearTimeout(retryTimer);
-    if (signal.aborted || !onlineManager.isOnline()) return;
-    if (!(await settleClosedJobs(services, signal))) scheduleRetry();
-  }, scheduleRetry);
-  return settleJobs;
-};
-
 /**
  * Processes stored work until `signal` aborts. The database is the queue: any write to it wakes
  * two workers, one for captures and one for card jobs, so an email never waits for a lecture.
@@ -72,13 +58,21 @@ const createSettlementTask = (services, signal) => {
  */
 export const startQueue = (services, { signal, onError }) => {
   const settleJobs = createSettlementTask(services, signal);
-  const workers = [processNextCapture, processNextCardJob].map((processNext) =>
-    createCoalescedTask(async () => {
+  // A full disk fails every attempt; it is reported once, until an attempt succeeds.
+  const createWorker = (processNext) => {
+    let isErrorReported = false;
+    const processAll = async () => {
       // Refunds go first, since the next job may need the action that they return.
-      do await settleJobs();
-      while (!signal.aborted && (await processNext(services, signal)));
-    }, onError),
-  );
+      await settleJobs();
+      while (!signal.aborted && (await processNext(services, signal))) await settleJobs();
+      isErrorReported = false;
+    };
+    return createCoalescedTask(processAll, (error) => {
+      if (!isErrorReported) onError(error);
+      isErrorReported = true;
+    });
+  };
+  const workers = [processNextCapture, processNextCardJob].map(createWorker);
   const wakeWorkers = () => Promise.all(workers.map((wakeWorker) => wakeWorker()));
 
   const unsubscribeFromChanges = subscribeToChanges(['captures', 'jobs', 'settings'], wakeWorkers);

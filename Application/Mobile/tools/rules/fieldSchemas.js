@@ -89,7 +89,7 @@ const validateField = (recordName, fieldName, value) => {
  */
 export const parseField = (recordName, fieldName, input, record) => {
   if (fieldName !== 'price' || isBlank(input)) return validateField(recordName, fieldName, input);
-  const price = parseTypedPrice(input, record?.currency);
+  const price = parseTypedPrice(input, record?.currency?.trim().toUpperCase());
   return price ? validateField(recordName, fieldName, price) : { error: PRICE_MESSAGE };
 };
 

@@ -14,7 +14,3 @@ export const findSegmentIndexAtOffset = (segments, offset) => {
 /** Returns the start, in seconds, of the segment that contains `offset`. */
 export const getTimeAtOffset = (segments, offset) =>
   segments[findSegmentIndexAtOffset(segments, offset)]?.start ?? 0;
-
-/** Returns the index of the last segment that starts at or before `seconds`, or -1. */
-export const findSegmentIndexAtTime = (segments, seconds) =>
-  segments.findLastIndex((segment) => segment.start <= seconds);

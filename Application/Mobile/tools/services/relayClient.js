@@ -1,6 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE, RelayError } from '@pocketcue/contract/errors.js';
 import {
   entitlementSchema,
+  healthSchema,
   structureResponseSchema,
   transcriptionSchema,
   usageSchema,
@@ -111,6 +112,9 @@ export const createRelayClient = ({ baseUrl, mediaFiles }) => {
         send('POST', '/entitlement/verify', context, { json: { platform, receipt } });
       return parseResponse(await sendWithRetries(sendReceipt, context.signal), entitlementSchema);
     },
+
+    getHealth: async () =>
+      parseResponse(await sendRequest(getUrl('/health'), { method: 'GET' }), healthSchema),
 
     /** Cancels and refunds a job. Returns `{ usage }`, or null when the relay has no such job. */
     cancelJob: async (idempotencyKey, context) => {
