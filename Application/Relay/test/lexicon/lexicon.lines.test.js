@@ -79,6 +79,10 @@ describe('guessMenuLanguage', () => {
     test(`guesses ${expected}`, () => assert.equal(guessMenuLanguage(lines), expected));
   }
 
+  test('counts compounds as evidence', () => {
+    assert.equal(guessMenuLanguage(['Linsensuppe', 'Gurkensalat']), 'de');
+  });
+
   test('prefers the local language of a bilingual menu', () => {
     const lines = ['Coelho grelhado', 'Grilled rabbit with herbs', 'Polvo assado', 'Roast octopus'];
     assert.equal(guessMenuLanguage(lines), 'pt');

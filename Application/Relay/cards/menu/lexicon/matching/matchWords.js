@@ -4,6 +4,7 @@ import { getWordKeys, joinKeys } from './termIndex.js';
 
 const MAX_FRAGMENT_COUNT = 2;
 const MAX_WORD_LENGTH = 40;
+const MIN_CERTAIN_COMPOUND_LENGTH = 10;
 const WORD_OR_PUNCTUATION =
   /(?<word>(?:\d[.,/](?=\d)|[\p{L}\p{M}\p{N}%])+)|[,;:.!()[\]/&+|·•、。・【】–—]|(?<=\s)-(?=\s)/gu;
 const ENGLISH_BY_PUNCTUATION = {
@@ -44,14 +45,22 @@ const selectBetterMatch = (best, match) => {
 };
 
 const matchApproximately = (text, index) => {
-  if (text.length > MAX_WORD_LENGTH) return [{ text }];
   const { folded } = getWordKeys(text, index.language);
   const createTokens = (entry) => entry && [{ text, entry }];
-  const tokens = createTokens(index.findByShape(folded)) ??
+  return (
+    createTokens(index.findByShape(folded)) ??
     splitCompound(text, index) ??
     createTokens(index.findWithinOneEdit(folded)) ??
-    splitPartialCompound(text, index) ?? [{ text }];
-  if (!LANGUAGE_RULES[index.language].hasCompounds) return tokens;
+    splitPartialCompound(text, index)
+  );
+};
+
+const matchUnlistedWord = (text, index, isApproximate) => {
+  const { hasCompounds } = LANGUAGE_RULES[index.language];
+  const mayMatch = isApproximate || (hasCompounds && text.length >= MIN_CERTAIN_COMPOUND_LENGTH);
+  if (!mayMatch || text.length > MAX_WORD_LENGTH) return [{ text }];
+  const tokens = (isApproximate ? matchApproximately : splitCompound)(text, index) ?? [{ text }];
+  if (!hasCompounds) return tokens;
   return tokens.map((token, partIndex) => ({ ...token, continuesCompound: partIndex > 0 }));
 };
 
@@ -83,8 +92,8 @@ export const matchWords = (text, indexes, { isApproximate = false } = {}) => {
       const english = ENGLISH_BY_PUNCTUATION[pieceText] ?? ',';
       const role = english === 'and' ? 'conjunction' : 'punctuation';
       nextTokens = [{ text: pieceText, entry: { english, role, contains: [], usually: [] } }];
-    } else if (isApproximate) {
-      nextTokens = matchApproximately(pieceText, indexes[0]);
+    } else {
+      nextTokens = matchUnlistedWord(pieceText, indexes[0], isApproximate);
     }
 
     const isUnknown = nextTokens.every(({ entry }) => !entry);
