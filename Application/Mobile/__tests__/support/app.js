@@ -46,7 +46,7 @@ export const launchApp = async (serviceOverrides = {}) => {
   const rootElement = loadRootElement();
   const services = { ...rootElement.props.services, ...serviceOverrides };
   mountedApp = render(cloneElement(rootElement, { services }));
-  await screen.findByRole('tab', { name: 'Library', includeHiddenElements: true });
+  await screen.findByLabelText('New capture', { includeHiddenElements: true });
   return services;
 };
 

@@ -7,7 +7,7 @@ import { notificationsFake } from './fakes/notifications';
 import { documentPickerFake, imageManipulatorFake, imagePickerFake } from './fakes/pickers';
 import { sqliteFake } from './fakes/sqlite';
 import { SYSTEM_FAKES } from './fakes/system';
-import { bottomSheetFake, dateTimePickerFake } from './fakes/views';
+import { bottomSheetFake, dateTimePickerFake, safeAreaFake } from './fakes/views';
 
 const mockModule = (moduleName, fake) =>
   jest.doMock(moduleName, () => ({ __esModule: true, ...fake }));
@@ -44,7 +44,7 @@ export const installNativeFakes = () => {
     'expo-image-picker': imagePickerFake,
     'expo-notifications': notificationsFake,
     'expo-sqlite': sqliteFake,
-    'react-native-safe-area-context': require('react-native-safe-area-context/jest/mock').default,
+    'react-native-safe-area-context': safeAreaFake,
     'react-native-worklets': require('react-native-worklets/src/mock'),
   };
   Object.entries(fakes).forEach(([moduleName, fake]) => mockModule(moduleName, fake));

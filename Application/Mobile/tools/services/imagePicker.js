@@ -6,6 +6,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { UserFacingError } from '../rules/errors';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 
@@ -13,7 +14,9 @@ const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 const encodeJpeg = async (uri) => {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be 0 or ignore the EXIF orientation.
-  let image = await context.renderAsync();
+  let image = await context.renderAsync().catch((cause) => {
+    throw new UserFacingError('One of the files couldn’t be opened as an image.', { cause });
+  });
   const longEdge = image.width >= image.height ? 'width' : 'height';
   if (image[longEdge] > IMAGE_LONG_EDGE_PX) {
     const fullSizeImage = image;

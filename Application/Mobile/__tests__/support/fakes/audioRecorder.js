@@ -8,9 +8,20 @@ import { createNativeFunction } from '../appProcess';
 import { addNativeListener, assertDiskSpace, deviceState, nativeEvents } from '../deviceState';
 import { getFixturePath } from '../samples';
 
-const MICROPHONE_FIXTURE = { fileName: 'meeting.aac', durationSeconds: 60 };
+const FRAMES_PER_SECOND = 22050 / 1024;
+const PARTIAL_FRAME_LENGTH = 9;
 
 const isAndroid = Platform.OS === 'android';
+
+// Loops the sample meeting. The result ends mid-frame, as a file does when the app is killed.
+const readMicrophoneAudio = (seconds) => {
+  const audio = fs.readFileSync(getFixturePath('meeting.aac'));
+  let length = 0;
+  for (let frameIndex = 0; frameIndex < seconds * FRAMES_PER_SECOND; frameIndex += 1) {
+    length += (audio.readUIntBE((length % audio.length) + 3, 3) >> 5) & 0x1fff;
+  }
+  return Buffer.alloc(length + PARTIAL_FRAME_LENGTH, audio);
+};
 
 export class AudioRecorder {
   state = 'idle';
@@ -91,9 +102,7 @@ export class AudioRecorder {
   receiveAudio(seconds) {
     if (this.state === 'recording') {
       this.durationSeconds += Math.min(seconds, this.remainingSeconds);
-      const audio = fs.readFileSync(getFixturePath(MICROPHONE_FIXTURE.fileName));
-      const length = (audio.length * this.durationSeconds) / MICROPHONE_FIXTURE.durationSeconds;
-      fs.writeFileSync(this.filePath, Buffer.alloc(Math.floor(length), audio));
+      fs.writeFileSync(this.filePath, readMicrophoneAudio(this.durationSeconds));
     }
     // The forDuration timer keeps running during a pause.
     this.remainingSeconds -= seconds;

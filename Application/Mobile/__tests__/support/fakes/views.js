@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { ScrollView, View } from 'react-native';
+import safeAreaMock from 'react-native-safe-area-context/jest/mock';
 import { deviceState } from '../deviceState';
 
 // The library's own mock never calls onClose.
@@ -27,3 +28,10 @@ export const dateTimePickerFake = {
   default: DateTimePicker,
   DateTimePickerAndroid: { open: openDatePicker },
 };
+
+export const SAFE_AREA_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+export const safeAreaFake = { ...safeAreaMock, initialWindowMetrics: SAFE_AREA_METRICS };
