@@ -20,7 +20,7 @@ const UpcomingDateRow = ({ keyDate, today }) => {
       <AppText variant="detail">
         {joinDetails(formatDate(date), formatRelativeDate(date, today))}
       </AppText>
-      <AppText variant="caption" numberOfLines={2}>
+      <AppText variant="caption" numberOfLines={1}>
         {joinDetails(reminderAt && 'Reminder set', captureTitle)}
       </AppText>
       {lowConfidence && <LowConfidenceBadge />}

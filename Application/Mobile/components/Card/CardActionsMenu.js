@@ -4,7 +4,7 @@ import { useDeleteCapture } from '../../tools/queries/cards';
 import { useExportAnki, useExportCalendar, useShareCardText } from '../../tools/queries/exports';
 import { useServices } from '../../tools/ServicesContext';
 import { awaitSuccess } from '../Common/awaitSuccess';
-import HeaderAction from '../Common/HeaderAction';
+import EditorHeaderAction from '../Common/InlineEdit/EditorHeaderAction';
 import { useCardEditor } from './CardProvider';
 import PopoverMenu from './PopoverMenu';
 import { useConfirmRegenerate } from './useConfirmRegenerate';
@@ -26,9 +26,6 @@ const CardActionsMenu = ({ card, onScrollToTop }) => {
   const [isOpen, setIsOpen] = useState(false);
   const captureId = card.id;
   const isReady = card.status === 'ready';
-
-  // Every action works on the stored card, so an open edit is saved first.
-  const handleToggle = async () => setIsOpen(!isOpen && (await editor.finishEdit()));
 
   const handleRename = () => {
     onScrollToTop();
@@ -79,10 +76,11 @@ const CardActionsMenu = ({ card, onScrollToTop }) => {
 
   return (
     <>
-      <HeaderAction
+      <EditorHeaderAction
+        editor={editor}
         icon="ellipsis-horizontal-outline"
         label="More actions"
-        onPress={handleToggle}
+        onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && <PopoverMenu items={items} onClose={() => setIsOpen(false)} />}
     </>

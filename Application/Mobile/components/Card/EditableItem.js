@@ -13,7 +13,15 @@ import { ITEM_LISTS } from './itemLists';
  * The frame of one item. Tapping `children` replaces the item with its form. `leading` is a control
  * beside the content and `actions` are the buttons beneath it.
  */
-const EditableItem = ({ listName, item, extraFields = [], leading, actions, children }) => {
+const EditableItem = ({
+  listName,
+  item,
+  extraFields = [],
+  leading,
+  actions,
+  hasSourceCaption = true,
+  children,
+}) => {
   const { dialogs } = useServices();
   const editor = useCardEditor();
   const isEditing = useIsEditing(editor, item.id);
@@ -55,8 +63,6 @@ const EditableItem = ({ listName, item, extraFields = [], leading, actions, chil
     );
   }
 
-  const sourceButton = <SourceButton item={item} name={item[nameField]} />;
-
   return (
     <View style={styles.item}>
       <View style={styles.row}>
@@ -68,12 +74,17 @@ const EditableItem = ({ listName, item, extraFields = [], leading, actions, chil
         >
           {children}
         </Touchable>
-        {!actions && sourceButton}
+        {!actions && <SourceButton item={item} name={item[nameField]} />}
       </View>
       {actions && (
-        <View style={[styles.row, styles.footer]}>
-          <View style={styles.actions}>{actions}</View>
-          {sourceButton}
+        <View style={styles.footer}>
+          {actions}
+          <SourceButton
+            item={item}
+            name={item[nameField]}
+            hasCaption={hasSourceCaption}
+            style={styles.sourceButton}
+          />
         </View>
       )}
     </View>
@@ -85,8 +96,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   content: { flex: 1, gap: spacing.xs, padding: spacing.md },
   contentAfterLeading: { paddingLeft: 0 },
-  footer: { borderTopColor: colors.border, borderTopWidth: 1 },
-  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+  sourceButton: { marginLeft: 'auto' },
 });
 
 export default EditableItem;

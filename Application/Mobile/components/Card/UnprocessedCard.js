@@ -2,9 +2,11 @@ import { useCancelProcessing, useRetryCapture } from '../../tools/queries/captur
 import { useIsOnline } from '../../tools/queries/connectivity';
 import { useSettings } from '../../tools/queries/settings';
 import { useQueueStore } from '../../tools/queue/queueStore';
+import AppText from '../Common/AppText';
 import EmptyState from '../Common/EmptyState';
 import Meter from '../Common/Meter';
 import Panel from '../Common/Panel';
+import { getStepLabel } from '../Processing/steps';
 import CardLayout from './CardLayout';
 
 const STATE_VIEWS = {
@@ -68,7 +70,7 @@ const useCaptureState = ({ status, isPaused }) => {
 
 const UnprocessedCard = ({ card }) => {
   const captureState = useCaptureState(card);
-  const progress = useQueueStore((state) => state.progressByCaptureId[card.id]?.progress ?? 0);
+  const jobProgress = useQueueStore((state) => state.progressByCaptureId[card.id]);
   const retryCapture = useRetryCapture();
   const cancelProcessing = useCancelProcessing();
   const view = STATE_VIEWS[captureState];
@@ -87,7 +89,14 @@ const UnprocessedCard = ({ card }) => {
             {...view}
             onAction={view.actionLabel && handleAction}
           />
-          {isProcessing && <Meter label="Progress" value={progress} />}
+          {isProcessing && jobProgress && (
+            <>
+              <AppText variant="label" aria-hidden>
+                {getStepLabel(card, jobProgress.step)}
+              </AppText>
+              <Meter label={getStepLabel(card, jobProgress.step)} value={jobProgress.progress} />
+            </>
+          )}
         </Panel>,
       ]}
     />

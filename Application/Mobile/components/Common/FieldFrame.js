@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   },
   inline: {
     minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     borderColor: colors.accent,

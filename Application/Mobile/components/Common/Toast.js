@@ -31,7 +31,13 @@ const Toast = () => {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       {toast && (
-        <View style={[styles.column, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View
+          style={[
+            styles.column,
+            !toast.onAction && styles.passive,
+            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
+        >
           <Banner {...toast} onAction={toast.onAction && handleAction} style={styles.toast} />
         </View>
       )}
@@ -47,7 +53,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { ...columnStyle, paddingHorizontal: spacing.gutter },
-  toast: { backgroundColor: colors.raised, borderColor: colors.outline, borderWidth: 1 },
+  passive: { pointerEvents: 'none' },
+  toast: {
+    backgroundColor: colors.border,
+    borderColor: colors.action,
+    borderWidth: 1,
+    boxShadow: `0 0 24px 12px ${colors.scrim}`,
+  },
 });
 
 export default Toast;

@@ -42,6 +42,7 @@ const ZoomablePhoto = ({ imagePath, label, boundingBox, onSwipe }) => {
   }
   return (
     <View
+      testID="photoViewport"
       onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
       style={styles.viewport}
     >

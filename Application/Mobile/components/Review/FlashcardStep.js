@@ -55,7 +55,11 @@ const FlashcardStep = ({ flashcard, index, count, onGrade }) => {
                   {flashcard.front}
                 </AppText>
               )}
-              <AppText variant={text.length > MAX_HEADING_LENGTH ? 'title' : 'heading'} centered>
+              <AppText
+                variant={text.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}
+                centered={!text.includes('\n')}
+                style={styles.text}
+              >
                 {text}
               </AppText>
             </View>
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radii.sheet },
   setName: { paddingHorizontal: spacing.xl },
   face: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  text: { alignSelf: 'center', maxWidth: '100%' },
   question: { paddingBottom: spacing.xl, borderBottomColor: colors.border, borderBottomWidth: 1 },
   sourceButton: { position: 'absolute', top: 0, right: 0 },
   revealButton: { minHeight: GRADE_BUTTON_HEIGHT },

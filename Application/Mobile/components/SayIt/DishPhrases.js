@@ -37,7 +37,7 @@ const DishPhrases = ({ dish, language, profile }) => {
         <>
           <SectionLabel label="Then ask" />
           <Panel style={styles.question}>
-            <Phrase phrase={allergyQuestion} language={language} />
+            <Phrase phrase={allergyQuestion} language={language} variant="title" />
           </Panel>
         </>
       )}

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import AppText from '../Common/AppText';
 
-const Phrase = ({ phrase: { text, transliteration, english }, language }) => (
+const Phrase = ({ phrase: { text, transliteration, english }, language, variant = 'heading' }) => (
   <View style={styles.phrase}>
-    <AppText variant="heading" accessibilityLanguage={language} selectable>
+    <AppText variant={variant} accessibilityLanguage={language} selectable>
       {text}
     </AppText>
     {transliteration && <AppText tone="action">{transliteration}</AppText>}

@@ -6,7 +6,7 @@ import { awaitSuccess } from '../Common/awaitSuccess';
 import Button from '../Common/Button';
 import ElementList from '../Common/ElementList';
 import EmptyState from '../Common/EmptyState';
-import HeaderAction from '../Common/HeaderAction';
+import EditorHeaderAction from '../Common/InlineEdit/EditorHeaderAction';
 import { useInlineEditor } from '../Common/InlineEdit/useInlineEditor';
 import Screen from '../Common/Screen';
 import SectionLabel from '../Common/SectionLabel';
@@ -28,9 +28,8 @@ const TripDetail = ({ trip }) => {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    editor.closeEdit();
-    if (await awaitSuccess(deleteTrip.mutateAsync({ tripId }))) navigation.goBack();
+    if (isConfirmed && (await awaitSuccess(deleteTrip.mutateAsync({ tripId }))))
+      navigation.goBack();
   };
 
   return (
@@ -44,7 +43,12 @@ const TripDetail = ({ trip }) => {
         />
       }
     >
-      <HeaderAction icon="trash-outline" label="Delete trip" onPress={handleDelete} />
+      <EditorHeaderAction
+        editor={editor}
+        icon="trash-outline"
+        label="Delete trip"
+        onPress={handleDelete}
+      />
       <ElementList
         elements={[
           <TripSummary key="summary" trip={trip} editor={editor} />,

@@ -2,8 +2,8 @@ import { DateTime, Duration } from 'luxon';
 import { formatCount } from './text';
 
 const SECONDS_PER_HOUR = 3600;
-const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;
+const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 const MAX_EXACT_DAY_COUNT = 60;
 
 /** Formats an ISO date or timestamp in the device's locale and time zone. */
@@ -25,18 +25,18 @@ export const formatDayAndMonth = (isoDate) => {
 
 export const formatDayCount = (dayCount) => {
   if (dayCount <= MAX_EXACT_DAY_COUNT) return formatCount(dayCount, 'day');
-  if (dayCount < DAYS_PER_YEAR) return formatCount(Math.round(dayCount / DAYS_PER_MONTH), 'month');
+  if (dayCount < 2 * DAYS_PER_YEAR)
+    return formatCount(Math.round(dayCount / DAYS_PER_MONTH), 'month');
   return formatCount(Math.round((dayCount / DAYS_PER_YEAR) * 10) / 10, 'year');
 };
 
-/** Describes `isoDate` relative to `today`, in lower case: "tomorrow", "3 days ago". */
+/** Describes `isoDate`, which is not before `today`: "tomorrow", "in 3 days". */
 export const formatRelativeDate = (isoDate, today) => {
   const parseDate = (date) => DateTime.fromISO(date, { zone: 'utc' });
   const dayCount = parseDate(isoDate).diff(parseDate(today), 'days').days;
   if (dayCount === 0) return 'today';
   if (dayCount === 1) return 'tomorrow';
-  if (dayCount === -1) return 'yesterday';
-  return dayCount > 0 ? `in ${formatDayCount(dayCount)}` : `${formatDayCount(-dayCount)} ago`;
+  return `in ${formatDayCount(dayCount)}`;
 };
 
 export const formatDuration = (seconds) =>

@@ -43,6 +43,7 @@ const DishRow = ({ dish, displayRank, conflictText, profileAllergens, hasTrip, o
         icon={isSaved ? 'checkmark-circle-outline' : 'bookmark-outline'}
         compact
         onPress={() => onToggleSaved(dish)}
+        style={styles.saveButton}
       />
     </>
   );
@@ -53,6 +54,7 @@ const DishRow = ({ dish, displayRank, conflictText, profileAllergens, hasTrip, o
       item={dish}
       extraFields={isRanked ? RANKING_FIELDS : []}
       actions={actions}
+      hasSourceCaption={false}
     >
       <View style={styles.titleRow}>
         {isRanked && <Badge tone="action" label={String(displayRank)} />}
@@ -82,6 +84,8 @@ const DishRow = ({ dish, displayRank, conflictText, profileAllergens, hasTrip, o
 };
 
 const styles = StyleSheet.create({
+  // Lets the three buttons share one line at a width of 320.
+  saveButton: { paddingRight: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   nameAndPrice: {
     flex: 1,
