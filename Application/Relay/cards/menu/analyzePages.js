@@ -1,9 +1,11 @@
 import { convertChineseScript, detectChineseScript } from './chineseScript.js';
+import { correctMisreadings } from './correctMisreadings.js';
 import { assignRoles } from './entries/assignRoles.js';
 import { groupEntries } from './entries/groupEntries.js';
 import { attachPrices } from './layout/attachPrices.js';
 import { buildCells } from './layout/buildCells.js';
 import { buildStacks } from './layout/buildStacks.js';
+import { markBoldName } from './layout/markBoldName.js';
 import { mergeTableRows } from './layout/mergeTableRows.js';
 import { normalizeText } from './layout/normalizeText.js';
 import { applyLegend } from './legend/applyLegend.js';
@@ -12,10 +14,12 @@ import { inferConvention } from './prices/inferConvention.js';
 const normalizePage = (page, language) => {
   const script =
     language === 'zh' && detectChineseScript(page.lines.map(({ text }) => text).join(''));
-  const lines = page.lines.map((line) => ({
-    ...line,
-    text: normalizeText(script ? convertChineseScript(line.text, script) : line.text),
-  }));
+  const lines = page.lines
+    .map((line) => markBoldName(correctMisreadings(line, language)))
+    .map((line) => ({
+      ...line,
+      text: normalizeText(script ? convertChineseScript(line.text, script) : line.text),
+    }));
   return { ...page, language, lines };
 };
 

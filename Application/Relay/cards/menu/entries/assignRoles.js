@@ -2,20 +2,13 @@ import { countWords } from '../../common/phrases.js';
 import { computeShare } from '../collections.js';
 import { getPitch } from '../layout/geometry.js';
 import { isSizeLabel } from '../layout/splitLine.js';
-import { compareCase, compareSize } from '../layout/textStyle.js';
+import { isMoreProminent } from '../layout/textStyle.js';
 import { measureFoodShare } from '../lexicon/measureFoodShare.js';
 import { ADD_ON, DESCRIPTION_OPENING, LEADING_CONNECTOR, MENU_TITLE } from '../vocabulary.js';
 import { getEntryCells, hasPrice, learnNameStyle } from './groupEntries.js';
 import { splitName } from './splitName.js';
 
-const MIN_HEADING_SIZE_STEP = 0.17;
 const MAX_NAME_WORD_COUNT = 20;
-
-const isMoreProminent = (cell, other) =>
-  compareSize(cell, other) > MIN_HEADING_SIZE_STEP ||
-  (cell.style.letterCase === 'upper' &&
-    compareCase(cell, other) > 0 &&
-    compareSize(cell, other) > -0.1);
 
 /** A heading such as "Toppings 0.50" prices the list below it. */
 const isPricedHeading = (entry, heading, standsOut) => {

@@ -1,13 +1,16 @@
 import { clamp } from 'es-toolkit';
 import { getBottom, getPitch } from '../layout/geometry.js';
-import { compareCase, compareSize, hasSameStyle } from '../layout/textStyle.js';
+import { compareCase, compareWeight, hasSameStyle } from '../layout/textStyle.js';
 import { DESCRIPTION_OPENING, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
+import { findDescriptionStart } from './splitName.js';
 
 // In multiples of the text height.
 const MAX_DETAIL_GAP = 1.8;
 const MAX_WRAP_GAP = 0.8;
 const MAX_WRAP_PITCH_RATIO = 0.82;
+const MAX_WRAP_WEIGHT_STEP = 0.1;
 const MAX_NAME_LINE_COUNT = 4;
+const MIN_DESCRIPTION_LENGTH = 12;
 const MIN_WRAPPED_LENGTH = 7;
 
 const DETAIL_THRESHOLD = 1.6;
@@ -33,6 +36,9 @@ const isFullLine = (line, cell, neighbors) => {
   return line.box.width + firstWordWidth > 0.85 * columnWidth;
 };
 
+const hasInlineDescription = ({ text, sideCell }) =>
+  Boolean(sideCell) || text.length - findDescriptionStart(text) > MIN_DESCRIPTION_LENGTH;
+
 const canExtendName = (cell, { nameCells, detailCells }) => {
   const previous = nameCells.at(-1);
   return (
@@ -43,9 +49,10 @@ const canExtendName = (cell, { nameCells, detailCells }) => {
     getGap(previous, cell) <= MAX_WRAP_GAP &&
     !cell.hasItemNumber &&
     !/[:：)）]$/.test(previous.text) &&
-    !(isSectionTitle(previous) && nameCells.length === 1) &&
+    !(isSectionTitle(previous) && !previous.style.strokeWidth) &&
     !/^[(（]/.test(cell.text) &&
-    !DESCRIPTION_OPENING.test(cell.text)
+    !DESCRIPTION_OPENING.test(cell.text) &&
+    !hasInlineDescription(previous)
   );
 };
 
@@ -63,8 +70,9 @@ const isTightlySpaced = (cell, { nameCells, cellAbove }, next) => {
 const isWrappedName = (cell, entry, { following: [next], neighbors, hasUnstyledDetails }) => {
   const previous = entry.nameCells.at(-1);
   if (!canExtendName(cell, entry)) return false;
-  if (TRAILING_CONNECTOR.test(previous.text)) return Math.abs(compareSize(previous, cell)) < 0.25;
+  if (TRAILING_CONNECTOR.test(previous.text)) return Math.abs(compareWeight(previous, cell)) < 0.25;
   if (cell.hasBullet || !entry.nameCells.some((line) => hasSameStyle(line, cell))) return false;
+  if (compareWeight(previous, cell) > MAX_WRAP_WEIGHT_STEP) return false;
   if (hasUnstyledDetails || !isFullLine(previous, cell, neighbors)) return false;
   return (
     (entry.nameCells[0].hasItemNumber && next?.hasItemNumber) ||
@@ -75,11 +83,8 @@ const isWrappedName = (cell, entry, { following: [next], neighbors, hasUnstyledD
 
 const scoreStyle = (cell, head) => {
   const isTranslation = head.style.isLatin !== cell.style.isLatin;
-  return (
-    1.6 * compareCase(head, cell) +
-    clamp(9 * compareSize(head, cell), -3, 2.5) +
-    (isTranslation ? 2 : 0)
-  );
+  const contrast = 1.6 * compareCase(head, cell) + clamp(9 * compareWeight(head, cell), -3, 2.5);
+  return Math.min(3.2, contrast + (isTranslation ? 2 : 0));
 };
 
 /** After a description, a return to the style of the name starts the next dish. */
@@ -93,6 +98,7 @@ const scoreContinuity = (cell, head, previous) => {
 const scoreWording = (cell, head, previous) =>
   clamp(cell.proseScore - head.proseScore, -1, 2.5) +
   (TRAILING_CONNECTOR.test(previous.text) ? 2.5 : 0) +
+  (hasInlineDescription(head) && !hasInlineDescription(cell) ? 1 : 0) +
   (cell.hasItemNumber && head.hasItemNumber ? -5 : 0) +
   (cell.hasBullet && head.hasBullet ? -5 : 0) +
   (hasListMarker(head) && !hasListMarker(cell) && !isPriced(cell) ? 1 : 0);
@@ -100,12 +106,13 @@ const scoreWording = (cell, head, previous) =>
 const scoreSectionTitle = (cell, next) => {
   if (!isSectionTitle(cell) || cell.priceSide === 'left' || cell.style.letterCase === 'lower')
     return 0;
-  return cell.heading.isChoice || (next && compareSize(cell, next) > 0.15) ? -7 : -2;
+  return cell.heading.isChoice || (next && compareWeight(cell, next) > 0.15) ? -7 : -2;
 };
 
 const scorePrices = (cell, entry) => {
   const entryHasPrice = [...entry.nameCells, ...entry.detailCells].some(isPriced);
-  if (isPriced(cell)) return entryHasPrice ? -3 : -0.3;
+  if (isPriced(cell) && entryHasPrice) return cell.proseScore < 1 ? -6 : -3.5;
+  if (isPriced(cell)) return -0.3;
   return entryHasPrice ? 1 : 0;
 };
 
@@ -140,13 +147,16 @@ const scoreHierarchy = (cell, head, { following, getNameShare }) => {
   const isProse = cell.proseScore >= 1.5;
   const isKnownHeading = head.heading && !isProse;
   if (isPriced(head)) {
-    const pricesSection = isKnownHeading && startsList(cell, head, following);
+    const pricesSection =
+      isKnownHeading && (head.heading.isChoice || startsList(cell, head, following));
     return clamp(nameShareDifference, -1, 0.5) + (pricesSection ? -8 : 0);
   }
   return (
     clamp(nameShareDifference, isProse ? -1 : -7, 0.5) +
     (startsList(cell, head, following) ? -5 : 0) +
-    (isSectionTitle(head) && !DESCRIPTION_OPENING.test(cell.text) ? -6 : 0)
+    (isSectionTitle(head) && !DESCRIPTION_OPENING.test(cell.text) && getNameShare(head) < 0.5
+      ? -6
+      : 0)
   );
 };
 

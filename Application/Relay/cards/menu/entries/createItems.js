@@ -64,10 +64,11 @@ const splitDrinkList = (entry) => {
     .split(',')
     .map(trimPunctuation)
     .filter(Boolean);
-  if (names.length < MIN_LIST_LENGTH) return entry;
+  if (names.length < MIN_LIST_LENGTH || entry.entryAbove !== entry.section) return entry;
   return names.map((name) => ({
     ...entry,
     name,
+    role: 'dish',
     details: [],
     detailCells: [],
     nameCells: getEntryCells(entry),
@@ -78,7 +79,7 @@ const splitDrinkList = (entry) => {
 export const createItems = (entries) => {
   const pageWideEntry = findPageWidePrice(entries);
   return entries
-    .filter(({ role }) => role === 'dish')
     .flatMap(splitDrinkList)
+    .filter(({ role }) => role === 'dish')
     .map((entry) => createItem(entry, pageWideEntry));
 };

@@ -4,14 +4,17 @@ import { DIET_CODE } from '../vocabulary.js';
 const MAX_NAME_WORD_COUNT = 16;
 
 const DESCRIPTION_BOUNDARIES = [
-  // A dash or a bar: "Ribeye – with pepper sauce".
-  /(?<=[\p{L})"”*]) ?(?:[–—|]|(?<= )-|-(?= ))(?= ?[\p{L}\d]\S* \S)/u,
+  /\|/,
+  // A dash: "Ribeye – with pepper sauce".
+  /(?<=[\p{L})"”*]) ?(?:[–—]|(?<= )-|-(?= ))(?= ?[\p{L}\d]\S* \S)/u,
   // Upper case followed by lower case: "RIBEYE with pepper sauce".
-  /(?<=^\P{Ll}{0,80}\p{Lu}{3}[^\p{L}\d]{0,3}(?:\(\d{1,2}\))?) (?=\p{Lu}?\p{Ll}\S* (?:\S+ )?\p{Ll}|\p{Ll}\S* \p{Lu}?\p{Ll})/u,
+  /(?<=^\P{Ll}{0,80}\p{Lu}{3}[^\p{L}\d]{0,3}(?:\(\d{1,2}\))?) (?=\p{Lu}?\p{Ll}\S* \S*\p{Ll}|\p{Ll}\S* \p{Lu}?\p{Ll})/u,
   // Another script followed by its English translation.
   /(?<=^\P{Script=Latin}{0,60}[^\P{L}\p{Script=Latin}]\p{M}?\)?)[ /]{0,3}(?=\(?[A-Za-z]{3}[ -~]{3,}$)/u,
   // English followed by another script.
   /(?<=^[ -~]{3,80}[A-Za-z)])[ /]{1,3}(?=\(?[^\P{L}\p{Script=Latin}]\P{Script=Latin}+$)/u,
+  // A price in kanji numerals that was not read completely.
+  /(?<=[\u3040-\u30ff])[一二三四五六七八九]{2}.?$/,
   // A colon before at least four words.
   /[:：](?= ?\S+ \S+ \S+ \S)/,
 ];
@@ -25,9 +28,10 @@ export const trimPunctuation = (text) => text.replace(EDGE_PUNCTUATION, '');
 const isRemark = (content, name) =>
   /kcal|\bcal\b|\p{Sc}/iu.test(content) ||
   content.split(/[ ,/]+/).every((code) => DIET_CODE.test(code)) ||
+  /^\w{1,2}(?:, ?\w{1,2})+$/.test(content) ||
   (content.length > 4 && content.length > 0.42 * name.length);
 
-const findDescriptionStart = (text) => {
+export const findDescriptionStart = (text) => {
   const indexes = [...DESCRIPTION_BOUNDARIES, TRAILING_CODES]
     .map((boundary) => text.search(boundary))
     .filter((index) => index > 1 && !/[(（][^)）]*$/.test(text.slice(0, index)));

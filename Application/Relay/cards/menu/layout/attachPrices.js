@@ -2,14 +2,14 @@ import { medianBy, minBy } from 'es-toolkit';
 import { computeShare } from '../collections.js';
 import { findPriceLinks } from './findPriceLinks.js';
 import { createCellSearch, extendBox, getCenterY, sortTopDown } from './geometry.js';
-import { compareCase } from './textStyle.js';
+import { hasSameStyle } from './textStyle.js';
 
 // In multiples of the text height.
 const MAX_COLUMN_GAP = 7;
 const MAX_LINK_COUNT = 6;
 
 const NO_LINK = { cell: null, cost: 3.2 };
-const TRANSITION_COSTS = { sideChange: 0.8, offsetChange: 1.5, caseChange: 0.3 };
+const TRANSITION_COSTS = { sideChange: 0.8, offsetChange: 1.5, styleChange: 0.5 };
 
 /** Groups vertically aligned price cells, each column from top to bottom. */
 const groupIntoColumns = (priceCells) => {
@@ -42,11 +42,11 @@ const getTransitionCost = (previous, link) => {
   if (previous.side !== link.side) return TRANSITION_COSTS.sideChange;
   if (getCenterY(link.cell) < getCenterY(previous.cell)) return Infinity;
 
-  const changesCase =
-    previous.cell.style && link.cell.style && compareCase(previous.cell, link.cell);
+  const changesStyle =
+    previous.cell.style && link.cell.style && !hasSameStyle(previous.cell, link.cell);
   return (
     TRANSITION_COSTS.offsetChange * Math.abs(link.offset - previous.offset) +
-    (changesCase ? TRANSITION_COSTS.caseChange : 0)
+    (changesStyle ? TRANSITION_COSTS.styleChange : 0)
   );
 };
 

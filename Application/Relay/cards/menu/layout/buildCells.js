@@ -19,9 +19,11 @@ import { measureStyle } from './textStyle.js';
 // In multiples of the text height.
 const MAX_LETTER_SPACING = 9;
 const MAX_WORD_SPACING = 0.35;
+const MAX_IDEOGRAPH_SPACING = 0.9;
 const MAX_FRAGMENT_COUNT = 12;
 
-const BULLET = /^[^\p{L}\p{N}("“„«'‘（【[&+]+/u;
+const IDEOGRAPHS = /^[\u3040-\u9fff]{2,10}$/;
+const BULLET = /^[^\p{L}\p{N}("“„«'‘（【[&+]+|^[+«] (?=\p{Lu})/u;
 const ITEM_NUMBER =
   /^(?:(?:no\.? ?|#)?[a-z]{0,2}\d{1,3}[a-z]? ?(?:[.)、:]|[-–] )(?!\d)|[a-z]{1,2}\d{1,3} |0\d{1,2} |[①-⑳])\s*/i;
 
@@ -42,7 +44,9 @@ const isSamePhrase = (cell, next) => {
 
   const gap = (next.box.x - getRight(cell)) / cell.box.height;
   if (isSingleCharacter(cell) && isSingleCharacter(next)) return true;
-  if (isSingleCharacter(cell) || isSingleCharacter(next)) return gap < 2;
+  if (isSingleCharacter(cell) || isSingleCharacter(next))
+    return gap < (isSingleCharacter(cell) && next.text.length <= 3 ? MAX_LETTER_SPACING : 2);
+  if (IDEOGRAPHS.test(cell.text + next.text)) return gap < MAX_IDEOGRAPH_SPACING;
   return Math.abs(gap) < MAX_WORD_SPACING && /^[\p{Ll}\p{Lu}&(]/u.test(next.text);
 };
 

@@ -7,7 +7,7 @@ const MAX_UNMARKED_RATIO = 25;
 const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
 
 const INTEGER_PREFIX = /(?:^|[\s/|:：~–—)）.·\p{Lo}\p{M}-]|\p{L}{3})$/u;
-const INTEGER_SUFFIX = /^(?:[ .*·|–—-]{0,3}(?:$|\t)| ?[/|·] ?\d| \d| \(?(?:V|VG|GF|DF)\b)/;
+const INTEGER_SUFFIX = /^(?:[ .*·|–—-]{0,3}(?:$|\t|\|)| ?[/|·] ?\d| \d| \(?(?:V|VG|GF|DF)\b)/;
 const NEXT_IDEOGRAPHIC_NAME = /^ ?\p{Lo}{2}/u;
 
 const isDelimitedInteger = (text, { start, end }, { allowsIntegers }) => {
@@ -18,7 +18,9 @@ const isDelimitedInteger = (text, { start, end }, { allowsIntegers }) => {
     return true;
   if (!allowsIntegers || !INTEGER_PREFIX.test(before) || /\d ?[-–]\s?$/.test(before)) return false;
   return (
-    INTEGER_SUFFIX.test(after) || (/\p{Lo}{2}/u.test(before) && NEXT_IDEOGRAPHIC_NAME.test(after))
+    INTEGER_SUFFIX.test(after) ||
+    (/\p{Lu}[ |/·–-]+$/u.test(before) && /^ \p{L}\p{Ll}/u.test(after)) ||
+    (/\p{Lo}{2}/u.test(before) && NEXT_IDEOGRAPHIC_NAME.test(after))
   );
 };
 
@@ -49,11 +51,14 @@ const isPrice = (text, amount, convention) => {
  * Among whole prices, ".15" starts with the last dot of a leader. Among prices with cents, "650" has
  * lost its decimal point and "95" its integer part.
  */
-const checkDecimalPoint = (amount, { hasCents, medianPrice }) => {
+const checkDecimalPoint = (amount, { hasCents, avoidsIntegers, medianPrice }) => {
+  const ratio = Number(amount.price) / medianPrice;
+  if (!hasCents && avoidsIntegers && amount.notation === 'integer') {
+    return { ...amount, isImplausible: ratio > 6 || ratio < 0.05 };
+  }
   if (!hasCents && /^\.[1-9]/.test(amount.text))
     return { ...amount, price: amount.number.slice(1) };
   if (!hasCents || amount.price !== amount.number || /\D/.test(amount.number)) return amount;
-  const ratio = Number(amount.price) / medianPrice;
   if (ratio > 50 && ratio < 200 && /^\d{2,3}[059]$/.test(amount.price) && !YEAR.test(amount.text)) {
     return { ...amount, price: amount.price.replace(/\d\d$/, '.$&'), isRepaired: true };
   }

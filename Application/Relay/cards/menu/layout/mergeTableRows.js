@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
-import { createCellSearch, extendBox, getRight, isSameRow } from './geometry.js';
+import { mergeBoxes } from '../../common/source.js';
+import { createCellSearch, extendBox, getRight, isSameRow, sortLeftToRight } from './geometry.js';
 import { compareCase } from './textStyle.js';
 
 // In multiples of the text height.
@@ -24,6 +25,18 @@ const findRowName = (cell, searchCells) => {
   const isUnpricedName =
     name && !name.prices && !name.priceCells && name.proseScore < 1 && name.text.length > 1;
   return isUnpricedName && isSubordinate(cell, name) ? name : undefined;
+};
+
+/** In the line "Name 12 description", the text after the price describes the name. */
+const mergeTrailingText = (textCells) => {
+  const namesByLine = new Map();
+  return sortLeftToRight(textCells).filter((cell) => {
+    const name = namesByLine.get(cell.lines[0]);
+    if (cell.priceCells) namesByLine.set(cell.lines.at(-1), cell);
+    if (!name || cell.priceCells || cell.style.letterCase === 'none') return true;
+    Object.assign(name, { sideCell: cell, box: mergeBoxes([name.box, cell.box]) });
+    return false;
+  });
 };
 
 /**
@@ -61,5 +74,5 @@ export const mergeTableRows = (cells) => {
       priceSide: 'left',
     });
   }
-  return cells.filter((cell) => !cell.prices && !middleCells.has(cell));
+  return mergeTrailingText(cells.filter((cell) => !cell.prices && !middleCells.has(cell)));
 };

@@ -7,7 +7,7 @@ const HYPHEN_AS_DECIMAL_POINT = /(?<=\b\d{1,2})-(?=00\b)|(?<=[£$€]\d)-(?=[4-9
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const KANJI_UNITS = { 十: 10, 百: 100, 千: 1000 };
 const POSITIONAL_KANJI_PRICE =
-  /[一二三四五六七八九][〇一二三四五六七八九○◯0Oo]{0,3}(?:[〇○◯0Oo](?=$|[円元 ])|[一二三四五六七八九](?=円))/g;
+  /[一二三四五六七八九][〇一二三四五六七八九○◯0Oo]{0,3}(?:[〇○◯0Oo](?![\p{L}\d])|[〇○◯0Oo](?=[円元])|[一二三四五六七八九](?=円))/gu;
 const KANJI_PRICE = /[一二三四五六七八九十百千]{1,7}(?=[円元](?:$|[ /]))/g;
 
 const convertKanjiDigit = (character) => Math.max(0, KANJI_DIGITS.indexOf(character));
@@ -35,4 +35,5 @@ export const normalizeText = (text) =>
     .replace(KANJI_PRICE, convertKanjiNumber)
     .replace(LETTER_IN_NUMBER, (letters) => '0'.repeat(letters.length))
     .replace(HYPHEN_AS_DECIMAL_POINT, '.')
+    .replace(/(?<=\d[.,]000) ?d\b/g, 'đ')
     .replace(/^(\d) (\d ?元)/, '$1$2');

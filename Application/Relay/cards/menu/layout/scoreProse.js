@@ -4,7 +4,7 @@ import { DESCRIPTION_OPENING, LEADING_CONNECTOR } from '../vocabulary.js';
 
 /** Scores from 0 upward how much the wording of `text` alone resembles a description. */
 export const scoreProse = (text, style) => {
-  const [opening] = text.split(/(?<=\p{L}{2}) ?[(（–—]| - /u);
+  const [opening] = text.split(/(?<=\p{L}{2}) ?[(（–—|]| - /u);
   const separatorCount = countMatches(opening, /[,，、+•|]/g);
   return (
     (LEADING_CONNECTOR.test(text) || DESCRIPTION_OPENING.test(text) || /^[(（&+]/.test(text)

@@ -14,7 +14,10 @@ const GLYPH_WIDTHS = [
   [/[\p{Lu}&]/u, 0.65],
 ];
 const DEFAULT_GLYPH_WIDTH = 0.54;
-const SIZE_TOLERANCE = 0.14;
+const SIZE_FACTOR = 0.5;
+const STROKE_FACTOR = 0.7;
+const MIN_PROMINENCE_STEP = 0.17;
+const WEIGHT_TOLERANCE = 0.13;
 
 export const getGlyphWidth = (character) =>
   GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_GLYPH_WIDTH;
@@ -25,7 +28,7 @@ export const isLatinText = (text) =>
 /** Classifies the opening words, since a description can follow the name on one line. */
 const getLetterCase = (text) => {
   if (countMatches(text, /\p{Lo}/gu) > 1) return 'none';
-  const [opening] = text.split(/(?<=\p{L}{3}) ?[(–—:]| - /u);
+  const [opening] = text.split(/(?<=\p{L}{3}) ?[(–—:|]| - /u);
   const allWords = opening.match(/(?<![\d\p{L}])\p{L}[\p{L}'’-]+/gu) ?? [];
   const words = allWords.filter((word) => !CONNECTOR.test(word)).slice(0, 5);
   if (allWords.length === 0) return /\p{Lu}/u.test(opening) ? 'capitalized' : 'lower';
@@ -53,6 +56,7 @@ export const measureStyle = (cell, wording) => {
   return {
     letterCase,
     isLatin: isLatinText(wording),
+    strokeWidth: cell.lines[0].strokeWidth,
     size: isPlainText ? cell.box.height : estimateFontSize(cell, letterCase),
   };
 };
@@ -65,10 +69,27 @@ export const compareCase = (a, b) => {
   return Math.abs(difference) >= 1 ? Math.sign(difference) : 0;
 };
 
-/** The logarithm of the font size ratio; positive when `a` is larger. */
-export const compareSize = (a, b) => Math.log(a.style.size / b.style.size);
+const compareSize = (a, b) => Math.log(a.style.size / b.style.size);
+
+/**
+ * The logarithm of the ratio of two cells' visual weight; positive when `a` is larger or bolder.
+ * Only OCR lines have a stroke width.
+ */
+export const compareWeight = (a, b) => {
+  const sizeRatio = compareSize(a, b);
+  if (!a.style.strokeWidth || !b.style.strokeWidth) return sizeRatio;
+  return (
+    SIZE_FACTOR * sizeRatio + STROKE_FACTOR * Math.log(a.style.strokeWidth / b.style.strokeWidth)
+  );
+};
 
 export const hasSameStyle = (a, b) =>
   a.style.isLatin === b.style.isLatin &&
   compareCase(a, b) === 0 &&
-  Math.abs(compareSize(a, b)) < SIZE_TOLERANCE;
+  Math.abs(compareWeight(a, b)) < WEIGHT_TOLERANCE;
+
+export const isMoreProminent = (a, b) =>
+  Math.max(compareSize(a, b), compareWeight(a, b)) > MIN_PROMINENCE_STEP ||
+  (a.style.letterCase === 'upper' &&
+    compareCase(a, b) > 0 &&
+    compareWeight(a, b) > -WEIGHT_TOLERANCE);

@@ -75,6 +75,7 @@ export const inferConvention = (texts, language) => {
   return {
     currency,
     hasCents,
+    avoidsIntegers: computeShare(amounts, ({ notation }) => notation === 'integer') < 0.2,
     omitsThousands,
     allowsIntegers:
       computeShare(amounts, ({ text }) => /^\d+(?:[.,]\d)?$/.test(text)) >= MIN_INTEGER_SHARE,
