@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useUsage } from '../tools/queries/billing';
 import { useCancelProcessing } from '../tools/queries/captures';
 import { useCard, useRequestEmailDraft } from '../tools/queries/cards';
 import Button from './Common/Button';
@@ -13,11 +14,17 @@ const EmailDraft = ({ navigation, route }) => {
   const cardQuery = useCard(captureId);
   const cancelProcessing = useCancelProcessing();
   const { mutate: requestDraft, isIdle, isPending } = useRequestEmailDraft();
+  const { data: usage } = useUsage();
+  const hasJustSubscribed = cardQuery.data?.jobError?.code === 'quota_exceeded' && usage?.unlimited;
 
   // The request does nothing when a draft exists or is being written.
   useEffect(() => {
     requestDraft({ captureId });
   }, [requestDraft, captureId]);
+
+  useEffect(() => {
+    if (hasJustSubscribed) requestDraft({ captureId });
+  }, [hasJustSubscribed, requestDraft, captureId]);
 
   const handleCancel = () => {
     cancelProcessing.mutate({ captureId });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildMailtoUrl } from '../../tools/format/mailtoUrl';
 
 test('a line break in the subject cannot start another header', () => {

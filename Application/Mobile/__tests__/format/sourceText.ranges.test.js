@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findQuoteRange, splitIntoBlocks } from '../../tools/format/sourceText';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };

@@ -4,6 +4,7 @@ import { useCancelReminder, useSetReminder } from '../../tools/queries/items';
 import { useServices } from '../../tools/ServicesContext';
 import Button from '../Common/Button';
 import { showToast } from '../Common/toastStore';
+import { useCurrentTime } from './useCurrentTime';
 
 /** Sets or removes the reminder of `item`. Without `hasDate`, the user picks the day first. */
 const ReminderButton = ({ listName, item, name, hasDate, today }) => {
@@ -11,7 +12,7 @@ const ReminderButton = ({ listName, item, name, hasDate, today }) => {
   const setReminder = useSetReminder();
   const cancelReminder = useCancelReminder();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [mountedAt] = useState(() => new Date());
+  const currentTime = useCurrentTime();
   const target = { listName, itemId: item.id };
 
   const offerSettings = async () => {
@@ -61,7 +62,7 @@ const ReminderButton = ({ listName, item, name, hasDate, today }) => {
     if (isConfirmed) cancelReminder.mutate(target);
   };
 
-  if (item.reminderAt && new Date(item.reminderAt) > mountedAt) {
+  if (item.reminderAt && item.reminderAt > currentTime) {
     return (
       <Button
         label={formatDateTime(item.reminderAt)}

@@ -34,7 +34,7 @@ const STATE_VIEWS = {
     tone: 'warning',
     title: 'Waiting for your permission',
     hint: 'Making the card needs an upload. Nothing is sent until you agree.',
-    actionLabel: 'Process now',
+    actionLabel: 'See what is sent',
   },
   offline: {
     icon: 'cloud-offline-outline',
@@ -47,7 +47,7 @@ const STATE_VIEWS = {
     tone: 'warning',
     title: 'No free actions left this month',
     hint: 'This capture is saved. It is processed next month, or as soon as you subscribe.',
-    actionLabel: 'Process now',
+    actionLabel: 'See plans',
   },
   queued: {
     icon: 'time-outline',

@@ -18,7 +18,7 @@ const STATUS_BADGES = {
 
 const describeEntry = ({ type, createdAt, status, destination, mealCount }) =>
   type === 'trip'
-    ? joinDetails('Trip', destination, formatDate(createdAt), formatCount(mealCount, 'meal'))
+    ? joinDetails('Trip', formatDate(createdAt), formatCount(mealCount, 'meal'), destination)
     : joinDetails(CAPTURE_MODES[type].label, formatDate(createdAt), status === 'ready' && 'Ready');
 
 const LibraryRow = ({ entry }) => {
@@ -38,7 +38,9 @@ const LibraryRow = ({ entry }) => {
       onPress={handlePress}
     >
       <WrapRow>
-        <AppText variant="caption">{describeEntry(entry)}</AppText>
+        <AppText variant="caption" numberOfLines={3}>
+          {describeEntry(entry)}
+        </AppText>
         {statusBadge && <Badge {...statusBadge} />}
       </WrapRow>
       {entry.snippet && <HighlightedText variant="detail" numberOfLines={3} {...entry.snippet} />}

@@ -21,17 +21,31 @@ const QuestionStep = ({ question, index, count, answerIndex, onAnswer, onNext })
     AccessibilityInfo.announceForAccessibility(getVerdict(question, optionIndex));
   };
 
+  const footer = (
+    <>
+      {isAnswered && (
+        <View style={styles.feedback}>
+          <AppText
+            variant="strong"
+            tone={answerIndex === question.correctIndex ? 'success' : 'error'}
+            style={styles.verdict}
+          >
+            {getVerdict(question, answerIndex)}
+          </AppText>
+          <SourceButton item={question} name={question.question} />
+        </View>
+      )}
+      <Button
+        label={index === count - 1 ? 'See score' : 'Next question'}
+        variant="primary"
+        disabled={!isAnswered}
+        onPress={onNext}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      footer={
-        <Button
-          label={index === count - 1 ? 'See score' : 'Next question'}
-          variant="primary"
-          disabled={!isAnswered}
-          onPress={onNext}
-        />
-      }
-    >
+    <Screen footer={footer}>
       <StepProgress noun="Question" index={index} count={count} />
       <AppText variant="title" role="heading" style={styles.question}>
         {question.question}
@@ -49,19 +63,8 @@ const QuestionStep = ({ question, index, count, answerIndex, onAnswer, onNext })
           />
         ))}
       </View>
-      {isAnswered && (
-        <View style={styles.feedback}>
-          <View style={styles.feedbackText}>
-            <AppText
-              variant="strong"
-              tone={answerIndex === question.correctIndex ? 'success' : 'error'}
-            >
-              {getVerdict(question, answerIndex)}
-            </AppText>
-            {question.explanation && <AppText variant="detail">{question.explanation}</AppText>}
-          </View>
-          <SourceButton item={question} name={question.question} />
-        </View>
+      {isAnswered && question.explanation && (
+        <AppText variant="detail">{question.explanation}</AppText>
       )}
     </Screen>
   );
@@ -70,8 +73,8 @@ const QuestionStep = ({ question, index, count, answerIndex, onAnswer, onNext })
 const styles = StyleSheet.create({
   question: { marginVertical: spacing.sm },
   options: { gap: spacing.sm },
-  feedback: { flexDirection: 'row', alignItems: 'flex-start' },
-  feedbackText: { flex: 1, gap: spacing.xs, paddingTop: spacing.md },
+  feedback: { flexDirection: 'row', alignItems: 'center' },
+  verdict: { flex: 1 },
 });
 
 export default QuestionStep;

@@ -42,7 +42,8 @@ const GradeButtons = ({ flashcard, onGrade }) => {
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '31%',
     justifyContent: 'center',
     minHeight: GRADE_BUTTON_HEIGHT,
     paddingVertical: spacing.sm,

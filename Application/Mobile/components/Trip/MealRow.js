@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { CAPTURE_MODES } from '../../constants/captureModes';
 import { formatDate } from '../../tools/format/dates';
 import { formatPrice } from '../../tools/format/prices';
 import { joinDetails } from '../../tools/format/text';
 import { useServices } from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
+import Badge from '../Common/Badge';
 import ListRow from '../Common/ListRow';
+import WrapRow from '../Common/WrapRow';
 
 const MealRow = ({ meal }) => {
   const navigation = useNavigation();
@@ -19,13 +20,6 @@ const MealRow = ({ meal }) => {
       icon={CAPTURE_MODES.menu.icon}
       imageUri={meal.thumbnailPath && mediaFiles.getUri(meal.thumbnailPath)}
       title={meal.originalName}
-      trailing={
-        price && (
-          <AppText variant="strong" style={styles.price}>
-            {price}
-          </AppText>
-        )
-      }
       onPress={() => navigation.navigate('Card', { captureId: meal.captureId })}
     >
       {meal.translatedName !== meal.originalName && (
@@ -33,15 +27,14 @@ const MealRow = ({ meal }) => {
           {meal.translatedName}
         </AppText>
       )}
-      <AppText variant="caption" numberOfLines={2}>
-        {joinDetails(formatDate(meal.savedAt), meal.captureTitle)}
-      </AppText>
+      <WrapRow>
+        {price && <Badge tone="action" label={price} />}
+        <AppText variant="caption" numberOfLines={2}>
+          {joinDetails(formatDate(meal.savedAt), meal.captureTitle)}
+        </AppText>
+      </WrapRow>
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  price: { maxWidth: '35%', textAlign: 'right' },
-});
 
 export default memo(MealRow);

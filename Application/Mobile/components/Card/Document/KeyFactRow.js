@@ -20,7 +20,7 @@ const KeyFactRow = ({ item }) => (
 
 const styles = StyleSheet.create({
   row: { alignItems: 'baseline', marginRight: -spacing.sm },
-  label: { minWidth: '38%' },
+  label: { minWidth: '42%' },
 });
 
 export default memo(KeyFactRow);

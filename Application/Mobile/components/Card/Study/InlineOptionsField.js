@@ -6,6 +6,10 @@ import { OPTION_LETTERS } from '../../Quiz/optionLetters';
 
 const InlineOptionsField = ({ editor, name }) => {
   const { field, fieldState } = useController({ control: editor.control, name });
+  const errorIndex = Math.max(
+    0,
+    field.value.findIndex((option) => option.trim() === ''),
+  );
 
   const replaceOption = (optionIndex, text) =>
     field.onChange(field.value.map((option, index) => (index === optionIndex ? text : option)));
@@ -20,7 +24,7 @@ const InlineOptionsField = ({ editor, name }) => {
           submitBehavior="blurAndSubmit"
           label={`Option ${letter}`}
           value={field.value[index]}
-          error={index === OPTION_LETTERS.length - 1 ? fieldState.error?.message : undefined}
+          error={index === errorIndex ? fieldState.error?.message : undefined}
           onChangeText={(text) => replaceOption(index, text)}
         />
       ))}

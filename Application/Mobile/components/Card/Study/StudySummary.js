@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import Button from '../../Common/Button';
 import Panel from '../../Common/Panel';
 import Statistic from '../../Common/Statistic';
 import WrapRow from '../../Common/WrapRow';
 import { useCardEditor } from '../CardProvider';
+import { useCurrentTime } from '../useCurrentTime';
 
 const StudySummary = ({ card }) => {
   const navigation = useNavigation();
   const editor = useCardEditor();
-  const [mountedAt] = useState(() => new Date());
+  const currentTime = useCurrentTime();
   const { id: captureId, flashcards, quizQuestions, lastQuizSession } = card;
   const dueCount = flashcards.filter(
-    ({ intervalDays, dueAt }) => intervalDays === 0 || new Date(dueAt) <= mountedAt,
+    ({ intervalDays, dueAt }) => intervalDays === 0 || dueAt <= currentTime,
   ).length;
 
   const openScreen = async (routeName) => {
