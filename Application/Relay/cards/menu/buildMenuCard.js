@@ -2,29 +2,19 @@ import { RelayError } from '@pocketcue/contract/errors.js';
 import { MAX_RANKED_DISH_COUNT } from '@pocketcue/contract/limits.js';
 import { union, uniqBy } from 'es-toolkit';
 import { analyzePages } from './analyzePages.js';
-import { computeShare } from './collections.js';
 import { detectMenuLanguage } from './detectMenuLanguage.js';
 import { createItems } from './entries/createItems.js';
 import { findTitle } from './findTitle.js';
+import { isMenu } from './isMenu.js';
 import { buildOrderPhrase } from './lexicon/buildOrderPhrase.js';
 import { describeDish } from './lexicon/describeDish.js';
 import { getDietConflicts } from './lexicon/inferContents.js';
-import { measureFoodShare } from './lexicon/measureFoodShare.js';
 import { pairTranslations } from './pairTranslations.js';
 import { rankDishes } from './ranking/rankDishes.js';
 import { writeReasons } from './ranking/writeReasons.js';
 
-const MIN_FOOD_SHARE = 0.5;
-const MIN_FOOD_ITEM_SHARE = 0.25;
 const NOT_A_MENU_MESSAGE =
   'This does not look like a menu: no dishes were found. Try a closer photo, or another mode.';
-
-const isMenu = (items, language) =>
-  computeShare(items, ({ name, description, heading }) =>
-    [name, description, heading].some(
-      (text) => text && measureFoodShare(text, language) >= MIN_FOOD_SHARE,
-    ),
-  ) >= MIN_FOOD_ITEM_SHARE;
 
 const getBaseName = ({ name }) => name.toLowerCase().replace(/(?<=.) ?[(（].*/, '');
 
@@ -65,7 +55,7 @@ export const buildMenuCard = ({ pages, language: targetLanguage, sourceLanguage 
   const items = removeDuplicates(
     pairTranslations(entriesByPage.flatMap(createItems), menuLanguage),
   );
-  if (!isMenu(items, menuLanguage)) throw new RelayError('no_items', NOT_A_MENU_MESSAGE);
+  if (!isMenu(items, pages, menuLanguage)) throw new RelayError('no_items', NOT_A_MENU_MESSAGE);
 
   const dishes = rankDishes(items.map((item) => createDish(item, menuLanguage, targetLanguage)));
   const bestDishes = dishes.slice(0, MAX_RANKED_DISH_COUNT);

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { getBottom, getPitch } from '../layout/geometry.js';
-import { compareCase, compareWeight, hasSameStyle } from '../layout/textStyle.js';
+import { compareCase, compareWeight, hasSameStyle, isMoreProminent } from '../layout/textStyle.js';
 import { DESCRIPTION_OPENING, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
 import { findDescriptionStart } from './splitName.js';
 
@@ -9,6 +9,8 @@ const MAX_DETAIL_GAP = 1.8;
 const MAX_WRAP_GAP = 0.8;
 const MAX_WRAP_PITCH_RATIO = 0.82;
 const MAX_WRAP_WEIGHT_STEP = 0.1;
+const MAX_LONG_WRAP_PITCH_RATIO = 0.98;
+const LONG_LINE_LENGTH = 25;
 const MAX_NAME_LINE_COUNT = 4;
 const MIN_DESCRIPTION_LENGTH = 12;
 const MIN_WRAPPED_LENGTH = 7;
@@ -60,11 +62,12 @@ const canExtendName = (cell, { nameCells, detailCells }) => {
 const isTightlySpaced = (cell, { nameCells, cellAbove }, next) => {
   const [head] = nameCells;
   const startsNextName = next && hasSameStyle(cell, next) && (isPriced(next) || !isPriced(head));
-  const outerPitch = Math.min(
-    getPitch(cellAbove, head),
-    startsNextName ? getPitch(cell, next) : Infinity,
-  );
-  return getPitch(nameCells.at(-1), cell) < MAX_WRAP_PITCH_RATIO * outerPitch;
+  const pitchAbove =
+    getPitch(cellAbove, head) * (cellAbove && isMoreProminent(head, cellAbove) ? 1.25 : 1);
+  const outerPitch = Math.min(pitchAbove, startsNextName ? getPitch(cell, next) : Infinity);
+  const isLongPricedName = head.text.length >= LONG_LINE_LENGTH && [head, cell].some(isPriced);
+  const maxRatio = isLongPricedName ? MAX_LONG_WRAP_PITCH_RATIO : MAX_WRAP_PITCH_RATIO;
+  return getPitch(nameCells.at(-1), cell) < maxRatio * outerPitch;
 };
 
 const isWrappedName = (cell, entry, { following: [next], neighbors, hasUnstyledDetails }) => {
@@ -146,17 +149,19 @@ const scoreHierarchy = (cell, head, { following, getNameShare }) => {
   const nameShareDifference = 8 * (getNameShare(head) - getNameShare(cell));
   const isProse = cell.proseScore >= 1.5;
   const isKnownHeading = head.heading && !isProse;
+  const hasDishStyle =
+    getNameShare(head) >= 0.5 &&
+    !hasSameStyle(head, cell) &&
+    (isPriced(cell) || Boolean(head.style.strokeWidth));
   if (isPriced(head)) {
     const pricesSection =
       isKnownHeading && (head.heading.isChoice || startsList(cell, head, following));
     return clamp(nameShareDifference, -1, 0.5) + (pricesSection ? -8 : 0);
   }
   return (
-    clamp(nameShareDifference, isProse ? -1 : -7, 0.5) +
+    clamp(nameShareDifference, isProse && !isPriced(cell) ? -1 : -7, 0.5) +
     (startsList(cell, head, following) ? -5 : 0) +
-    (isSectionTitle(head) && !DESCRIPTION_OPENING.test(cell.text) && getNameShare(head) < 0.5
-      ? -6
-      : 0)
+    (isSectionTitle(head) && !DESCRIPTION_OPENING.test(cell.text) && !hasDishStyle ? -6 : 0)
   );
 };
 

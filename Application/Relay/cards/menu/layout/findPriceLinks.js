@@ -11,6 +11,7 @@ import {
 // Distances are in multiples of the text height.
 const SEARCH_EXTENT = { left: 70, right: 5, top: 2.2, bottom: 1 };
 const MAX_ROW_OFFSET = 1.3;
+const MIN_COLUMN_OFFSET = 0.6;
 const MAX_NEIGHBOR_COUNT = 24;
 
 const COSTS = {
@@ -18,6 +19,7 @@ const COSTS = {
   rowGap: 0.25,
   cellBetween: 2.5,
   unusualSide: 1.3,
+  otherColumn: 1,
   nameAbove: 1.2,
   nameBelow: 2.3,
   columnGap: 0.5,
@@ -44,6 +46,17 @@ const countCellsBetween = (left, right, anchor, neighbors) =>
       isSameRow(cell, anchor),
   ).length;
 
+/** True when `price` is under text that belongs to a column to the right of `cell`. */
+const isInOtherColumn = (price, cell, neighbors) =>
+  neighbors.some(
+    (other) =>
+      !other.prices &&
+      !other.isOption &&
+      getRowOffset(price, other) > MIN_COLUMN_OFFSET &&
+      other.box.x > getRight(cell) &&
+      getHorizontalOverlap(price, other) > 0.8 * price.box.width,
+  );
+
 const createRowLink = (price, cell, neighbors) => {
   const offset = getRowOffset(price, cell);
   const side = getCenterX(cell) < getCenterX(price) ? 'left' : 'right';
@@ -56,13 +69,15 @@ const createRowLink = (price, cell, neighbors) => {
     COSTS.rowOffset * Math.abs(offset) +
     COSTS.rowGap * Math.log1p(Math.max(0, gap)) +
     COSTS.cellBetween * countCellsBetween(left, right, cell, neighbors) +
+    (side === 'left' && isInOtherColumn(price, cell, neighbors) ? COSTS.otherColumn : 0) +
     (cell.prices ? COSTS.priceOnLeft + 0.1 * gap : 0);
   return [{ cell, side, offset, cost }];
 };
 
 const createColumnLink = (price, cell) => {
   const offset = getRowOffset(price, cell);
-  if (cell.prices || Math.abs(offset) < 0.6 || getHorizontalOverlap(price, cell) <= 0) return [];
+  if (cell.prices || Math.abs(offset) < MIN_COLUMN_OFFSET || getHorizontalOverlap(price, cell) <= 0)
+    return [];
 
   const side = offset > 0 ? 'above' : 'below';
   const gap = Math.max(0, price.box.y - getBottom(cell), cell.box.y - getBottom(price));

@@ -34,6 +34,9 @@ const getLetterCase = (text) => {
   if (allWords.length === 0) return /\p{Lu}/u.test(opening) ? 'capitalized' : 'lower';
   if (/^\p{Ll}{2}/u.test(allWords[0])) return 'lower';
 
+  // An abbreviation such as BLT is upper case in any style.
+  if (allWords.length === 1 && /^\p{Lu}{3}$/u.test(allWords[0])) return 'abbreviation';
+
   const isUpper = (word) => /^\p{Lu}['’]?\p{Lu}/u.test(word);
   if (/^\p{Lu}{4}/u.test(allWords[0]) || computeShare(allWords, isUpper) > 0.6) return 'upper';
   if (words.length < 2) return 'capitalized';

@@ -23,7 +23,7 @@ const describeStatus = ({ isHouseSpecial, isLocalSpeciality }) => {
 
 const describeContents = (dish) => {
   const ingredients = LIST_FORMAT.format(dish.mainIngredients);
-  if (!ingredients && !dish.cookingMethod) return null;
+  if (!ingredients && !dish.cookingMethod && !dish.category) return null;
   const parts = [
     dish.isSpicy && 'spicy',
     dish.cookingMethod,
@@ -31,21 +31,6 @@ const describeContents = (dish) => {
     ingredients && `with ${ingredients}`,
   ];
   return capitalizeText(parts.filter(Boolean).join(' '));
-};
-
-const describeUniqueIngredient = (dish, menuDishes) => {
-  const isUnique = (ingredient) =>
-    menuDishes.every(
-      (other) =>
-        other === dish ||
-        !`${other.mainIngredients} ${other.translatedName} ${other.description}`
-          .toLowerCase()
-          .includes(ingredient),
-    );
-  const [ingredient] = dish.mainIngredients;
-  return menuDishes.length >= MIN_COMPARISON_COUNT && ingredient && isUnique(ingredient)
-    ? `The only ${ingredient} choice found here`
-    : null;
 };
 
 const comparePrices = (a, b) =>
@@ -77,11 +62,10 @@ const describeDifference = (dish, similarDish) =>
 export const writeReasons = (rankedDishes, menuDishes) => {
   const dishesByFacts = new Map();
   return rankedDishes.map((dish) => {
-    const distinction =
-      describePrice(dish, menuDishes) ?? describeUniqueIngredient(dish, menuDishes);
     const facts =
-      [describeStatus(dish), describeContents(dish), distinction].filter(Boolean).join('. ') ||
-      describeListing(dish);
+      [describeStatus(dish), describeContents(dish), describePrice(dish, menuDishes)]
+        .filter(Boolean)
+        .join('. ') || describeListing(dish);
     const similarDish = dishesByFacts.get(facts);
     dishesByFacts.set(facts, dish);
     return similarDish ? `${facts}. ${describeDifference(dish, similarDish)}.` : `${facts}.`;
