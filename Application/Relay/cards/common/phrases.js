@@ -3,7 +3,7 @@ const WORD_SEGMENTER = new Intl.Segmenter('und', { granularity: 'word' });
 const SEGMENTER_CHUNK_PATTERN = /\S{1,200}/gu;
 const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
 const SENTENCE_END_PATTERN =
-  /(?<!\b(?:\p{L}|Mrs?|Ms|Dr|Prof|St|vs|Fig|Eq|No|al|ca|cf|approx|bzw|\d{1,2}(?=\. \p{L}+ \d{4})))[.?!]["”')]?\s(?=["“'(¿]?[\p{Lu}\p{Lo}])|[。？！]/gu;
+  /(?<!(?<![\p{L}\d])(?:\p{L}|Mrs?|Ms|Dr|Prof|St|vs|Fig|Eq|No|al|ca|cf|approx|bzw|\d{1,2}(?=\. \p{L}+ \d{4})))[.?!]["”')]?\s(?=["“'(¿]?[\p{Lu}\p{Lo}])|[。？！]/gu;
 
 /** True when `text` uses a script that has no spaces between words. */
 export const hasUnspacedScript = (text) => UNSPACED_SCRIPT_PATTERN.test(text);
@@ -28,10 +28,11 @@ export const splitSentences = (text) => {
     .filter((sentence) => sentence.text);
 };
 
-/** Upper-cases the first letter, except in words such as "pH", "mRNA" and "f(x)". */
+/** Upper-cases the first letter, except in notation such as "pH", "f(x)" and "ls -l". */
 export const capitalizeText = (text) =>
-  text.replace(/^(?:\p{Ll}(?=[\p{Ll}'-]+(?:[\s,:;.]|$))|a(?= \p{L}{2}))/u, (letter) =>
-    letter.toUpperCase(),
+  text.replace(
+    /^(?!\S+ (?:[<[]|-\w))(?:\p{Ll}(?=[\p{Ll}'-]+(?:[\s,:;.]|$))|a(?= \p{L}{2}))/u,
+    (letter) => letter.toUpperCase(),
   );
 
 /** Shortens `text` to at most `maxLength` characters, at a word boundary where there is one. */

@@ -1,5 +1,10 @@
 import { isSpecificNoun } from '../common/english/nounPhrases.js';
-import { joinTokens, joinWords } from '../common/english/tokenize.js';
+import {
+  countMatchedTokens,
+  countPrecedingTokens,
+  joinTokens,
+  joinWords,
+} from '../common/english/tokenize.js';
 import { capitalizeText, truncateText } from '../common/phrases.js';
 
 const MAX_DECISION_COUNT = 10;
@@ -28,12 +33,12 @@ const findSpokenDecision = ({ tokens }) => {
   const lead = words.slice(0, match.index);
   if (UNSETTLED_LEAD_PATTERN.test(lead)) return [];
 
-  const clause = tokens.slice(lead.split(' ').length - 1);
+  const clause = tokens.slice(countPrecedingTokens(words, match.index));
   const end = clause.findIndex((_, index) =>
     CLAUSE_OPENER_PATTERN.test(joinWords(clause.slice(index, index + 2))),
   );
   const decision = end < 0 ? clause : clause.slice(0, end);
-  const content = decision.slice(match[0].split(' ').length - 1);
+  const content = decision.slice(countMatchedTokens(decision, DECISION_CUE_PATTERN));
   if (!content.some((token) => isSpecificNoun(token) || token.tags.has('Date'))) return [];
   return [`${joinTokens(decision).replace(/^let us/i, 'we will')}.`];
 };

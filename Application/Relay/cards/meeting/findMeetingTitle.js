@@ -1,4 +1,5 @@
-import { countWords } from '../common/phrases.js';
+import { convertFromUpperCase } from '../common/english/convertFromUpperCase.js';
+import { capitalizeText, countWords } from '../common/phrases.js';
 import { findTopic } from '../common/speech/findTopic.js';
 
 const MAX_TITLE_WORD_COUNT = 10;
@@ -11,5 +12,5 @@ const isTitleEntry = ({ block, text, section }) =>
 /** Returns the heading of written notes or the topic of a conversation, or null. */
 export const findMeetingTitle = ({ entries, sentences }) =>
   entries.length > 0 && isTitleEntry(entries[0])
-    ? entries[0].text.replace(/[:：]$/, '')
+    ? capitalizeText(convertFromUpperCase(entries[0].text.replace(/[:：]$/, '')))
     : findTopic(sentences);

@@ -1,24 +1,36 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
+import { sortBy } from 'es-toolkit';
 import { resolveLanguage } from '../common/english/resolveLanguage.js';
 import { joinTokens } from '../common/english/tokenize.js';
 import { findTopic } from '../common/speech/findTopic.js';
 import { isSpokenText } from '../common/speech/isSpokenText.js';
 import { splitSpokenSentences } from '../common/speech/splitSpokenSentences.js';
 import { extractPageFacts } from './layout/extractPageFacts.js';
+import { isHardToRead } from './layout/legibility.js';
 import { buildQuiz } from './quiz/buildQuiz.js';
 import { selectFacts } from './selectFacts.js';
-import { createTermScorer } from './sentences/createTermScorer.js';
+import { createTermIndex } from './sentences/createTermIndex.js';
+import { explainKeyTerms } from './sentences/explainKeyTerms.js';
 import { extractSentenceFacts } from './sentences/extractSentenceFacts.js';
+
+const ILLEGIBLE_MESSAGE =
+  'The writing was too hard to read. Try a closer, sharper photo, or paste the text.';
+const NO_FACTS_MESSAGE =
+  'Nothing to study was found. Try slides, notes or a lecture that explain terms or facts.';
 
 const extractLectureFacts = (transcript) => {
   const sentences = splitSpokenSentences(transcript);
-  const scoreTerm = createTermScorer(
+  const terms = createTermIndex(
     sentences.map(({ tokens }) => joinTokens(tokens)),
     'en',
   );
+  const facts = extractSentenceFacts(sentences, { topic: null, terms, isSpoken: true });
   return {
     title: findTopic(sentences),
-    facts: extractSentenceFacts(sentences, { topic: null, scoreTerm, isSpoken: true }),
+    facts: sortBy(
+      [...facts, ...explainKeyTerms(sentences, facts, terms)],
+      [({ source }) => source.offset],
+    ),
   };
 };
 
@@ -33,7 +45,7 @@ export const buildStudyCard = ({ pages, transcript }) => {
   if (selectedFacts.length === 0) {
     throw new RelayError(
       'no_items',
-      'Nothing to study was found. Try slides, notes or a lecture that explain terms or facts.',
+      pages.every(isHardToRead) ? ILLEGIBLE_MESSAGE : NO_FACTS_MESSAGE,
     );
   }
   return {

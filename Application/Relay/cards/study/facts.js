@@ -5,7 +5,7 @@ import { BLANK, formatPrompt } from './vocabulary/prompts.js';
 
 // A fact is `{front, back, score, quiz}`. `quiz` is `{question, answer}` where the fact can also be
 // asked with a short answer. `score` ranks facts when there are more than a set can hold.
-export const FACT_SCORES = { definition: 10, structure: 9, relation: 7, explanation: 6 };
+export const FACT_SCORES = { definition: 10, structure: 9, relation: 7, cloze: 6, mention: 4 };
 
 const MAX_TOPIC_LENGTH = 60;
 
@@ -23,12 +23,15 @@ export const maskTerm = (text, term) => {
 const addsContext = (topic, text) => {
   if (!topic || topic.length > MAX_TOPIC_LENGTH) return false;
   const stems = getContentStems(text);
-  return [...getContentStems(topic)].some((stem) => !stems.has(stem));
+  const topicStems = [...getContentStems(topic)];
+  return topicStems.filter((stem) => !stems.has(stem)).length > topicStems.length / 2;
 };
 
 /** Returns "label (topic)", or `label` alone when `topic` adds nothing. */
 export const appendTopic = (label, topic) =>
-  addsContext(topic, label) ? `${label} (${topic})` : label;
+  addsContext(topic, label)
+    ? `${label} ${label.endsWith(')') ? `– ${topic}` : `(${topic})`}`
+    : label;
 
 /** Returns "topic: text", or `text` alone when `topic` adds nothing. */
 export const prependTopic = (text, topic) =>

@@ -1,14 +1,16 @@
 import { clamp, sortBy, uniqBy } from 'es-toolkit';
 import { getContentStems } from '../common/contentStems.js';
 import { foldText } from '../common/foldText.js';
+import { FACT_SCORES } from './facts.js';
 
 const CARD_COUNT_RANGE = [30, 200];
 const CHARACTERS_PER_CARD = 400;
 const CARDS_PER_PAGE = 2.5;
 const MAX_CARD_LENGTH = 400;
+const MIN_SCORE = 1;
+const NEIGHBOR_COUNT = 4;
 // Each further card with the same answer ranks this much lower.
 const REPEATED_ANSWER_PENALTY = 1.2;
-const MIN_SCORE = 1;
 // Likewise for each further card from the same tenth of the source.
 const SECTION_COUNT = 10;
 const CROWDED_SECTION_PENALTY = 0.2;
@@ -17,6 +19,15 @@ const revealsAnswer = ({ front, back }) => {
   const frontStems = getContentStems(front);
   return !/[=+×/]/.test(back) && [...getContentStems(back)].every((stem) => frontStems.has(stem));
 };
+
+/** True for a fill-in-the-blank fact whose words a better fact nearby already holds. */
+const isRedundant = (fact, index, facts) =>
+  fact.score <= FACT_SCORES.cloze &&
+  facts
+    .slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT + 1)
+    .some(
+      (other) => other.score > fact.score && [...fact.stems].every((stem) => other.stems.has(stem)),
+    );
 
 const getCardLimit = (pages) => {
   const characterCount = pages
@@ -44,10 +55,15 @@ const penalizeRepeats = (facts, getKey, penalty) => {
 export const selectFacts = (facts, pages) => {
   const limit = getCardLimit(pages);
   const usableFacts = facts
-    .map((fact, position) => ({ ...fact, position }))
+    .map((fact, position) => ({
+      ...fact,
+      position,
+      stems: getContentStems(`${fact.front} ${fact.back}`),
+    }))
     .filter(
       (fact) => fact.front.length + fact.back.length <= MAX_CARD_LENGTH && !revealsAnswer(fact),
-    );
+    )
+    .filter((fact, index, others) => !isRedundant(fact, index, others));
   // A slide that builds up line by line repeats its front; the longest back is the complete one.
   const distinctFacts = uniqBy(
     sortBy(usableFacts, [({ score }) => -score, ({ back }) => -back.length]),

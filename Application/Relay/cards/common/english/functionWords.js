@@ -27,7 +27,7 @@ export const PRONOUNS = new Set([
 export const PREPOSITIONS = createWordSet(`
   about above across after against along among around as at before behind below between beyond by
   despite during for from in inside into like near of on onto outside over per regarding than
-  through throughout till to toward towards under until upon versus via vs with within without`);
+  through throughout till to toward towards under unlike until upon versus via vs with within without`);
 
 export const PARTICLES = createWordSet('up out off down back away together ahead forward');
 
@@ -64,7 +64,7 @@ export const VAGUE_NOUNS = createWordSet(`
   time times moment minute minutes second seconds today tomorrow yesterday tonight couple bunch
   sense fact course rest point case part side end look chance example examples idea ideas question
   questions problem reason word words others other day days week weeks month year morning afternoon
-  evening`);
+  evening meantime item items number`);
 
 /** Words that cannot end a sentence, so a full stop or line break after one is spurious. */
 export const NON_FINAL_WORDS = new Set([
@@ -85,3 +85,8 @@ export const FUNCTION_WORDS = new Set(
     AUXILIARIES,
   ].flatMap((words) => [...words]),
 );
+
+/** Adjectives that point at or appraise a thing, and so are no part of its name. */
+export const NON_CLASSIFYING_ADJECTIVES = createWordSet(`
+  other same different previous next last whole entire actual own little good great nice cool
+  important interesting particular specific certain various many much more most few only very famous`);

@@ -30,10 +30,25 @@ export const isDictionaryWord = (word) => LEVELS_BY_WORD.has(word);
 /** True when lower-case `word` is everyday English, as opposed to a name or a technical term. */
 export const isCommonWord = (word) => getWordRarity(word) <= MAX_COMMON_WORD_LEVEL;
 
+const listTags = (word) => [TAGS_BY_WORD.get(word) ?? []].flat();
+
+export const isGivenName = (word) =>
+  listTags(word).some((tag) => /^(First|Male|Female)Name$/.test(tag));
+
 /** True when lower-case `word` is the base form of a verb in some context. */
 export const canBeBaseVerb = (word) =>
-  [TAGS_BY_WORD.get(word)].flat().includes('Infinitive') ||
+  listTags(word).includes('Infinitive') ||
   ['Noun|Verb', 'Person|Verb', 'Adj|Present'].includes(AMBIGUITIES_BY_WORD.get(word));
+
+/** True when the lower-case verb form `word` is a noun in other contexts. */
+export const canBeNoun = (word) =>
+  ['Noun|Verb', 'Plural|Verb'].includes(AMBIGUITIES_BY_WORD.get(word));
+
+/** True for a past tense that does not end in "ed", such as "rose" or "fell". */
+export const isIrregularPast = (word) => {
+  const infinitive = transform.verb.toInfinitive(word, model, 'PastTense');
+  return !word.startsWith(infinitive) && !word.endsWith('ed') && canBeBaseVerb(infinitive);
+};
 
 /** Returns the base form of the lower-case, inflected verb `word`. */
 export const convertToInfinitive = (word) => {

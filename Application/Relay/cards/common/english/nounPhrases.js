@@ -1,8 +1,27 @@
-import { VAGUE_NOUNS } from './functionWords.js';
+import { NON_CLASSIFYING_ADJECTIVES, VAGUE_NOUNS } from './functionWords.js';
 
 const MAX_NOUN_PHRASE_TOKEN_COUNT = 4;
 
-const isNominal = ({ partOfSpeech }) => partOfSpeech === 'noun' || partOfSpeech === 'adjective';
+export const isCapitalized = ({ text }) => /^\p{Lu}\p{Ll}/u.test(text);
+
+const isNominal = ({ partOfSpeech, word }) =>
+  (partOfSpeech === 'noun' || partOfSpeech === 'adjective') &&
+  !NON_CLASSIFYING_ADJECTIVES.has(word);
+
+/** Joins "Treaty" and "Ghent" around "of", since half a name is no term. */
+const joinNameParts = (phrases, tokens) => {
+  const joined = [];
+  for (const phrase of phrases) {
+    const previous = joined.at(-1);
+    const isSameName =
+      previous?.end === phrase.start - 1 &&
+      tokens[previous.end].word === 'of' &&
+      [tokens[previous.end - 1], tokens[phrase.start]].every(isCapitalized);
+    if (isSameName) previous.end = phrase.end;
+    else joined.push(phrase);
+  }
+  return joined;
+};
 
 /** True for a noun that identifies something, as opposed to "thing" or "Friday". */
 export const isSpecificNoun = ({ partOfSpeech, word, tags }) =>
@@ -24,5 +43,5 @@ export const findNounPhrases = (tokens) => {
       start = index + 1;
     }
   }
-  return phrases;
+  return joinNameParts(phrases, tokens);
 };

@@ -1,4 +1,5 @@
 import nlp from 'compromise/two';
+import { correctTags } from './correctTags.js';
 import * as functionWords from './functionWords.js';
 import { isCommonWord } from './lexicon.js';
 import { tokenize } from './tokenize.js';
@@ -15,7 +16,7 @@ const CLOSED_CLASSES = [
   ['coordinator', functionWords.COORDINATORS],
   ['subordinator', functionWords.SUBORDINATORS],
   ['interjection', functionWords.INTERJECTIONS],
-  ['adverb', functionWords.createWordSet('not now then also well maybe again too')],
+  ['adverb', functionWords.createWordSet('not now then also well maybe again too less')],
 ];
 const OPEN_CLASSES = [
   ['number', 'Value'],
@@ -29,12 +30,16 @@ const getPartOfSpeech = ({ text, word }, tags, previousToken) => {
   if (!/[\p{L}\p{N}]/u.test(text)) return 'symbol';
   if (/^[-+<>~$€£]?\d[\d.,]*%?$/.test(text)) return 'number';
   if (['US', 'IT', 'WHO'].includes(text)) return 'noun';
+  if (
+    /^ok(ay)?$/.test(word) &&
+    functionWords.AUXILIARIES.has(previousToken?.word) &&
+    !previousToken.suffix
+  )
+    return 'adjective';
   const closedClass = CLOSED_CLASSES.find(([, words]) => words.has(word));
   if (closedClass) return closedClass[0];
 
-  const partOfSpeech = OPEN_CLASSES.find(([, tag]) => tags.has(tag))?.[0] ?? 'noun';
-  const followsArticle = functionWords.ARTICLES.has(previousToken?.word) && !previousToken.suffix;
-  return partOfSpeech === 'verb' && followsArticle ? 'adjective' : partOfSpeech;
+  return OPEN_CLASSES.find(([, tag]) => tags.has(tag))?.[0] ?? 'noun';
 };
 
 const tagBatch = (tokens) => {
@@ -52,25 +57,13 @@ const tagBatch = (tokens) => {
   });
 };
 
-// "the primer", "a variable": a modifier with nothing to modify is the head of its phrase.
-const retagHeadlessModifier = (token, index, tokens) => {
-  const isModifying =
-    !/[.;:?!]/.test(token.suffix) &&
-    ['noun', 'adjective', 'number', 'coordinator'].includes(tokens[index + 1]?.partOfSpeech);
-  const isHead =
-    token.partOfSpeech === 'adjective' &&
-    functionWords.ARTICLES.has(tokens[index - 1]?.word) &&
-    !isModifying;
-  return isHead ? { ...token, partOfSpeech: 'noun' } : token;
-};
-
 /** Adds a coarse `partOfSpeech` and the tagger's set of `tags` to the tokens of one sentence. */
 export const tagTokens = (tokens) => {
   const taggedTokens = [];
   for (let start = 0; start < tokens.length; start += MAX_BATCH_TOKEN_COUNT) {
     taggedTokens.push(...tagBatch(tokens.slice(start, start + MAX_BATCH_TOKEN_COUNT)));
   }
-  return taggedTokens.map(retagHeadlessModifier);
+  return correctTags(taggedTokens);
 };
 
 export const tagText = (text) => tagTokens(tokenize(text));

@@ -4,6 +4,7 @@ import { createWordSet } from './functionWords.js';
 const CHUNK_PATTERN = /(?:(?!--)[^\s—…]){1,80}(?:--|[—…])?|--|[—…]/g;
 const CHUNK_PARTS_PATTERN = /^(["'“‘([]*)(.*?)((?:--|["'”’)\].,;:!?…—])*)$/su;
 const DASH_PATTERN = /^[-–]$/;
+const MAX_MATCHED_TOKEN_COUNT = 6;
 
 const EXPANSIONS = new Map(
   Object.entries({
@@ -73,7 +74,7 @@ export const tokenize = (text, offset = 0) => {
         text: part,
         word: part.toLowerCase(),
         prefix: partIndex === 0 ? prefix : '',
-        suffix: partIndex === parts.length - 1 ? suffix : '',
+        suffix: partIndex === parts.length - 1 ? suffix.replace(/--|—/, ' –') : '',
         start: offset + index,
         end: offset + index + chunk.length,
       });
@@ -94,3 +95,13 @@ export const joinTokens = (tokens) =>
 
 /** Returns the lower-case words of `tokens`, separated by single spaces, for pattern matching. */
 export const joinWords = (tokens) => tokens.map(({ word }) => word).join(' ');
+
+/** Converts `characterIndex` in the result of `joinWords` to a token index. */
+export const countPrecedingTokens = (words, characterIndex) =>
+  words.slice(0, characterIndex).split(' ').length - 1;
+
+/** Returns the number of leading `tokens` that `pattern` matches. The match must end in a space. */
+export const countMatchedTokens = (tokens, pattern) => {
+  const words = joinWords(tokens.slice(0, MAX_MATCHED_TOKEN_COUNT + 1));
+  return countPrecedingTokens(words, words.match(pattern)?.[0].length ?? 0);
+};

@@ -1,4 +1,5 @@
-import { NON_FINAL_WORDS } from '../english/functionWords.js';
+import { median } from 'es-toolkit';
+import { FUNCTION_WORDS, NON_FINAL_WORDS } from '../english/functionWords.js';
 import { hasUnspacedScript } from '../phrases.js';
 
 // Bounds the work per block, whatever the length of a paragraph.
@@ -7,6 +8,10 @@ const MAX_GROUP_LINE_COUNT = 60;
 const MAX_LINE_GAP = 0.9;
 const MAX_FIRST_LINE_INDENT = 2.5;
 const MIN_WRAPPED_WIDTH = 8;
+const MAX_JUSTIFIED_SLACK = 1.5;
+
+const MIN_WRAPPED_TEXT_LENGTH = 50;
+const MIN_ITEM_PITCH_RATIO = 1.08;
 const MAX_HEIGHT_RATIO = 1.45;
 const RAGGED_MARGIN_SHARE = 0.12;
 const LABEL_PATTERN = /^[^:：.,]{1,40}(:\s|：)/;
@@ -39,38 +44,70 @@ const endsMidPhrase = ({ text }) =>
   text.lastIndexOf('(') > text.lastIndexOf(')') ||
   NON_FINAL_WORDS.has(text.slice(text.lastIndexOf(' ') + 1));
 
-const continuesGroup = (group, line, rightEdge) => {
+const getPitch = ({ box: upper }, { box: lower }) =>
+  lower.y + lower.height / 2 - upper.y - upper.height / 2;
+
+const startsLowerCase = ({ text }) => /^["“'(<]?\p{Ll}/u.test(text);
+
+/** Returns the pitch that separates wrapped lines from new items, or null when spacing is even. */
+const findItemPitch = (lines, rightEdge) => {
+  const pairs = lines
+    .slice(1)
+    .map((line, index) => [lines[index], line])
+    .filter((pair) => isAdjacent(...pair));
+  const getMedianPitch = (predicate) =>
+    median(pairs.filter(predicate).map((pair) => getPitch(...pair)));
+  const wrappedPitch = getMedianPitch(
+    (pair) => isFullWidth(...pair, rightEdge) && !pair[1].marker && startsLowerCase(pair[1]),
+  );
+  const separatePitch = getMedianPitch((pair) => !isFullWidth(...pair, rightEdge));
+  return separatePitch > MIN_ITEM_PITCH_RATIO * wrappedPitch
+    ? (wrappedPitch + separatePitch) / 2
+    : null;
+};
+
+const repeatsNotation = (group, line) =>
+  (LABEL_PATTERN.test(line.text) && LABEL_PATTERN.test(group[0].text)) ||
+  (line.text.includes('=') && group.at(-1).text.includes('='));
+
+/** A capital starts a name or a new item. Running prose or a hanging indent suggests a name. */
+const isWrappedBeforeName = (group, line) => {
+  const previous = group.at(-1);
+  const isProse = (group.length > 1 || /[.,] /.test(previous.text)) && /\.( |$)/.test(line.text);
+  const isHanging =
+    Boolean(group[0].marker) && Math.abs(line.indent - previous.indent) < line.box.height / 2;
+  return (isProse || isHanging) && !FUNCTION_WORDS.has(line.text.split(' ', 1)[0].toLowerCase());
+};
+
+const continuesGroup = (group, line, { rightEdge, itemPitch }) => {
   const previous = group.at(-1);
   if (line.marker || previous.marker === 'heading' || !isAdjacent(previous, line)) return false;
   if (group.length >= MAX_GROUP_LINE_COUNT || /[.?!:。？！：]$/.test(previous.text)) return false;
+  if (itemPitch && getPitch(previous, line) > itemPitch && !startsLowerCase(line)) return false;
 
   const isIndented = line.indent - previous.indent > line.box.height;
-  const startsLowerCase = /^["“'(<]?\p{Ll}/u.test(line.text);
-  if (endsMidPhrase(previous) && (startsLowerCase || !isIndented)) return true;
-  if (!isFullWidth(previous, line, rightEdge)) return false;
-  if (LABEL_PATTERN.test(line.text) && LABEL_PATTERN.test(group[0].text)) return false;
-  if (line.text.includes('=') && previous.text.includes('=')) return false;
+  if (endsMidPhrase(previous) && (startsLowerCase(line) || !isIndented)) return true;
+  if (!isFullWidth(previous, line, rightEdge) || repeatsNotation(group, line)) return false;
+  // Typed text has no margin to wrap at unless its lines are long.
+  if (line.offset !== undefined && previous.text.length < MIN_WRAPPED_TEXT_LENGTH) return false;
   if (hasUnspacedScript(previous.text))
-    return rightEdge - getRight(previous) < 1.5 * line.box.height;
-
-  // A capital starts a name or a new item. Only running prose or a hanging indent suggests a name.
-  const isProse = group.length > 1 || /[.,] /.test(previous.text);
-  const isHanging = Boolean(group[0].marker) && !isIndented && line.indent > group[0].box.x;
+    return rightEdge - getRight(previous) < MAX_JUSTIFIED_SLACK * line.box.height;
   return (
-    startsLowerCase ||
+    startsLowerCase(line) ||
     /^[(\d]/.test(line.text) ||
-    isHanging ||
-    (isProse && /\.( |$)/.test(line.text))
+    itemPitch !== null ||
+    isWrappedBeforeName(group, line)
   );
 };
 
 /** Groups the `lines` of one column into paragraphs and list items. */
 export const groupWrappedLines = (lines) => {
   const rightEdge = lines.reduce((edge, line) => Math.max(edge, getRight(line)), 0);
+  const metrics = { rightEdge, itemPitch: findItemPitch(lines, rightEdge) };
   const groups = [];
   for (const line of lines) {
     const group = groups.at(-1);
-    if (group && continuesGroup(group, line, rightEdge)) group.push(line);
+    if (group && continuesGroup(group, line, metrics)) group.push(line);
     else groups.push([line]);
   }
   return groups;

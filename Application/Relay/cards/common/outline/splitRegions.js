@@ -1,5 +1,6 @@
 import { countWords } from '../phrases.js';
 import { parseListMarker } from './listMarkers.js';
+import { attachMarkers, groupRows } from './rows.js';
 
 const MAX_COLUMN_DEPTH = 2;
 const MAX_COLUMN_COUNT = 12;
@@ -8,37 +9,16 @@ const MIN_ALIGNED_ROW_SHARE = 0.8;
 // Two lists side by side have lines of similar length; a two-column table does not.
 const MIN_TABLE_LENGTH_RATIO = 1.6;
 
-const getCenterY = ({ box }) => box.y + box.height / 2;
-
-const isSameRow = (first, second) =>
-  Math.abs(getCenterY(first) - getCenterY(second)) <
-  Math.min(first.box.height, second.box.height) / 2;
-
-const isBareMarker = ({ text }) => parseListMarker(text).length === text.length;
-
-// OCR and PDF text often report a bullet or number apart from its item.
-const attachMarkers = (row) =>
-  row.flatMap((line, index) => {
-    if (isBareMarker(line)) return [];
-    const previous = row[index - 1];
-    if (!previous || !isBareMarker(previous)) return [line];
-    const words = [{ text: previous.text, x: previous.box.x }, ...(line.words ?? [line.box])];
-    return [{ ...line, text: `${previous.text} ${line.text}`, offset: previous.offset, words }];
-  });
-
-const groupRows = (lines) => {
-  const rows = [];
-  for (const line of lines.toSorted((first, second) => getCenterY(first) - getCenterY(second))) {
-    if (rows.length > 0 && isSameRow(rows.at(-1)[0], line)) rows.at(-1).push(line);
-    else rows.push([line]);
-  }
-  return rows.map((row) => row.sort((first, second) => first.box.x - second.box.x));
-};
+const SPAN_INSET_SHARE = 0.025;
+// In line heights.
+const STRIP_INSET = 0.15;
+const MAX_BAND_PITCH = 2.2;
 
 /** Returns the disjoint horizontal spans that `spans` and the lines of `row` cover together. */
 const mergeSpans = (spans, row) => {
   const rowSpans = row.map(({ box }) => {
-    const inset = Math.min(box.height, box.width) / 3;
+    // The long lines of handwritten columns nearly touch.
+    const inset = Math.min(box.height / 3, SPAN_INSET_SHARE * box.width);
     return { left: box.x + inset, right: box.x + box.width - inset };
   });
   const merged = [];
@@ -50,8 +30,21 @@ const mergeSpans = (spans, row) => {
   return merged;
 };
 
-const followsWideGap = (row, previousLine) =>
-  row[0].box.y - previousLine.box.y > 2.2 * Math.max(previousLine.box.height, row[0].box.height);
+/** Groups `lines` that overlap vertically, as the lines of neighboring columns do. */
+const groupStrips = (lines) => {
+  const strips = [];
+  let bottom = -Infinity;
+  for (const line of lines) {
+    const inset = STRIP_INSET * line.box.height;
+    if (line.box.y + inset < bottom) strips.at(-1).push(line);
+    else strips.push([line]);
+    bottom = Math.max(bottom, line.box.y + line.box.height - inset);
+  }
+  return strips;
+};
+
+const followsWideGap = ([{ box }], { box: previousBox }) =>
+  box.y - previousBox.y > MAX_BAND_PITCH * Math.max(previousBox.height, box.height);
 
 /** Groups consecutive rows into bands that either share a vertical gutter or have none. */
 const groupBands = (rows) => {
@@ -81,10 +74,12 @@ const splitColumns = ({ spans, lines }) =>
 
 const getMeanLength = (lines) => lines.map(({ text }) => text).join('').length / lines.length;
 
-const isTable = (band, columns) => {
+const isTable = (band) => {
+  const columns = splitColumns(band);
   const labels = new Set(columns[0]);
   const alignedRows = groupRows(band.lines).filter((row) => row.length > 1 && labels.has(row[0]));
   if (alignedRows.length < MIN_ALIGNED_ROW_SHARE * labels.size) return false;
+  if (!alignedRows.some((row) => row.length >= columns.length)) return false;
   if (columns[1].some(({ text }) => parseListMarker(text).marker)) return false;
 
   const [labelLength, valueLength] = columns.map(getMeanLength);
@@ -94,7 +89,8 @@ const isTable = (band, columns) => {
 };
 
 /** Returns rows of cells, each a list of lines. A line in the first column starts a row. */
-const groupTableRows = (band, columns) => {
+const groupTableRows = (band) => {
+  const columns = splitColumns(band);
   const columnIndexes = new Map(
     columns.flatMap((lines, columnIndex) => lines.map((line) => [line, columnIndex])),
   );
@@ -107,18 +103,35 @@ const groupTableRows = (band, columns) => {
   return tableRows;
 };
 
+/** Moves the last lines of `region` into `band` where one of its columns starts higher up. */
+const extendBandUpward = (band, region) => {
+  while (region?.lines?.length > 0) {
+    const line = region.lines.at(-1);
+    const spans = mergeSpans(band.spans, [line]);
+    if (
+      spans.length !== band.spans.length ||
+      line.box.y > band.lines[0].box.y ||
+      followsWideGap(band.lines, line)
+    )
+      return;
+    band.spans = spans;
+    band.lines.unshift(region.lines.pop());
+  }
+};
+
 /** Splits the `lines` of a page into regions in reading order: `{lines}` or `{tableRows}`. */
 export const splitRegions = (lines, depth = 0) => {
-  const rows = groupRows(lines)
-    .map(attachMarkers)
-    .filter((row) => row.length > 0);
-  return groupBands(rows).flatMap((band) => {
+  const regions = [];
+  for (const band of groupBands(groupStrips(groupRows(lines).flatMap(attachMarkers)))) {
     const columnCount = band.spans.length;
     if (columnCount === 1 || columnCount > MAX_COLUMN_COUNT || depth === MAX_COLUMN_DEPTH) {
-      return [{ lines: band.lines }];
+      regions.push({ lines: band.lines });
+    } else if (isTable(band)) {
+      regions.push({ tableRows: groupTableRows(band) });
+    } else {
+      extendBandUpward(band, regions.at(-1));
+      regions.push(...splitColumns(band).flatMap((column) => splitRegions(column, depth + 1)));
     }
-    const columns = splitColumns(band);
-    if (isTable(band, columns)) return [{ tableRows: groupTableRows(band, columns) }];
-    return columns.flatMap((column) => splitRegions(column, depth + 1));
-  });
+  }
+  return regions;
 };

@@ -6,7 +6,7 @@ import { capitalizeText } from '../phrases.js';
 
 const OPENING_SENTENCE_COUNT = 12;
 const MAX_TOPIC_TOKEN_COUNT = 7;
-const MIN_MENTION_COUNT = 2;
+const MIN_MENTION_COUNTS = { compound: 2, word: 3 };
 const ANNOUNCEMENT_PATTERN =
   /^.*?\b((meeting|call|lecture|lesson|class|session|video|today) is (all )?(about|on)|(here|going|want|like) to (talk about|discuss|plan|review|cover|go over|look at|learn about)|(will|let us) (talk about|discuss|plan|cover)|are (talking about|discussing)|topic( today| for today)? is|welcome( \S+)? to|this is (?=(the|our) (\S+ ){1,3}(meeting|call|review|stand-?up|sync)\b))\s?((the|our|an?|today's|this week's) )?/;
 const TOPIC_PARTS_OF_SPEECH = ['noun', 'adjective', 'number'];
@@ -39,7 +39,9 @@ const findMostMentionedPhrase = (sentences) => {
     }
   }
   const candidates = [...mentionsByKey.values()].filter(
-    ({ phrase, count }) => count >= MIN_MENTION_COUNT && !phrase[0].tags.has('Person'),
+    ({ phrase, count }) =>
+      count >= MIN_MENTION_COUNTS[phrase.length > 1 ? 'compound' : 'word'] &&
+      !phrase[0].tags.has('Person'),
   );
   const best = maxBy(
     candidates,

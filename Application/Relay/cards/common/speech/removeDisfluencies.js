@@ -1,4 +1,9 @@
-import { createWordSet, DETERMINERS } from '../english/functionWords.js';
+import {
+  AUXILIARIES,
+  createWordSet,
+  DETERMINERS,
+  SUBJECT_PRONOUNS,
+} from '../english/functionWords.js';
 import { isCommonWord } from '../english/lexicon.js';
 import { joinWords } from '../english/tokenize.js';
 
@@ -23,6 +28,7 @@ const getFillerLength = (tokens, index) => {
 
   const pair = joinWords(tokens.slice(index, index + 2));
   if (pair === 'you know') return LITERAL_YOU_KNOW_HOSTS.has(previous?.word) ? 0 : 2;
+  if (pair === 'i guess' && previous) return 2;
   if (pair === 'i mean') return ['do', 'what'].includes(previous?.word) ? 0 : 2;
   if (/^(sort|kind) of$/.test(pair)) return LITERAL_KIND_OF_HOSTS.has(previous?.word) ? 0 : 2;
   return 0;
@@ -55,7 +61,16 @@ const isWordFragment = ({ text, word, suffix }, index, tokens) => {
     .some((next) => next.word !== word && next.word.startsWith(word));
 };
 
+// "It is it would be fine": the speaker abandons a clause after its auxiliary and starts again.
+const isRestart = ([subject, auxiliary, nextSubject, nextAuxiliary]) =>
+  SUBJECT_PRONOUNS.has(subject.word) &&
+  subject.word === nextSubject?.word &&
+  [auxiliary, nextAuxiliary].every(
+    (token) => AUXILIARIES.has(token?.word) && !/[.?!]/.test(token.suffix),
+  );
+
 const getRepeatLength = (tokens, index) => {
+  if (isRestart(tokens.slice(index, index + 4))) return 2;
   for (let length = MAX_REPEAT_LENGTH; length > 0; length -= 1) {
     if (tokens[index].word !== tokens[index + length]?.word) continue;
     const first = tokens.slice(index, index + length);

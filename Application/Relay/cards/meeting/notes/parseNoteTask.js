@@ -1,3 +1,4 @@
+import { convertFromUpperCase } from '../../common/english/convertFromUpperCase.js';
 import { isFiniteVerb, tagText } from '../../common/english/tagTokens.js';
 import { foldText } from '../../common/foldText.js';
 import { createBlockSource } from '../../common/outline/blocks.js';
@@ -69,7 +70,7 @@ export const parseNoteTask = ({ block, text, section }, context) => {
 
   const row = block.cells && parseTableRow(block, context);
   const dated = createActionItem(
-    { text: row?.text ?? text, source: createBlockSource(block) },
+    { text: convertFromUpperCase(row?.text ?? text), source: createBlockSource(block) },
     context,
   );
   const owned = splitOwner(dated.text);

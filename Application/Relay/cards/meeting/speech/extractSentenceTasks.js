@@ -8,24 +8,27 @@ import { resolvePronouns } from './resolvePronouns.js';
 import { MIN_TASK_SCORE, scoreTask } from './scoreTask.js';
 import { splitVerbPhrases } from './splitVerbPhrases.js';
 
-const CONTEXT_SENTENCE_COUNT = 6;
+const ANTECEDENT_SENTENCE_COUNT = 6;
+const ASSIGNMENT_SENTENCE_COUNT = 9;
+const OPENING_SHARE = 0.3;
 const CLOSING_SHARE = 0.15;
 const MAX_FRONTED_DEADLINE_TOKEN_COUNT = 7;
 
+const listPrecedingTokens = (sentences, index, sentenceCount) =>
+  sentences.slice(Math.max(0, index - sentenceCount), index).flatMap(({ tokens }) => tokens);
+
 const createPassage = (sentences, index) => {
-  const precedingTokens = sentences
-    .slice(Math.max(0, index - CONTEXT_SENTENCE_COUNT), index)
-    .flatMap(({ tokens }) => tokens);
-  const sentence = sentences[index];
+  const recentWords = joinWords(
+    listPrecedingTokens(sentences, index + 1, ASSIGNMENT_SENTENCE_COUNT),
+  );
   return {
-    sentence,
+    sentence: sentences[index],
     previousSentence: sentences[index - 1],
     nextSentence: sentences[index + 1],
-    precedingTokens,
+    precedingTokens: listPrecedingTokens(sentences, index, ANTECEDENT_SENTENCE_COUNT),
+    isOpening: index < OPENING_SHARE * sentences.length,
     isClosing: index >= (1 - CLOSING_SHARE) * sentences.length,
-    isAssigningTasks: ASSIGNMENT_CONTEXT_PATTERN.test(
-      joinWords([...precedingTokens, ...sentence.tokens]),
-    ),
+    isAssigningTasks: ASSIGNMENT_CONTEXT_PATTERN.test(recentWords),
   };
 };
 

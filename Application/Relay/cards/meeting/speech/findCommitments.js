@@ -1,18 +1,21 @@
 import { convertToInfinitive } from '../../common/english/lexicon.js';
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
-import { joinWords } from '../../common/english/tokenize.js';
+import {
+  countMatchedTokens,
+  countPrecedingTokens,
+  joinWords,
+} from '../../common/english/tokenize.js';
 import { classifyVerb, startsWithTaskVerb } from '../classifyVerb.js';
 import { PASSIVE_CUE_PATTERN, TASK_CUES } from '../vocabulary/cues.js';
 import { VERB_PREAMBLE_PATTERN } from '../vocabulary/verbs.js';
+import { findAssignments } from './findAssignments.js';
 import { isOwnerToken } from './findOwner.js';
+import { matchCues } from './matchCues.js';
 
-const MAX_PREAMBLE_TOKEN_COUNT = 6;
 const MAX_PASSIVE_SUBJECT_TOKEN_COUNT = 6;
-const WEIGHTS = { passive: 1.5, imperative: 0.5, addressedImperative: 2 };
+const WEIGHTS = { passive: 2, imperative: 0.5, addressedImperative: 2 };
+const NOUN_PHRASE_PARTS_OF_SPEECH = ['determiner', 'adjective', 'noun', 'number', 'preposition'];
 const LEADING_PARTS_OF_SPEECH = ['interjection', 'coordinator', 'adverb'];
-
-const getTokenIndex = (words, characterIndex) =>
-  words.slice(0, characterIndex).split(' ').length - 1;
 
 const convertToBaseForm = (token) => {
   const word = convertToInfinitive(token.word);
@@ -21,9 +24,8 @@ const convertToBaseForm = (token) => {
 
 /** Returns `tokens` from their main verb on, with "be sending" reduced to "send". */
 const skipToMainVerb = (tokens) => {
-  const [preamble] =
-    joinWords(tokens.slice(0, MAX_PREAMBLE_TOKEN_COUNT)).match(VERB_PREAMBLE_PATTERN) ?? [];
-  if (preamble) return skipToMainVerb(tokens.slice(getTokenIndex(preamble, preamble.length)));
+  const preambleLength = countMatchedTokens(tokens, VERB_PREAMBLE_PATTERN);
+  if (preambleLength > 0) return skipToMainVerb(tokens.slice(preambleLength));
 
   const rest = tokens[0]?.word === 'be' ? tokens.slice(1) : tokens;
   const verbIndex = rest.findIndex(({ partOfSpeech }) => partOfSpeech !== 'adverb');
@@ -33,18 +35,11 @@ const skipToMainVerb = (tokens) => {
     : tokens;
 };
 
-const findCuedCommitments = (tokens) => {
-  const words = tokens.map((token) => (isOwnerToken(token) ? 'NAME' : token.word)).join(' ');
-  return TASK_CUES.flatMap(({ pattern, weight, isRequest }) =>
-    [...words.matchAll(pattern)].map((match) => ({
-      weight,
-      isRequest,
-      cueIndex: getTokenIndex(words, match.index),
-      subjectIndex: match.groups?.subject && getTokenIndex(words, match.indices.groups.subject[0]),
-      predicate: skipToMainVerb(tokens.slice(getTokenIndex(words, match.index + match[0].length))),
-    })),
-  );
-};
+const findCuedCommitments = (tokens) =>
+  matchCues(tokens, TASK_CUES).map(({ rest, ...commitment }) => ({
+    ...commitment,
+    predicate: skipToMainVerb(rest),
+  }));
 
 const findClauseStart = (tokens) =>
   tokens.findIndex(({ partOfSpeech }) => !LEADING_PARTS_OF_SPEECH.includes(partOfSpeech));
@@ -55,13 +50,14 @@ const findPassiveCommitments = (tokens) => {
   const match = words.match(PASSIVE_CUE_PATTERN);
   if (!match) return [];
 
-  const cueIndex = findClauseStart(tokens);
-  const subject = tokens.slice(cueIndex, getTokenIndex(words, match.index) + 1);
-  const [verb, ...rest] = tokens.slice(getTokenIndex(words, match.index + match[0].length));
+  const lead = tokens.slice(0, countPrecedingTokens(words, match.index) + 1);
+  const cueIndex =
+    lead.findLastIndex(({ partOfSpeech }) => !NOUN_PHRASE_PARTS_OF_SPEECH.includes(partOfSpeech)) +
+    1;
+  const subject = lead.slice(cueIndex);
+  const [verb, ...rest] = tokens.slice(countPrecedingTokens(words, match.index + match[0].length));
   const isNounPhrase =
-    subject.length <= MAX_PASSIVE_SUBJECT_TOKEN_COUNT &&
-    subject[0]?.partOfSpeech === 'determiner' &&
-    !subject.some(({ partOfSpeech }) => ['pronoun', 'auxiliary'].includes(partOfSpeech));
+    subject.length <= MAX_PASSIVE_SUBJECT_TOKEN_COUNT && subject[0]?.partOfSpeech === 'determiner';
   if (!isNounPhrase) return [];
 
   const object = [{ ...subject[0], text: subject[0].word }, ...subject.slice(1)];
@@ -98,9 +94,10 @@ export const findCommitments = (tokens) => {
     ...findCuedCommitments(tokens),
     ...findPassiveCommitments(tokens),
     ...findImperatives(tokens),
+    ...findAssignments(tokens),
   ]
-    .filter(({ predicate }) => classifyVerb(predicate) !== null)
-    .sort((first, second) => first.cueIndex - second.cueIndex);
+    .filter(({ predicate }) => ![null, 'nonTask'].includes(classifyVerb(predicate)))
+    .sort((first, second) => first.cueIndex - second.cueIndex || second.weight - first.weight);
   // Of several cues for one verb ("I will make sure to"), the first has the subject.
   return commitments.filter(
     ({ predicate }, index) =>

@@ -1,3 +1,4 @@
+import { isCapitalized } from '../../common/english/nounPhrases.js';
 import { isPersonName } from '../../common/english/tagTokens.js';
 import { joinTokens, joinWords } from '../../common/english/tokenize.js';
 import { capitalizeText } from '../../common/phrases.js';
@@ -6,11 +7,20 @@ import { ACCEPTANCE_PATTERN, ROLE_PATTERN } from '../vocabulary/cues.js';
 const MAX_OWNER_TOKEN_COUNT = 4;
 const TITLE_PATTERN = /^(mr|mrs|ms|dr|prof)$/;
 
-export const isOwnerToken = (token) => isPersonName(token) || ROLE_PATTERN.test(token.word);
+const isCapitalizedNominal = (token) =>
+  isCapitalized(token) &&
+  !token.tags.has('Date') &&
+  ['noun', 'adjective'].includes(token.partOfSpeech);
+
+/** True for a name, a role, or the end of a capitalized phrase such as "Public Works". */
+export const isOwnerToken = (token, previousToken) =>
+  isPersonName(token) ||
+  ROLE_PATTERN.test(token.word) ||
+  (previousToken?.suffix === '' && [previousToken, token].every(isCapitalizedNominal));
 
 /** Returns the index at which the name or role that ends at `endIndex` starts. */
 const findOwnerStart = (tokens, endIndex) => {
-  const isRole = ROLE_PATTERN.test(tokens[endIndex].word);
+  const isRole = !isPersonName(tokens[endIndex]);
   let start = endIndex;
   while (start > 0 && endIndex - start + 1 < MAX_OWNER_TOKEN_COUNT) {
     const previous = tokens[start - 1];
@@ -29,7 +39,7 @@ const formatOwner = (tokens, endIndex) =>
 
 /** True when the name at `index` is set off from the clause, and not thanked or greeted. */
 const isVocative = (tokens, index) => {
-  if (!tokens[index] || !isOwnerToken(tokens[index])) return false;
+  if (!tokens[index] || !isOwnerToken(tokens[index], tokens[index - 1])) return false;
   const previous = tokens[findOwnerStart(tokens, index) - 1];
   if (!previous) return true;
   if (['thanks', 'you', 'sorry'].includes(previous.word)) return false;
@@ -68,5 +78,7 @@ export const findOwner = (commitment, passage) => {
   if (!subject || subject.word === 'you') return findAddressee(commitment, passage);
   if (['i', 'me'].includes(subject.word)) return speaker;
   if (['everyone', 'everybody'].includes(subject.word)) return 'Everyone';
-  return isOwnerToken(subject) ? formatOwner(tokens, commitment.subjectIndex) : null;
+  return isOwnerToken(subject, tokens[commitment.subjectIndex - 1])
+    ? formatOwner(tokens, commitment.subjectIndex)
+    : null;
 };

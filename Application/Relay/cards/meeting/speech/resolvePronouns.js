@@ -1,9 +1,12 @@
+import { createWordSet } from '../../common/english/functionWords.js';
 import { findNounPhrases, isSpecificNoun } from '../../common/english/nounPhrases.js';
 import { isPersonName } from '../../common/english/tagTokens.js';
 import { CONTACT_VERBS } from '../vocabulary/verbs.js';
 
 // A thing stays in focus for fewer tokens than a person does.
 const MAX_THING_DISTANCE = 25;
+// The object of these verbs is a whole matter, not the last thing mentioned.
+const CLAUSAL_OBJECT_VERBS = createWordSet('do find figure work think make keep take leave try');
 
 const isStandalone = (tokens, index) =>
   !['noun', 'adjective', 'number', 'determiner', 'pronoun', 'auxiliary', 'verb'].includes(
@@ -29,7 +32,7 @@ const findThing = (context, isPlural) => {
     const isOblique =
       governor?.partOfSpeech === 'preposition' && !['about', 'at'].includes(governor.word);
     return (
-      tokens[start - 1]?.partOfSpeech === 'determiner' &&
+      /^(the|an?|my|your|our|this|that|these|those)$/.test(tokens[start - 1]?.word) &&
       !isOblique &&
       !isPersonName(head) &&
       head.tags.has('Plural') === isPlural
@@ -47,10 +50,10 @@ const findAntecedent = (phrase, index, context) => {
   if (word === 'him' || (word === 'her' && phrase[index + 1]?.partOfSpeech !== 'noun')) {
     return findPerson(context);
   }
+  if (CLAUSAL_OBJECT_VERBS.has(phrase[0].word)) return null;
   if (word === 'it') return findThing(context, false);
   if (!isStandalone(phrase, index)) return null;
-  if (word === 'that' || word === 'this')
-    return index === 1 && phrase[0].word !== 'do' ? findThing(context, false) : null;
+  if (word === 'that' || word === 'this') return index === 1 ? findThing(context, false) : null;
   const isPluralThing =
     ['those', 'these'].includes(word) || (word === 'them' && !CONTACT_VERBS.has(phrase[0].word));
   return isPluralThing ? findThing(context, true) : null;

@@ -1,26 +1,42 @@
 import { sum } from 'es-toolkit';
 import { QUESTION_WORDS } from '../../common/english/functionWords.js';
+import { getStem } from '../../common/english/lexicon.js';
 import { isSpecificNoun } from '../../common/english/nounPhrases.js';
 import { isPersonName } from '../../common/english/tagTokens.js';
 import { joinWords } from '../../common/english/tokenize.js';
 import { classifyVerb } from '../classifyVerb.js';
 import * as cues from '../vocabulary/cues.js';
+import { WORK_PRODUCT_STEMS } from '../vocabulary/nouns.js';
 import { PROCEDURAL_OBJECT_PATTERN } from '../vocabulary/verbs.js';
 
 export const MIN_TASK_SCORE = 3.5;
 
-const LEAD_TOKEN_COUNT = 12;
-const VERB_WEIGHTS = { errand: 2, work: 1, other: 0, procedural: -1.5, nonTask: -Infinity };
+const LEAD_TOKEN_COUNT = 14;
+const VERB_WEIGHTS = { errand: 2, work: 1, other: 0, procedural: -2, nonTask: -Infinity };
+
+// An unknown capitalized subject may be a product: "Postgres will rebuild the index".
+const hasKnownOwner = ({ commitment, passage, owner }) => {
+  const subject = passage.sentence.tokens[commitment.subjectIndex];
+  return (
+    Boolean(owner) &&
+    (!subject || !isPersonName(subject) || subject.tags.has('Person')) &&
+    subject?.word !== 'i'
+  );
+};
+
+const isWorkProductOrPerson = (token) =>
+  WORK_PRODUCT_STEMS.has(getStem(token.word)) || (isPersonName(token) && token.tags.has('Person'));
 
 /** Each kind of evidence for or against a task, with the weight that it adds to the cue's. */
 const EVIDENCE = [
   {
-    weight: 1.5,
+    weight: 2,
     applies: ({ dueDate, clauseWords }) => dueDate || cues.LATER_TIME_PATTERN.test(clauseWords),
   },
   { weight: 1, applies: ({ passage }) => passage.isAssigningTasks },
+  { weight: 0.75, applies: ({ phrase }) => phrase.slice(1).some(isWorkProductOrPerson) },
   { weight: 0.5, applies: ({ passage }) => passage.isClosing },
-  { weight: 0.5, applies: ({ commitment, owner }) => owner && commitment.weight < 2.5 },
+  { weight: 0.5, applies: hasKnownOwner },
   { weight: 0.5, applies: ({ replyWords }) => cues.ACCEPTANCE_PATTERN.test(replyWords) },
   {
     weight: 0.5,
@@ -29,6 +45,15 @@ const EVIDENCE = [
         .slice(1)
         .some((token) => /^(the|an?|our|your|my)$/.test(token.word) || isPersonName(token)),
   },
+  // "You will get an invoice" and "you will be able to log in" predict; they do not assign.
+  { weight: -2, applies: ({ clauseWords }) => cues.PREDICTION_PATTERN.test(clauseWords) },
+  // "Today we will review the budget" reads out the agenda.
+  {
+    weight: -2.5,
+    applies: ({ clauseWords, passage }) =>
+      passage.isOpening && cues.AGENDA_PATTERN.test(clauseWords),
+  },
+  { weight: -2.5, applies: ({ passage }) => passage.sentence.tokens.at(-1).word === 'now' },
   { weight: -0.5, applies: ({ hasResolvedPronoun }) => hasResolvedPronoun },
   { weight: -0.75, applies: ({ clauseWords }) => cues.HEDGE_PATTERN.test(clauseWords) },
   { weight: -1.5, applies: ({ leadWords }) => cues.CONDITION_PATTERN.test(leadWords) },
@@ -41,15 +66,19 @@ const isEmbedded = (lead) => {
   const [beforeLast, last] = [lead.at(-2), lead.at(-1)];
   if (!last || last.suffix) return false;
   if (last.word === 'that') return beforeLast?.partOfSpeech === 'noun' || beforeLast?.word === 'so';
-  return QUESTION_WORDS.has(last.word) || last.word === 'if';
+  return (
+    QUESTION_WORDS.has(last.word) ||
+    /^(if|once|until|before|after|say|says|saying)$/.test(last.word)
+  );
 };
 
-const isRuledOut = ({ commitment, phrase, passage, lead, leadWords, replyWords }) =>
+const isRuledOut = ({ commitment, phrase, passage, lead, leadWords, clauseWords, replyWords }) =>
   !phrase.slice(1).some(isSpecificNoun) ||
   (passage.sentence.tokens.at(-1).suffix.includes('?') &&
     !commitment.isRequest &&
     !/^(right|okay|ok|yeah)$/.test(passage.sentence.tokens.at(-1).word)) ||
-  isEmbedded(lead) ||
+  (commitment.needsAssignmentContext && !passage.isAssigningTasks) ||
+  (isEmbedded(lead) && !/\bdo (\S+ )?is\b/.test(clauseWords)) ||
   cues.DOUBT_PATTERN.test(leadWords) ||
   cues.REFUSAL_PATTERN.test(replyWords);
 

@@ -1,4 +1,5 @@
 import {
+  COPULAS,
   createWordSet,
   FILLER_ADVERBS,
   NON_FINAL_WORDS,
@@ -8,7 +9,7 @@ import { isFiniteVerb } from '../../common/english/tagTokens.js';
 import { joinWords } from '../../common/english/tokenize.js';
 import { classifyVerb, startsWithTaskVerb } from '../classifyVerb.js';
 
-const PREFERRED_TOKEN_COUNT = 16;
+const PREFERRED_TOKEN_COUNT = 20;
 const MAX_TOKEN_COUNT = 24;
 const CLAUSE_LOOKAHEAD = 5;
 
@@ -24,7 +25,7 @@ const EMBEDDING_WORDS = new Set([
   ...createWordSet('that whether if before after until as'),
 ]);
 const TRAILING_PHRASE_PATTERN =
-  / (as well|too|also|then|please|though|again|first|now|maybe|probably|for (me|us|you)|or (something|whatever|so)( like that)?|and (stuff|things|everything|so on)( like that)?|i (think|guess|suppose|hope)|as (always|usual)|a (little )?bit|at some point|if possible)$/;
+  / (as well|too|also|(?<!(before|by|until) )then|please|though|again|first|now|maybe|probably|for (me|us|you)|or (something|whatever|so)( like that)?|and (stuff|things|everything|so on)( like that)?|i (think|guess|suppose|hope)|as (always|usual)|a (little )?bit|at some point|if possible|sir|ma'am|guys|(right )?after this|that is it|(and|or) \S+ (if|whether) \S+ (will|can|is))$/;
 const DANGLING_PARTS_OF_SPEECH = ['coordinator', 'subordinator', 'interjection', 'symbol'];
 
 const startsClause = (tokens) => {
@@ -38,7 +39,10 @@ const startsClause = (tokens) => {
   const verbIndex = clause.findIndex(
     ({ partOfSpeech }) => !['determiner', 'adjective', 'noun'].includes(partOfSpeech),
   );
-  return verbIndex > 0 && clause[verbIndex].partOfSpeech === 'auxiliary';
+  return (
+    verbIndex > 0 &&
+    (clause[verbIndex].partOfSpeech === 'auxiliary' || /^needs?$/.test(clause[verbIndex].word))
+  );
 };
 
 const isPhraseEnd = (tokens, index) => {
@@ -55,9 +59,13 @@ const isPhraseEnd = (tokens, index) => {
   if (CLAUSE_OPENERS.has(token.word) || ['if', 'when'].includes(token.word)) return true;
   if (/^(just (to|so|in)|in case|as (soon|long))$/.test(joinWords(tokens.slice(index, index + 2))))
     return true;
-  if (token.partOfSpeech === 'coordinator') return startsClause(lookAhead(index + 1));
+  if (token.partOfSpeech === 'coordinator') {
+    const changesSubject =
+      tokens[index + 1]?.word === 'then' && !classifyVerb(lookAhead(index + 2));
+    return changesSubject || startsClause(lookAhead(index + 1));
+  }
   if (previous.suffix.includes(','))
-    return !EMBEDDING_WORDS.has(previous.word) && startsClause(lookAhead(index));
+    return token.word === 'supposed' || (!takesClause && startsClause(lookAhead(index)));
 
   // After a noun, a pronoun starts a relative clause: "the notes we took".
   const isEmbedded =
@@ -114,14 +122,30 @@ const trimPhraseEnd = (tokens) => {
   const isDangling =
     NON_FINAL_WORDS.has(word) ||
     NOMINATIVE_PRONOUNS.has(word) ||
+    (COPULAS.has(word) && !tokens.some((token) => QUESTION_WORDS.has(token.word))) ||
     DANGLING_PARTS_OF_SPEECH.includes(partOfSpeech) ||
     (word === 'that' && tokens.at(-2)?.partOfSpeech === 'noun' && tokens.length > 2);
   return isDangling && tokens.length > 1 ? trimPhraseEnd(tokens.slice(0, -1)) : tokens;
 };
 
+const isStrayLetter = ({ text }) => /^[b-z]$/.test(text);
+
+// On a checklist, the "you" of "send you the file" would mean the reader.
+const isDispensableRecipient = (tokens, index) =>
+  index === 1 &&
+  /^(send|email|forward) you (the|an?|my|our|some|that|those)$/.test(joinWords(tokens.slice(0, 3)));
+
 const cleanPhrase = (tokens) => {
   const fluentTokens = tokens
-    .filter(({ word }, index) => index === 0 || !FILLER_ADVERBS.has(word))
+    .filter(
+      ({ word }, index) =>
+        index === 0 ||
+        !(
+          FILLER_ADVERBS.has(word) ||
+          isStrayLetter(tokens[index]) ||
+          isDispensableRecipient(tokens, index)
+        ),
+    )
     .map((token, index) => {
       const isListComma = index > 0 && ['noun', 'adjective', 'number'].includes(token.partOfSpeech);
       return { ...token, suffix: token.suffix.replace(isListComma ? /…|\.{3}/ : /[,…]|\.{3}/, '') };

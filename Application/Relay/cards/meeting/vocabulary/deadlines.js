@@ -25,7 +25,7 @@ export const DEADLINE_SUFFIX_PATTERN =
 
 /** Before a date, these make it an attribute or a target: "notes from Monday", "move it to 5 May". */
 export const NON_DEADLINE_PREFIX_PATTERN =
-  /(?<![a-z])(?:from|for|of|to|about|since|last|past|every|each|after|the|a|our|that|is|was|(?:mon|tues|wednes|thurs|fri)day (?:or|and)|vom|von|fur|auf|letzten|du|de|del|la|esta|guten|heute) $|上个?$|上個$|先週の?$/;
+  /(?<![a-z])(?:from(?: (?:the|our) \S+)?|for|of|to|about|since|last|past|every|each|after|the|a|our|that|is|was|(?:mon|tues|wednes|thurs|fri)day (?:or|and)|vom|von|fur|auf|letzten|du|de|del|la|esta|guten|heute) $|上个?$|上個$|先週の?$/;
 
 export const NON_DEADLINE_SUFFIX_PATTERN =
-  /^(?:'s|s'| or (?:on )?[a-z]+day| after next| dernier| pasado|的|の)/;
+  /^(?:'s|s'| or (?:two|three|so|(?:on )?[a-z]+day|tomorrow)| after next| dernier| pasado|的|の)/;

@@ -20,9 +20,11 @@ const DATE_PATTERN =
 const NOTATIONS = [
   /^(?<label>[^:：=]{2,70}?) ?(?::\s|：|:(?=\p{L}{2}))\s?(?<value>.+)$/u,
   /^(?<label>[^=]{2,60}?)(?: [-–—] |—| ?(?:→|->|=>|⇒) ?)(?<value>[^=]+)$/u,
-  /^(?<label>[^=]{1,60}?) ?(?<equals>=) ?(?<value>.+)$/u,
+  /^(?<label>[^=]{1,100}?) ?(?<equals>=) ?(?<value>.+)$/u,
   /^(?<label>\p{Lu}[\p{L}-]{3,}(?: (?:of|for|and|\p{Lu}[\p{L}-]+)){0,3})\. (?<value>\p{Lu}.{15,})$/u,
-  /^(?<label>[^(（.,]{3,40}?) ?[(（](?<value>[^()（）]{3,60})[)）]$/u,
+  /^(?<label>\p{Lu}\p{Ll}{3,}(?: \p{Lu}\p{Ll}+){0,2}) (?<value>(?:The|An?|If|When|Every) \p{Ll}.{15,})$/u,
+  /^(?<label>[^(（.,]{3,50}?) ?[(（](?<value>[^()（）]{0,20}\d{4})[)）]$/u,
+  /^(?<label>[\p{Lu}\p{Ll}'-]{3,}(?: [\p{L}'-]{3,}){0,2}) ?\((?<value>(?!e\.g|see )[^() ]{2,20} [^()]{3,50})\)$/u,
   /^(?<label>\p{Lo}{2,8} ?[(（][A-Za-z ]{2,40}[)）]) ?(?<value>\p{Lo}.{5,})$/u,
 ];
 
@@ -72,7 +74,7 @@ const createFact = ({ label, value, equals }, context) => {
       ? null
       : createQuestionFact(prependTopic(`${term} …`, topic), value, FACT_SCORES.relation);
   }
-  if (isFormula(value))
+  if (isFormula(value) || /^[^,;]+ = /.test(value))
     return askFor('formula', isTerm(label, language) ? term : appendTopic(term, topic));
 
   const isDefinition = isTerm(label, language) && countWords(value) >= MIN_DEFINITION_WORD_COUNT;
@@ -100,7 +102,7 @@ export const parseLabelledFact = (text, context) => {
       parts &&
       [parts.label, parts.value].every((part) => /[\p{L}\p{N}]/u.test(part)) &&
       isBalanced(parts.label) &&
-      countWords(parts.label) <= MAX_LABEL_WORD_COUNT &&
+      (parts.equals || countWords(parts.label) <= MAX_LABEL_WORD_COUNT) &&
       !/[?？]$/.test(parts.value);
     if (isPair) return createFact(parts, context);
   }

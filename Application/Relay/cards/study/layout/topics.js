@@ -1,22 +1,13 @@
-import { isDictionaryWord } from '../../common/english/lexicon.js';
+import { convertFromUpperCase } from '../../common/english/convertFromUpperCase.js';
 import { foldText } from '../../common/foldText.js';
 import { listAncestors } from '../../common/outline/blocks.js';
 import { capitalizeText, countWords } from '../../common/phrases.js';
 import { trimPunctuation } from '../facts.js';
 import { GENERIC_HEADING_PATTERN } from '../vocabulary/noise.js';
+import { isGarbled } from './legibility.js';
 
 const MAX_TOPIC_WORD_COUNT = 8;
 const MAX_HEADING_LENGTH = 200;
-const MAX_ACRONYM_LENGTH = 4;
-
-const convertFromUpperCase = (text) =>
-  /\p{Ll}/u.test(text) || !/\p{Lu}{5}/u.test(text)
-    ? text
-    : text.replace(/\p{Lu}+/gu, (word) =>
-        word.length > MAX_ACRONYM_LENGTH || isDictionaryWord(word.toLowerCase())
-          ? word.toLowerCase()
-          : word,
-      );
 
 /** Returns `heading` without its numbering and generic parts ("Lecture 3: Tides (cont.)"), or null. */
 export const cleanHeading = (heading) => {
@@ -26,12 +17,21 @@ export const cleanHeading = (heading) => {
     .filter(
       (part) => /\p{L}{2}/u.test(part) && !GENERIC_HEADING_PATTERN.test(foldText(part).trim()),
     );
-  return parts.length > 0 ? capitalizeText(convertFromUpperCase(parts.join(': '))) : null;
+  return parts.length > 0 ? capitalizeText(parts.map(convertFromUpperCase).join(': ')) : null;
+};
+
+const convertToTopic = ({ text, lines, isHeading }) => {
+  const label = isHeading ? text : text.slice(0, MAX_HEADING_LENGTH).split(/[:：]/, 1)[0];
+  const topic = isGarbled(label, lines, 0) ? null : cleanHeading(label);
+  return topic && countWords(topic) <= MAX_TOPIC_WORD_COUNT && !/[?？=]/.test(topic) ? topic : null;
 };
 
 /** Returns the nearest heading above `block` that is short and specific enough to give context. */
 export const findBlockTopic = (block) =>
-  listAncestors(block)
-    .map(({ text, isHeading }) => cleanHeading(isHeading ? text : text.split(/[:：]/, 1)[0]))
-    .find((topic) => topic && countWords(topic) <= MAX_TOPIC_WORD_COUNT && !/[?？=]/.test(topic)) ??
-  null;
+  listAncestors(block).map(convertToTopic).find(Boolean) ?? null;
+
+export const findDocumentTitle = (blocks) =>
+  blocks
+    .filter(({ isHeading }) => isHeading)
+    .map(convertToTopic)
+    .find(Boolean) ?? null;

@@ -6,6 +6,7 @@ import { capitalizeText, truncateText } from '../../common/phrases.js';
 import { FACT_SCORES } from '../facts.js';
 import { formatPrompt } from '../vocabulary/prompts.js';
 import { classifyAnswer } from './classifyAnswer.js';
+import { listSpareTerms } from './listSpareTerms.js';
 import { selectDistractors } from './selectDistractors.js';
 
 const MIN_QUESTION_LIMIT = 10;
@@ -35,13 +36,15 @@ const createDraft = (fact, language) => ({
     .filter(isUsableOption),
 });
 
-const completeQuestion = (draft, drafts, rank) => {
+const completeQuestion = (draft, { drafts, spareOptions }, rank) => {
   const answer = draft.answers[hashText(draft.text) % draft.answers.length];
   const listAnswers = (others) => others.flatMap(({ answers }) => answers);
   const peers = drafts.filter((other) => Boolean(other.list) === Boolean(draft.list));
+  const selectFrom = (candidates) => selectDistractors({ ...draft, answer }, candidates, rank);
   const distractors =
-    selectDistractors({ ...draft, answer }, listAnswers(peers), rank) ??
-    selectDistractors({ ...draft, answer }, listAnswers(drafts), rank);
+    selectFrom(listAnswers(peers)) ??
+    selectFrom(listAnswers(drafts)) ??
+    selectFrom([...listAnswers(drafts), ...spareOptions]);
   if (!distractors) return null;
 
   const options = [answer.text, ...distractors].sort(
@@ -68,11 +71,19 @@ export const buildQuiz = (facts, language) => {
     ({ answers }) => answers.map(({ text }) => text.toLowerCase()).join(),
   );
 
+  const spareOptions = facts
+    .slice(0, MIN_QUESTION_LIMIT)
+    .flatMap((fact) => listSpareTerms(fact, language).map((term) => createOption(term, fact)));
+
   const entries = [];
   for (const draft of rankedDrafts) {
     if (entries.length >= limit) break;
     // The answer's rank by length rotates, so that length tells nothing.
-    const question = completeQuestion(draft, drafts, (entries.length + 1) % QUIZ_OPTION_COUNT);
+    const question = completeQuestion(
+      draft,
+      { drafts, spareOptions },
+      (entries.length + 1) % QUIZ_OPTION_COUNT,
+    );
     if (question) entries.push({ question, position: draft.position });
   }
   return sortBy(entries, ['position']).map(({ question }) => question);

@@ -5,14 +5,23 @@ import {
   POSSESSIVES,
   VAGUE_NOUNS,
 } from '../../common/english/functionWords.js';
-import { convertToInfinitive, isDictionaryWord } from '../../common/english/lexicon.js';
+import {
+  convertToInfinitive,
+  isDictionaryWord,
+  isIrregularPast,
+} from '../../common/english/lexicon.js';
 import { isSpecificNoun } from '../../common/english/nounPhrases.js';
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
-import { joinTokens, joinWords } from '../../common/english/tokenize.js';
-import { DISCOURSE_OPENER_PATTERN, TAG_QUESTION_PATTERN } from '../vocabulary/english.js';
+import { countMatchedTokens, joinTokens, joinWords } from '../../common/english/tokenize.js';
+import {
+  COURSE_TALK_PATTERN,
+  DISCOURSE_OPENER_PATTERN,
+  SITUATED_SPEECH_PATTERN,
+  TAG_QUESTION_PATTERN,
+} from '../vocabulary/english.js';
 
 const MAX_SUBJECT_TOKEN_COUNT = 8;
-const MAX_OPENER_TOKEN_COUNT = 7;
+const COMMON_NOUN_ENDING_PATTERN = /(tion|sis|ity|ase|ance|ence|ment|ogy|ing)s?$/;
 const SUBJECT_PARTS_OF_SPEECH = ['determiner', 'adjective', 'noun', 'number', 'preposition'];
 const CONTENT_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number'];
 
@@ -22,55 +31,44 @@ export const countContentWords = (tokens) =>
       CONTENT_PARTS_OF_SPEECH.includes(partOfSpeech) && !VAGUE_NOUNS.has(word),
   ).length;
 
-/** Returns the number of tokens that `pattern`, which ends in a space, matches at the start. */
-export const countMatchedTokens = (tokens, pattern) =>
-  (joinWords(tokens.slice(0, MAX_OPENER_TOKEN_COUNT)).match(pattern)?.[0].split(' ').length ?? 1) -
-  1;
+export const isSituated = (tokens) =>
+  [COURSE_TALK_PATTERN, SITUATED_SPEECH_PATTERN].some((pattern) => pattern.test(joinWords(tokens)));
 
-const removeOpeners = (tokens) => {
-  const openerLength = countMatchedTokens(tokens, DISCOURSE_OPENER_PATTERN);
-  const isModifier = /^(right|first|well)$/.test(tokens[0]?.word) && !tokens[0].suffix;
-  const isQuestion = tokens[0]?.word === 'what' && tokens.at(-1).suffix.includes('?');
-  return openerLength > 0 && !isModifier && !isQuestion
-    ? removeOpeners(tokens.slice(openerLength))
-    : tokens;
+export const isPluralPhrase = (tokens) => {
+  const headEnd = tokens.findIndex(({ partOfSpeech }) => partOfSpeech === 'preposition');
+  const { word, tags } = tokens.at(headEnd < 1 ? -1 : headEnd - 1);
+  return /[^isu']s$/.test(word)
+    ? !word.endsWith('ics')
+    : (tags.has('Plural') && !word.endsWith('s')) || tokens[1]?.word === 'and';
+};
+
+const countOpenerTokens = (tokens) => {
+  const [first, second] = tokens;
+  if (!second) return 0;
+  if (first.partOfSpeech === 'adverb' && first.suffix === ',') return 1;
+  if (
+    /^(well|so|now|yes)$/.test(first.word) &&
+    second.tags.has('FirstName') &&
+    second.suffix === ','
+  )
+    return 2;
+  const isModifier = /^(right|first|well)$/.test(first.word) && !first.suffix;
+  const isQuestion = first.word === 'what' && tokens.at(-1).suffix.includes('?');
+  return isModifier || isQuestion ? 0 : countMatchedTokens(tokens, DISCOURSE_OPENER_PATTERN);
+};
+
+/** Removes "so", "actually", "right?" and the like from the `tokens` of a sentence or clause. */
+export const removeDiscourseMarkers = (tokens) => {
+  const hasTag = TAG_QUESTION_PATTERN.test(tokens.at(-1)?.word) && tokens.at(-2)?.suffix === ',';
+  const isDangling = tokens.at(-1)?.partOfSpeech === 'coordinator';
+  const rest = tokens
+    .slice(countOpenerTokens(tokens), hasTag || isDangling ? -1 : undefined)
+    .filter(({ word }) => !FILLER_ADVERBS.has(word));
+  return rest.length < tokens.length ? removeDiscourseMarkers(rest) : rest;
 };
 
 const findMainVerb = (tokens) =>
   tokens.findIndex((token, index) => index > 0 && isFiniteVerb(token, index, tokens));
-
-const startsMainClause = (tokens) => {
-  const verbIndex = findMainVerb(tokens.slice(0, MAX_SUBJECT_TOKEN_COUNT));
-  return verbIndex > 0 && !['verb', 'auxiliary'].includes(tokens[0].partOfSpeech);
-};
-
-const isClauseBoundary = (tokens, index) => {
-  if (/[;–]/.test(tokens[index - 1].suffix)) return startsMainClause(tokens.slice(index));
-  if (!['and', 'but', 'so'].includes(tokens[index].word) || tokens[index + 1]?.word === 'that')
-    return false;
-  const next = tokens[index + 1];
-  const isMarked =
-    tokens[index - 1].suffix === ',' ||
-    next?.partOfSpeech === 'pronoun' ||
-    DEMONSTRATIVES.has(next?.word);
-  return isMarked && startsMainClause(tokens.slice(index + 1));
-};
-
-/** Splits the `tokens` of a sentence into main clauses, without "so", "actually" and "right?". */
-export const splitClauses = (sentenceTokens) => {
-  const hasTag =
-    TAG_QUESTION_PATTERN.test(sentenceTokens.at(-1)?.word) && sentenceTokens.at(-2)?.suffix === ',';
-  const tokens = sentenceTokens
-    .slice(0, hasTag ? -1 : undefined)
-    .filter(({ word }) => !FILLER_ADVERBS.has(word));
-  const clauses = [[]];
-  for (const [index, token] of tokens.entries()) {
-    if (index > 0 && isClauseBoundary(tokens, index) && findMainVerb(clauses.at(-1)) > 0)
-      clauses.push([]);
-    clauses.at(-1).push(token);
-  }
-  return clauses.map(removeOpeners).filter((clause) => clause.length > 0);
-};
 
 /** Splits `clause` into `{subject, predicate}` if its subject makes sense alone; otherwise null. */
 export const splitSubject = (clause) => {
@@ -94,12 +92,47 @@ export const splitSubject = (clause) => {
   return isSelfContained ? { subject, predicate: clause.slice(verbIndex) } : null;
 };
 
+const startsMainClause = (tokens) => {
+  const verbIndex = findMainVerb(tokens.slice(0, MAX_SUBJECT_TOKEN_COUNT));
+  return verbIndex > 0 && !['verb', 'auxiliary'].includes(tokens[0].partOfSpeech);
+};
+
+const isClauseBoundary = (tokens, index) => {
+  const isCommaSplice =
+    tokens[index - 1].suffix === ',' &&
+    /^(it|they)$/.test(tokens[index].word) &&
+    splitSubject(tokens) !== null;
+  if (isCommaSplice || /[;–]/.test(tokens[index - 1].suffix))
+    return startsMainClause(tokens.slice(index));
+  if (!['and', 'but', 'so'].includes(tokens[index].word) || tokens[index + 1]?.word === 'that')
+    return false;
+  const next = tokens[index + 1];
+  const isMarked =
+    tokens[index - 1].suffix === ',' ||
+    next?.partOfSpeech === 'pronoun' ||
+    DEMONSTRATIVES.has(next?.word);
+  return isMarked && startsMainClause(tokens.slice(index + 1));
+};
+
+/** Splits the `tokens` of a sentence into main clauses. */
+export const splitClauses = (tokens) => {
+  const clauses = [[]];
+  for (const [index, token] of tokens.entries()) {
+    if (index > 0 && isClauseBoundary(tokens, index) && findMainVerb(clauses.at(-1)) > 0)
+      clauses.push([]);
+    clauses.at(-1).push(token);
+  }
+  return clauses.map(removeDiscourseMarkers).filter((clause) => clause.length > 0);
+};
+
 /** Returns the text of `tokens` for the middle of a sentence: only a name keeps its capital. */
 export const joinMidSentence = (tokens) => {
   const [first, second] = tokens;
   const isName =
     !ARTICLES.has(first.word) &&
-    (!isDictionaryWord(first.word) ||
+    (!(
+      first.word.split('-').every(isDictionaryWord) || COMMON_NOUN_ENDING_PATTERN.test(first.word)
+    ) ||
       first.tags.has('ProperNoun') ||
       /^\p{Lu}/u.test(second?.text ?? '') ||
       /^.\p{Lu}/u.test(first.text));
@@ -114,7 +147,7 @@ export const invertClause = ({ subject, predicate }) => {
     (/^ha(s|ve|d)$/.test(verb.word) && !['verb', 'auxiliary'].includes(rest[0]?.partOfSpeech));
   if (!isLexical) return `${verb.word} ${joinMidSentence(subject)} ${joinTokens(rest)}`.trim();
 
-  const isPast = verb.tags.has('PastTense') || verb.word === 'had';
+  const isPast = verb.tags.has('PastTense') || verb.word === 'had' || isIrregularPast(verb.word);
   const isSingular = /[^s]s$/.test(verb.word);
   const auxiliary = isPast ? 'did' : isSingular ? 'does' : 'do';
   const infinitive = auxiliary === 'do' ? verb.word : convertToInfinitive(verb.word);

@@ -1,57 +1,48 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import { getContentStems } from '../../common/contentStems.js';
-import { DEMONSTRATIVES } from '../../common/english/functionWords.js';
-import { findNounPhrases } from '../../common/english/nounPhrases.js';
+import { POSSESSIVES } from '../../common/english/functionWords.js';
+import { findNounPhrases, isCapitalized } from '../../common/english/nounPhrases.js';
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
-import { joinTokens } from '../../common/english/tokenize.js';
+import { joinTokens, joinWords } from '../../common/english/tokenize.js';
 import { createClozeFact, FACT_SCORES } from '../facts.js';
 import { countContentWords, splitSubject } from './clauses.js';
 
-const MIN_CLUE_WORD_COUNT = 2;
+const MIN_CLUE_WORD_COUNT = 3;
 const MAX_TOKEN_COUNT = 40;
 const PREFERRED_TOKEN_COUNT = 22;
-const MIN_SCORE = { spoken: 2.5, written: 1 };
+// Most of what is said in a lecture is not worth a card; most of what is written down is.
+const THRESHOLDS = { spoken: { answer: 2, total: 2.4 }, written: { answer: 0.8, total: 1.5 } };
 const BONUSES = { name: 1, year: 3.5, number: 2, subject: 1, clueWord: 0.15 };
-const PENALTIES = { topic: 3, reference: 0.5, excessToken: 0.05 };
+const PENALTIES = { topic: 3, listMember: 1, reference: 0.5, excessToken: 0.05 };
 const MAX_COUNTED_CLUE_WORDS = 6;
 
-const isCapitalized = ({ text }) => /^\p{Lu}\p{Ll}/u.test(text);
-
-/** Joins "Treaty" and "Ghent" around "of", since half a name is no answer. */
-const joinNameParts = (phrases, tokens) => {
-  const joined = [];
-  for (const phrase of phrases) {
-    const previous = joined.at(-1);
-    const isSameName =
-      previous?.end === phrase.start - 1 &&
-      tokens[previous.end].word === 'of' &&
-      [tokens[previous.end - 1], tokens[phrase.start]].every(isCapitalized);
-    if (isSameName) previous.end = phrase.end;
-    else joined.push({ ...phrase });
-  }
-  return joined;
-};
-
-const listTermCandidates = (tokens, { scoreTerm, topic }) => {
+const listTermCandidates = (tokens, { terms, topic }) => {
   const topicStems = getContentStems(topic ?? '');
-  return joinNameParts(findNounPhrases(tokens), tokens)
+  return findNounPhrases(tokens)
     .map(({ start, end }) => ({ start, phrase: tokens.slice(start, end) }))
     .filter(({ phrase }) => phrase.every(({ text }) => /^\p{L}[\p{L}\d'-]*$/u.test(text)))
     .map(({ start, phrase }) => {
       const answer = joinTokens(phrase).replace(/^\P{L}+|["'”)\]]+$/gu, '');
       const isName = isCapitalized(phrase.at(-1)) && start + phrase.length > 1;
+      const isListed = [tokens[start - 1], tokens[start + phrase.length]].some((token) =>
+        /^(and|or|like)$/.test(token?.word),
+      );
       const isTopic = [...getContentStems(answer)].every((stem) => topicStems.has(stem));
       return {
         answer,
         length: phrase.length,
-        score: scoreTerm(answer) + isName * BONUSES.name - isTopic * PENALTIES.topic,
+        score:
+          terms.scoreTerm(answer) +
+          isName * BONUSES.name -
+          isTopic * PENALTIES.topic -
+          isListed * PENALTIES.listMember,
       };
     });
 };
 
 const listNumberCandidates = (tokens) =>
   tokens
-    .filter(({ partOfSpeech, text }) => partOfSpeech === 'number' && /\d/.test(text))
+    .filter(({ partOfSpeech, text }) => partOfSpeech === 'number' && /^\P{L}+$/u.test(text))
     .map(({ text }) => ({
       answer: text,
       length: 1,
@@ -62,30 +53,48 @@ const listNumberCandidates = (tokens) =>
 const scoreClause = (tokens) =>
   Boolean(splitSubject(tokens)) * BONUSES.subject +
   Math.min(countContentWords(tokens), MAX_COUNTED_CLUE_WORDS) * BONUSES.clueWord -
-  sumBy(
-    tokens,
-    ({ partOfSpeech, word }) =>
-      partOfSpeech === 'pronoun' || (DEMONSTRATIVES.has(word) && word !== 'that'),
-  ) *
-    PENALTIES.reference -
+  sumBy(tokens, ({ partOfSpeech }) => partOfSpeech === 'pronoun') * PENALTIES.reference -
   Math.max(0, tokens.length - PREFERRED_TOKEN_COUNT) * PENALTIES.excessToken;
 
-/** Hides the key term or number of a statement. `context` is `{topic, scoreTerm, isSpoken}`. */
-export const parseCloze = ({ tokens }, context) => {
-  const isStatement = tokens.some(isFiniteVerb) || (context.topic && countContentWords(tokens) > 3);
-  if (!isStatement || tokens.length > MAX_TOKEN_COUNT) return null;
+const isStatement = (tokens, { topic, isSpoken }) => {
+  const words = joinWords(tokens);
+  if (tokens.length > MAX_TOKEN_COUNT || tokens[0].prefix === '(') return false;
+  if (/\b(this|these|those(?! (who|that|which)))\b|^(because|how|where|what|to be)\b/.test(words))
+    return false;
+  if (
+    tokens[0].partOfSpeech === 'subordinator' &&
+    !tokens.slice(0, -1).some(({ suffix }) => suffix === ',')
+  )
+    return false;
+  if (isSpoken)
+    return (
+      tokens.some(isFiniteVerb) && !/^(it|they|that|their|our)\b|\b(would|might)\b/.test(words)
+    );
+  return (
+    tokens.some(isFiniteVerb) ||
+    (topic !== null && countContentWords(tokens) > 3 && !POSSESSIVES.has(tokens[0].word))
+  );
+};
 
+/** Hides the key term or number of a statement. `context` is `{topic, terms, isSpoken}`. */
+export const parseCloze = ({ tokens }, context) => {
+  if (!isStatement(tokens, context)) return null;
+  const thresholds = THRESHOLDS[context.isSpoken ? 'spoken' : 'written'];
   const candidates = [
     ...listTermCandidates(tokens, context),
     ...listNumberCandidates(tokens),
-  ].filter(({ length }) => countContentWords(tokens) - length >= MIN_CLUE_WORD_COUNT);
-  const best = maxBy(candidates, ({ score }) => score);
+  ].filter(({ score }) => score >= thresholds.answer);
+  // Two words are clue enough for a compound, or when one of them is another term.
+  const hasClues = ({ length }) =>
+    countContentWords(tokens) - length >=
+    MIN_CLUE_WORD_COUNT - (candidates.length > 1 || length > 1 ? 1 : 0);
+  const best = maxBy(candidates.filter(hasClues), ({ score }) => score);
   const score = best ? best.score + scoreClause(tokens) : 0;
-  if (score < MIN_SCORE[context.isSpoken ? 'spoken' : 'written']) return null;
+  if (score < thresholds.total) return null;
   return createClozeFact({
     sentence: joinTokens(tokens),
     answer: best.answer,
     topic: context.topic,
-    score: Math.min(score, FACT_SCORES.explanation),
+    score: Math.min(score, FACT_SCORES.cloze),
   });
 };

@@ -1,10 +1,11 @@
-import { QUESTION_WORDS } from '../../common/english/functionWords.js';
+import { COPULAS, QUESTION_WORDS } from '../../common/english/functionWords.js';
 import { isSpecificNoun } from '../../common/english/nounPhrases.js';
-import { joinTokens, joinWords } from '../../common/english/tokenize.js';
+import { isFiniteVerb } from '../../common/english/tagTokens.js';
+import { countMatchedTokens, joinTokens, joinWords } from '../../common/english/tokenize.js';
 import { capitalizeText } from '../../common/phrases.js';
 import { createQuestionFact, FACT_SCORES, prependTopic } from '../facts.js';
-import { RELATION_VERB_PATTERN, SITUATED_SPEECH_PATTERN } from '../vocabulary/english.js';
-import { countContentWords, countMatchedTokens, invertClause, splitSubject } from './clauses.js';
+import { ENUMERATION_LEAD_PATTERN, RELATION_VERB_PATTERN } from '../vocabulary/english.js';
+import { countContentWords, invertClause, isSituated, splitSubject } from './clauses.js';
 
 const DATE_PHRASE_PATTERN =
   /^(in|on) (\d{1,2} )?([a-z]{3,9} )?(\d{1,2} )?(1\d{3}|20\d\d|\d{1,4} (bce?|ad|ce))$/;
@@ -37,7 +38,10 @@ export const parseDatedEvent = ({ tokens }, { topic }) => {
   ]);
   const split = splits.find(({ date }) => DATE_PHRASE_PATTERN.test(joinWords(date)));
   const event = split && splitSubject(split.rest);
-  return event
+  const isSimple =
+    event &&
+    !event.predicate.slice(0, -1).some(({ word, suffix }) => word === 'and' || suffix === ',');
+  return isSimple
     ? createRelationFact(`When ${invertClause(event)}`, split.date.slice(1), topic)
     : null;
 };
@@ -51,19 +55,36 @@ export const parseRelation = ({ tokens }, { topic }) => {
   return createRelationFact(question, predicate.slice(verbLength), topic);
 };
 
+/** Parses "There are three types of rock: …" into "What are the three types of rock?". */
+export const parseEnumeration = ({ tokens }, { topic }) => {
+  const leadLength = countMatchedTokens(tokens, ENUMERATION_LEAD_PATTERN);
+  const listIndex = tokens.findIndex(({ suffix }) => /[:,–]/.test(suffix)) + 1;
+  const [category, items] = [tokens.slice(leadLength, listIndex), tokens.slice(listIndex)];
+  const isEnumeration =
+    leadLength > 0 && category.some(isSpecificNoun) && items.some(({ word }) => word === 'and');
+  return isEnumeration
+    ? createRelationFact(`What are the ${joinTokens(category)}`, items, topic)
+    : null;
+};
+
+// After a spoken question, a full sentence with a new subject is usually a digression.
+const isDirectAnswer = (tokens) =>
+  !tokens.some(isFiniteVerb) ||
+  /^(because|by|it|they)$/.test(tokens[0].word) ||
+  tokens.some(({ word }) => COPULAS.has(word));
+
 /** Parses a question that the source itself asks and then answers. */
-export const parseAnsweredQuestion = ({ tokens, nextClause }, { topic }) => {
-  const isAnswered =
+export const parseAnsweredQuestion = ({ tokens, nextClause }, { topic, isSpoken }) => {
+  const isSelfContained =
     QUESTION_WORDS.has(tokens[0].word) &&
     tokens.some(isSpecificNoun) &&
-    nextClause?.some((token) => isSpecificNoun(token) || token.partOfSpeech === 'number') &&
+    !tokens.some(({ suffix }) => suffix === ',') &&
+    !/\b(you|we|this|(does|did) it)\b|^(what if|how about)/.test(joinWords(tokens));
+  const isAnswered =
+    nextClause &&
+    countContentWords(nextClause) > 0 &&
     !nextClause.at(-1).suffix.includes('?') &&
-    [tokens, nextClause]
-      .map(joinWords)
-      .every(
-        (words) =>
-          !SITUATED_SPEECH_PATTERN.test(words) && !/\b(you|we)\b|^(what if|how about)/.test(words),
-      );
-  if (!isAnswered) return null;
+    (!isSpoken || isDirectAnswer(nextClause));
+  if (!isSelfContained || !isAnswered || [tokens, nextClause].some(isSituated)) return null;
   return createRelationFact(capitalizeText(joinTokens(tokens)), nextClause, topic);
 };

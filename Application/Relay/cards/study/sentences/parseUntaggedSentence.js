@@ -7,7 +7,7 @@ import {
 } from '../vocabulary/otherLanguages.js';
 import { formatPrompt } from '../vocabulary/prompts.js';
 
-const MIN_STATEMENT_WORD_COUNT = 5;
+const MIN_STATEMENT_WORD_COUNT = 6;
 // Shorter words are mostly function words.
 const MIN_TERM_LENGTH = { spaced: 6, unspaced: 2 };
 const YEAR_SCORE = 4;
@@ -33,11 +33,18 @@ const canBeTerm = (word) =>
       hasUnspacedScript(word) || /\p{sc=Hangul}/u.test(word) ? 'unspaced' : 'spaced'
     ] && !/\p{sc=Hiragana}/u.test(word);
 
-const parseCloze = (sentence, { topic, scoreTerm }) => {
-  const words = splitWords(sentence).map((word) => word.replace(/^\p{L}{1,2}['’]/u, ''));
-  const candidates = words
-    .filter((word) => (isYear(word) || canBeTerm(word)) && !topic?.includes(word))
-    .map((answer) => ({ answer, score: isYear(answer) ? YEAR_SCORE : scoreTerm(answer) }));
+/** Returns the words of `text` that could be terms, without elided articles such as "l'". */
+export const listTermWords = (text) =>
+  splitWords(text)
+    .map((word) => word.replace(/^\p{L}{1,4}['’]/u, ''))
+    .filter(canBeTerm);
+
+const parseCloze = (sentence, { topic, terms }) => {
+  const words = splitWords(sentence);
+  const candidates = [
+    ...words.filter(isYear).map((answer) => ({ answer, score: YEAR_SCORE })),
+    ...listTermWords(sentence).map((answer) => ({ answer, score: terms.scoreTerm(answer) })),
+  ].filter(({ answer }) => !topic?.includes(answer));
   const best = maxBy(candidates, ({ score }) => score);
   return best && words.length >= MIN_STATEMENT_WORD_COUNT
     ? createClozeFact({ sentence, topic, ...best })

@@ -12,20 +12,32 @@ export const ASPECT_NOUNS = createWordSet(`
   formula factors rules reasons size`);
 
 export const DISCOURSE_OPENER_PATTERN =
-  /^(and|but|so|or|now|well|okay|ok|alright|right|yeah|yes|sure|oh|wow|see|then|also|again|first|finally|however|therefore|thus|hence|moreover|exactly|of course|in fact|in other words|by the way|along with that|(it )?turn(s|ed) out( that)?|(remember|recall|note|notice)( that)?|i think( that)?|(we|you) (know|see|say|find|saw|can see) that|the (\S+ )?(problem|thing|point|idea) is that|what (\S+ ){1,2}is( that)?) /;
+  /^(and|but|so|or|now|well|okay|ok|alright|right|yeah|yes|sure|oh|wow|see|then|also|again|first|finally|however|therefore|thus|hence|moreover|exactly|of course|in fact|in other words|by the way|along with that|(it )?turn(s|ed) out( that)?|(remember|recall|note|notice)( that)?|i think( that)?|(we|you) (know|see|say|find|saw|can see) that|the (\S+ )?(problem|thing|point|idea) is that|what (\S+ ){1,2}is( that)?|(that|this) means( that)?|the (only )?(problem|thing|point) is) /;
 
 export const TAG_QUESTION_PATTERN = /^(right|okay|ok|yeah)$/;
 
 export const DEFINING_VERB_PATTERN =
-  /^((is|are) (defined|described) as|(can|may) be (defined|described|considered) as|refers? to|means|denotes?|stands for) /;
+  /^((occurs?|happens?|arises?|takes? place)(?= when)|(is|are) (defined|described) as|(can|may) be (defined|described|considered) as|refers? to|means|denotes?|stands for) /;
 
 export const NAMING_CUE_PATTERN =
   /(?:^| )(?:(?:(?:which|that|and|this|it|they|these) )*(?:(?:is|are|was|were|has been|have been) )?(?:(?:also|often|sometimes|usually|commonly|now|then) )?(?:called|known as|termed|referred to as)|(?:(?:and|which|is|are|that|this|what) )*(?:we|they|you|people|\S+ists) (?:(?:can|will|would|also|often) )?call(?: (?:this|that|it|these|those|them))?) /;
 
 /** Verbs whose complement is worth asking for: "What does X [lead to]?". */
 export const RELATION_VERB_PATTERN =
-  /^(causes?|caused(?! by)|leads? to|led to|result(s|ed)? (in|from)|consist(s|ed)? of|depends? on|includes?|contains?|produces?|requires?|prevents?|measures?|regulates?|controls?|states?(?= that)|(is|are|was|were) (caused by|made (up )?of|composed of|divided into|responsible for|used for|determined by|measured in)) /;
+  /^(causes?|caused(?! by)|leads? to|led to|result(s|ed)? (in|from)|consist(s|ed)? of|depends? on|includes?|contains?|produces?|requires?|prevents?|measures?|regulates?|controls?|equals|states?(?= that)|(is|are|was|were) (caused by|made (up )?of|composed of|divided into|responsible for|used for|determined by|measured in)) /;
 
-/** Words that tie a clause to the speaker, the room or the board. */
+/** Talk about the course or the board rather than the subject. */
+export const COURSE_TALK_PATTERN =
+  /\b(let (us|me)|here|(this|next|last|future|previous) (video|slide|lecture|class|chapter|week)s?|the exam|your book|textbook|homework|^today|tomorrow|(we|you) (will|are going to) (see|learn|need|get to|be|look|cover|discuss)|i (will|am going|want|did not want)|talk(ing|ed)? about)\b/;
+
+/** Words that tie a clause to the speaker or to an example in progress. */
 export const SITUATED_SPEECH_PATTERN =
-  /\b(i|me|my|let us|here|guys?|(like|do|does|doing|did|for|about) (this|that)$|like (this|that)|(this|that) (way|one|point|side|direction)|(right|over|up|down) there|videos?|slides?|lectures?|exams?|textbook|homework|today|tomorrow|suppose|imagine|going to|(we|you) (will|would)|talk(ing|ed)? about)\b/;
+  /\b((?<!war |type |phase |class |photosystem )i|me|my|(this|these|those) guys?(?! named)|(do|does|doing|did|for|about|of) that$|like th(is|at)|that (way|one|point|side|direction)|(right|over|up|down) there|suppose|imagine|(we|you) (will|would|want|need|are going to)|if you are an?)\b/;
+
+export const EXPLANATORY_WORD_PATTERN = /\b(because|which|that|if|when|as an?|by|means|used)\b/;
+
+export const ENUMERATION_LEAD_PATTERN =
+  /^(there are|we (have|distinguish)) (?=([2-9]|two|three|four|five|six|seven) )/;
+
+/** Phrases that accompany a gesture. */
+export const POINTING_PATTERN = /\b((like|at) this|this$|(this|these|those) guys?|that way)\b/;

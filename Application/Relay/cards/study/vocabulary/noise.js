@@ -11,6 +11,7 @@ export const METADATA_LINE_PATTERN = createPattern([
   String.raw`^(image|photo|adapted|reproduced|courtesy|slides?) (by|from|of|courtesy|credit|adapted)`,
   String.raw`^((page|slide|p\.|seite|folie|pagina) ?)?\d{1,3}( ?(/|of|von|de|sur) ?\d{1,3})$`,
   String.raw`^(page|slide|seite|folie|pagina) ?\d{1,3}$`,
+  String.raw`^\d{1,4} (chapter|unit|part) \d|^(chapter|unit|part) \d.{3,60} \d{2,3}$`,
   String.raw`^(prof|dr|instructor|lecturer|professor|teacher|dozent)\b[.:].{0,40}$`,
   String.raw`^(department|faculty|school|university|universit[ae]\S*) .{0,40}$`,
   String.raw`^.{0,50}\b(fall|spring|autumn|winter|summer|semester|term|ws|ss|wise|sose),? ?20\d\d\S{0,5}$`,
@@ -36,7 +37,7 @@ export const SKIPPED_BLOCK_PATTERN = createPattern(
 /** Headings that name a part of any course, and so give a card no context. */
 export const GENERIC_HEADING_PATTERN = createPattern([
   String.raw`^(\S+ )?(introduction|overview|background|summary|review|recap|conclusions?|motivation|examples?|definitions?|notes?|basics|misc|remarks?|vocabulary|glossary|terminology|takeaways)$`,
-  String.raw`^(key|main|important|basic) (terms|points|ideas|concepts|facts|dates)$`,
+  String.raw`^((key|main|important|basic) )?(terms|points|ideas|concepts|facts|dates)$`,
   String.raw`^(another|more|some|other) \S+$`,
   String.raw`^(lecture|chapter|unit|week|part|section|lesson|module|topic|kapitel|vorlesung|chapitre|tema|capitulo|aula) ?[\divx]{1,4}$`,
   String.raw`^([\divx]{1,4}|cont(inued|'?d|\.)?)$`,
@@ -49,3 +50,6 @@ export const DISCOURSE_LABEL_PATTERN =
 
 export const EXAMPLE_LABEL_PATTERN =
   /^(?:e\.g\.|(?:ex|examples?|for example|beispiel|bsp|exemple|ejemplo|exemplo|esempio|例如?) ?\d?[:：.,=])/;
+
+export const CROSS_REFERENCE_PATTERN =
+  / ?\((?:see )?(?:fig(?:ure|\.)|table|chapter|section|page|p\.) ?\d[^()]{0,12}\)|(?<=[\p{Ll}.,]{3}) ?\[\d{1,3}\](?=[ .,]|$)/giu;

@@ -8,7 +8,9 @@ const RARITY_SCALE = 25;
 const LENGTH_SCALE = 5;
 const UNSPACED_LENGTH_SCALE = 1.5;
 const MAX_SPECIFICITY = 2.4;
+const MENTION_WEIGHT = 0.75;
 const COMPOUND_BONUS = 0.8;
+const MIN_KEY_TERM_WORDING_SCORE = 1.2;
 
 const splitStems = (text) => splitWords(foldText(text)).map(getStem);
 
@@ -37,16 +39,21 @@ const getSpecificity = (term, language) => {
   return Math.max(...term.toLowerCase().replace(/'s?\b/g, '').split(/[ -]/).map(scoreWord));
 };
 
-/**
- * Returns a function that scores how central a term is to `texts`, from about 0.5 (an everyday
- * word, said once) to 5 (a technical compound that keeps recurring).
- */
-export const createTermScorer = (texts, language) => {
+/** Indexes the phrases of `texts`, to tell the source's key terms from its other words. */
+export const createTermIndex = (texts, language) => {
   const counts = countPhrases(texts);
-  return (term) => {
-    const stems = splitStems(term);
-    const mentionCount = Math.min(counts.get(stems.join(' ')) ?? 1, MAX_COUNTED_MENTIONS);
-    const specificity = Math.min(getSpecificity(term, language), MAX_SPECIFICITY);
-    return Math.log(mentionCount) + specificity + (stems.length > 1 ? COMPOUND_BONUS : 0);
+  const countMentions = (term) => counts.get(splitStems(term).join(' ')) ?? 1;
+  const scoreWording = (term) =>
+    Math.min(getSpecificity(term, language), MAX_SPECIFICITY) +
+    (splitStems(term).length > 1 ? COMPOUND_BONUS : 0);
+
+  return {
+    countMentions,
+    /** From about 0.5 (an everyday word, said once) to 4.5 (a technical compound that recurs). */
+    scoreTerm: (term) =>
+      MENTION_WEIGHT * Math.log(Math.min(countMentions(term), MAX_COUNTED_MENTIONS)) +
+      scoreWording(term),
+    isKeyTerm: (term) =>
+      countMentions(term) > 1 && scoreWording(term) >= MIN_KEY_TERM_WORDING_SCORE,
   };
 };

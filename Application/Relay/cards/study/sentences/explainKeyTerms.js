@@ -1,0 +1,86 @@
+import { maxBy, sortBy } from 'es-toolkit';
+import { getContentStems } from '../../common/contentStems.js';
+import { findNounPhrases } from '../../common/english/nounPhrases.js';
+import { joinTokens, joinWords } from '../../common/english/tokenize.js';
+import { createTermFact, FACT_SCORES } from '../facts.js';
+import {
+  COURSE_TALK_PATTERN,
+  EXPLANATORY_WORD_PATTERN,
+  POINTING_PATTERN,
+} from '../vocabulary/english.js';
+import { removeDiscourseMarkers } from './clauses.js';
+
+const SENTENCES_PER_TERM = 10;
+const MIN_TERM_COUNT = 8;
+const MIN_STEM_COUNT = 5;
+const MAX_COUNTED_STEMS = 10;
+const MAX_TOKEN_COUNT = 50;
+
+const getTermKey = (text) => [...getContentStems(text)].join(' ');
+
+const groupSentencesByTerm = (sentences, terms) => {
+  const mentions = new Map();
+  for (const sentence of sentences) {
+    for (const { start, end } of findNounPhrases(sentence.tokens)) {
+      const term = joinTokens(sentence.tokens.slice(start, end));
+      if (!terms.isKeyTerm(term)) continue;
+      const key = getTermKey(term);
+      if (!mentions.has(key)) mentions.set(key, { key, term, sentences: [] });
+      mentions.get(key).sentences.push(sentence);
+    }
+  }
+  return [...mentions.values()];
+};
+
+const canExplain = ({ tokens }) =>
+  tokens.length <= MAX_TOKEN_COUNT &&
+  getContentStems(joinWords(tokens)).size >= MIN_STEM_COUNT &&
+  !tokens.at(-1).suffix.includes('?') &&
+  !COURSE_TALK_PATTERN.test(joinWords(tokens)) &&
+  !POINTING_PATTERN.test(joinWords(tokens));
+
+// A lecturer explains a term when first using it.
+const scoreExplanation = ({ tokens }, mentionIndex) => {
+  const words = joinWords(tokens);
+  return (
+    Math.min(getContentStems(words).size, MAX_COUNTED_STEMS) +
+    3 * EXPLANATORY_WORD_PATTERN.test(words) -
+    mentionIndex
+  );
+};
+
+/**
+ * Speech seldom defines a term in one clean clause. For each key term that `facts` do not ask for,
+ * makes a card of the most explanatory sentence that mentions it.
+ */
+export const explainKeyTerms = (sentences, facts, terms) => {
+  const askedKeys = new Set(facts.map(({ quiz }) => getTermKey(quiz.answer)));
+  const usedSources = new Set(facts.map(({ source }) => source));
+  const fluentSentences = sentences.map(({ tokens, source }) => ({
+    tokens: removeDiscourseMarkers(tokens),
+    source,
+  }));
+  const keyTerms = sortBy(groupSentencesByTerm(fluentSentences, terms), [
+    ({ term }) => -terms.scoreTerm(term),
+  ])
+    .filter(({ key }) => !askedKeys.has(key))
+    .slice(0, Math.max(MIN_TERM_COUNT, sentences.length / SENTENCES_PER_TERM));
+
+  return keyTerms.flatMap(({ term, sentences: mentions }) => {
+    const candidates = mentions.filter(
+      (sentence) => canExplain(sentence) && !usedSources.has(sentence.source),
+    );
+    const best = maxBy([...candidates.entries()], ([index, sentence]) =>
+      scoreExplanation(sentence, index),
+    )?.[1];
+    if (!best) return [];
+    usedSources.add(best.source);
+    const fact = {
+      front: `Explain: ${term}`,
+      term,
+      description: joinTokens(best.tokens),
+      score: FACT_SCORES.mention,
+    };
+    return [{ ...createTermFact(fact, 'en'), source: best.source }];
+  });
+};
