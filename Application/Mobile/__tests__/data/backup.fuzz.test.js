@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getCard } from '../../tools/db/cardStore';
 import { deleteAllData } from '../../tools/db/deletion';
 import { formatCardText } from '../../tools/export/cardText';

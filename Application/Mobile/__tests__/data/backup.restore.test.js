@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { getCard, renameCapture } from '../../tools/db/cardStore';
 import { deleteAllData, deleteCapture } from '../../tools/db/deletion';
+import { deleteOrphanedFiles } from '../../tools/db/fileDeletionStore';
 import { getSettings, updateSettings } from '../../tools/db/settingsStore';
 import { deleteTrip } from '../../tools/db/tripStore';
 import { device } from '../support/device';
@@ -72,6 +73,16 @@ describe('with a backup of the sample library', () => {
     expect(await takeSnapshot(services)).toEqual(snapshot);
   });
 
+  test('an unfinished deletion does not remove restored media at the next launch', async () => {
+    const removeSpy = jest.spyOn(services.mediaFiles, 'remove').mockRejectedValue(new Error('EIO'));
+    await deleteCapture(services, { captureId: await findId('Kick-off') });
+    removeSpy.mockRestore();
+    await restoreBackupBytes(services, backup);
+    await deleteOrphanedFiles(services);
+
+    expect(await takeSnapshot(services)).toEqual(snapshot);
+  });
+
   test('restoring keeps an edit made after the backup', async () => {
     await renameCapture(services, { captureId: await findId('Kick-off'), title: 'Retrospective' });
     await restoreBackupBytes(services, backup);
@@ -136,7 +147,7 @@ describe('with a backup of the sample library', () => {
     jest.spyOn(services.mediaFiles, 'openReader').mockRejectedValue(new Error('EIO'));
 
     await expect(createBackupBytes(services)).rejects.toThrow('EIO');
-    expect(readdirSync(`${device.cacheDirectory}/cache/backup`)).toEqual([]);
+    expect(readdirSync(`${device.cacheDirectory}/cache/exports`)).toEqual([]);
   });
 });
 

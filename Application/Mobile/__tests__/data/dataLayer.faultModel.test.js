@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getCard } from '../../tools/db/cardStore';
 import { listReminders } from '../../tools/db/reminderStore';
 import { listMediaPaths } from '../../tools/rules/mediaPaths';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { renameCapture } from '../../tools/db/cardStore';
 import { deleteCapture } from '../../tools/db/deletion';
 import { removeItem, updateItem } from '../../tools/db/itemStore';

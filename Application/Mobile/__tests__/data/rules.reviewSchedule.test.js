@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createInitialSchedule, getReviewOutcomes } from '../../tools/rules/reviewSchedule';
 
 const NOW = new Date('2027-03-10T12:00:00.000Z');

@@ -1,16 +1,25 @@
-import { getTimeAtOffset } from '../../tools/rules/transcriptTime';
-import { TRANSCRIPTION } from './support/results';
+import { findSegmentIndexAtOffset, getTimeAtOffset } from '../../tools/rules/transcriptTime';
 
-const { transcript, segments } = TRANSCRIPTION;
+const SEGMENTS = [
+  { start: 1, end: 3, text: 'Hello' },
+  { start: 10, end: 20, text: '0123456789' },
+];
 
 test.each([
-  [0, 0.5],
-  [transcript.indexOf('Priya') - 1, 0.5],
-  [transcript.indexOf('Priya'), 3],
-  [transcript.indexOf('venue'), 9],
-  [transcript.length + 100, 9],
-])('offset %i is in the segment that starts at %d s', (offset, expectedSeconds) => {
-  expect(getTimeAtOffset(segments, offset)).toBe(expectedSeconds);
+  [0, 0],
+  [5, 0],
+  [6, 1],
+  [999, 1],
+])('offset %i is in segment %i', (offset, expectedIndex) => {
+  expect(findSegmentIndexAtOffset(SEGMENTS, offset)).toBe(expectedIndex);
+});
+
+test('playback starts two seconds before the interpolated time', () => {
+  expect(getTimeAtOffset(SEGMENTS, 11)).toBe(13);
+});
+
+test('playback does not start before the segment', () => {
+  expect(getTimeAtOffset(SEGMENTS, 7)).toBe(10);
 });
 
 test('without segments, playback starts at 0', () => {

@@ -6,7 +6,7 @@ import { getSettings } from '../db/settingsStore';
 import { listTrips } from '../db/tripStore';
 import { getLocalDate } from '../rules/calendarDates';
 import { getStatusChanges } from '../rules/captureStatus';
-import { BACKUP_DIRECTORY } from '../rules/mediaPaths';
+import { EXPORT_DIRECTORY } from '../rules/mediaPaths';
 import { preferencesSchema } from '../rules/settingsSchema';
 import { createArchiveWriter } from './archiveWriter';
 import {
@@ -56,7 +56,7 @@ export const createBackup = (services, { onProgress }) =>
   runExclusively(services.mediaFiles, async () => {
     const { database, locale, mediaFiles } = services;
     const createdAt = new Date();
-    const path = `${BACKUP_DIRECTORY}/Pocketcue-${getLocalDate(createdAt, locale.getTimeZone())}.tar`;
+    const path = `${EXPORT_DIRECTORY}/Pocketcue-${getLocalDate(createdAt, locale.getTimeZone())}.tar`;
     // The receiving app may read the file after the share sheet closes; it goes at the next launch.
     await runInTransaction(database, (transaction) => scheduleFileDeletions(transaction, [path]));
     try {

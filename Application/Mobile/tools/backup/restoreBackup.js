@@ -7,7 +7,7 @@ import { runExclusively } from '../db/runExclusively';
 import { mergePreferences } from '../db/settingsStore';
 import { insertTrip } from '../db/tripStore';
 import { reconcileReminders } from '../queue/reconcileReminders';
-import { BACKUP_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
+import { EXPORT_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
 import { openArchive } from './archiveReader';
 import {
   createCorruptBackupError,
@@ -19,7 +19,7 @@ import {
 import { captureRecordSchema, librarySchema } from './recordSchemas';
 import { withFileHandle } from './streamBytes';
 
-const IMPORT_PATH = `${BACKUP_DIRECTORY}/import.tar`;
+const IMPORT_PATH = `${EXPORT_DIRECTORY}/import.tar`;
 // The file is read once to verify it and once to copy its media.
 const READ_PASS_COUNT = 2;
 

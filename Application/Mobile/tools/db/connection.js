@@ -6,6 +6,10 @@ import { runExclusively } from './runExclusively';
 // MIGRATIONS[n] upgrades schema version n to n + 1.
 const MIGRATIONS = [library];
 
+// Foreign keys are off by default, and Android has no /tmp for SQLite's temporary files.
+const CONNECTION_PRAGMAS =
+  'PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA journal_mode = WAL';
+
 const preparedDatabases = new WeakSet();
 
 const commitOrRollBack = async (database, work) => {
@@ -22,7 +26,7 @@ const commitOrRollBack = async (database, work) => {
 };
 
 const prepareDatabase = async (database) => {
-  await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+  await database.execAsync(CONNECTION_PRAGMAS);
   const { user_version: schemaVersion } = await database.getFirstAsync('PRAGMA user_version', []);
   if (schemaVersion > MIGRATIONS.length) {
     throw new UserFacingError('Your library was saved by a newer Pocketcue. Update the app.');

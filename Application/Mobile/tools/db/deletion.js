@@ -1,4 +1,4 @@
-import { BACKUP_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
+import { EXPORT_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
 import { runInTransaction, withConnection } from './connection';
 import { deleteScheduledFiles, scheduleFileDeletions } from './fileDeletionStore';
 import { cancelActiveJobs } from './jobStore';
@@ -7,7 +7,10 @@ import { clearSearchIndexes } from './searchIndex';
 import { resetSettings } from './settingsStore';
 
 // The recorder chooses its own path, which is outside the capture's directory.
-const listOwnedPaths = ({ id, audioPath }) => [audioPath, getCaptureDirectory(id)].filter(Boolean);
+const listOwnedPaths = ({ id, audioPath }) => {
+  const directory = getCaptureDirectory(id);
+  return audioPath && !audioPath.startsWith(directory) ? [directory, audioPath] : [directory];
+};
 
 /** Deletes the captures matching `filter`, with their items, and returns the paths to delete. */
 const deleteCaptureRows = async (transaction, filter) => {
@@ -38,7 +41,7 @@ export const deleteAllData = async (services) => {
     await clearSearchIndexes(transaction);
     return capturePaths;
   });
-  await deleteScheduledFiles(services, [...paths, BACKUP_DIRECTORY]);
+  await deleteScheduledFiles(services, [...paths, EXPORT_DIRECTORY]);
   await resetSettings(services);
   // Deleted text stays in free pages and in the write-ahead log until they are rewritten.
   await withConnection(database, (connection) =>

@@ -12,9 +12,9 @@ const FILTERS = {
 };
 
 export const CAPTURE_ROW_COLUMNS = `id, type, title, createdAt, status, isPaused,
-  imagePaths ->> 0 AS thumbnailPath, NULL AS destination, NULL AS mealCount`;
+  NULL AS destination, NULL AS mealCount`;
 
-const TRIP_ROW_COLUMNS = `id, 'trip', name, createdAt, NULL, FALSE, NULL, destination,
+const TRIP_ROW_COLUMNS = `id, 'trip', name, createdAt, NULL, FALSE, destination,
   (SELECT count(*) FROM captures JOIN dishes ON dishes.captureId = captures.id
    WHERE captures.tripId = trips.id AND dishes.savedToTrip = TRUE)`;
 

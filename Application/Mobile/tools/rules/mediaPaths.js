@@ -1,5 +1,5 @@
 export const CACHE_DIRECTORY = 'cache';
-export const BACKUP_DIRECTORY = `${CACHE_DIRECTORY}/backup`;
+export const EXPORT_DIRECTORY = `${CACHE_DIRECTORY}/exports`;
 
 export const getCaptureDirectory = (captureId) => `captures/${captureId}`;
 

@@ -53,7 +53,9 @@ export const createMediaFiles = () => ({
     }),
 
   remove: async (path) => {
-    const entries = [new Directory(getRootDirectory(path), path), getFile(path)];
-    entries.find((entry) => entry.exists)?.delete();
+    // On iOS, constructing a File for an existing directory can throw.
+    const directory = new Directory(getRootDirectory(path), path);
+    const entry = directory.exists ? directory : getFile(path);
+    if (entry.exists) entry.delete();
   },
 });
