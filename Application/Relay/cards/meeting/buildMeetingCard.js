@@ -1,10 +1,12 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
 import { findMeetingTitle } from './findMeetingTitle.js';
 import { mergeRepeatedTasks } from './mergeRepeatedTasks.js';
-import { isExcludedEntry, parseNoteTask } from './notes/parseNoteTask.js';
+import { isClosedEntry, parseNoteTask } from './notes/parseNoteTask.js';
 import { parseMeeting } from './parseMeeting.js';
 import { extractClauseTasks } from './speech/extractClauseTasks.js';
 import { extractSentenceTasks } from './speech/extractSentenceTasks.js';
+
+const FULL_SENTENCE_PATTERN = /^(i|we|you|please|need to)\b/i;
 
 const extractProseTasks = (sentences, context) =>
   context.language === 'en'
@@ -12,9 +14,14 @@ const extractProseTasks = (sentences, context) =>
     : extractClauseTasks(sentences, context);
 
 const extractEntryTasks = (entry, context) => {
-  if (isExcludedEntry(entry)) return [];
-  const task = parseNoteTask(entry, context);
-  return task ? [task] : extractProseTasks(entry.sentences, context);
+  if (isClosedEntry(entry)) return [];
+  const proseTasks = extractProseTasks(entry.sentences, context);
+  if (entry.section === 'discussion') return proseTasks.filter(({ owner }) => owner);
+
+  const isProse = entry.sentences.length > 1 || FULL_SENTENCE_PATTERN.test(entry.text);
+  if (isProse && (proseTasks.length > 0 || entry.section !== 'task')) return proseTasks;
+  const noteTask = parseNoteTask(entry, context);
+  return noteTask ? [noteTask] : proseTasks;
 };
 
 /** Builds `{title, actionItems}` from a transcript, pasted notes or photographed pages. */

@@ -1,12 +1,17 @@
 import { convertFromUpperCase } from '../common/english/convertFromUpperCase.js';
 import { capitalizeText, countWords } from '../common/phrases.js';
 import { findTopic } from '../common/speech/findTopic.js';
+import { startsWithTaskVerb } from './classifyVerb.js';
 
 const MAX_TITLE_WORD_COUNT = 10;
 
-const isTitleEntry = ({ block, text, section }) =>
+const isTitleEntry = ({ block, text, section, sentences }) =>
   section === null &&
-  (block.isHeading || (!block.marker && !block.cells && !/[.?!。？！]$/.test(text))) &&
+  (block.isHeading ||
+    (!block.marker &&
+      !block.cells &&
+      !/[.?!。？！]$/.test(text) &&
+      !startsWithTaskVerb(sentences[0]?.tokens ?? []))) &&
   countWords(text) <= MAX_TITLE_WORD_COUNT;
 
 /** Returns the heading of written notes or the topic of a conversation, or null. */

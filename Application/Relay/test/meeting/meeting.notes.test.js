@@ -45,6 +45,17 @@ test('takes every item under a task heading and none under an agenda', () => {
   assert.deepEqual(extractTexts(input), ['Vendor shortlist']);
 });
 
+test('finds an assignment that was noted under the agenda', () => {
+  const input = createTextInput('Agenda', '- Review the budget', '  - Hugo to call the auditor');
+  assert.deepEqual(extractTasks(input), [['Call the auditor', 'Hugo', null]]);
+});
+
+test('keeps a listed task of two sentences', () => {
+  assert.deepEqual(extractTexts(createTextInput('To do', '- New chairs. Six of them')), [
+    'New chairs. Six of them',
+  ]);
+});
+
 test('gives the items under a name to that person', () => {
   assert.deepEqual(extractTasks(createTextInput('Actions:', 'Hugo:', '- Call the movers')), [
     ['Call the movers', 'Hugo', null],

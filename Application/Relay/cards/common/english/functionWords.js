@@ -14,7 +14,10 @@ export const DETERMINERS = new Set([
   ...createWordSet('some any each every all both another either neither no several such'),
 ]);
 
-export const SUBJECT_PRONOUNS = createWordSet('i we you he she it they');
+/** Pronouns that can only be a subject, and so start a clause. */
+export const NOMINATIVE_PRONOUNS = createWordSet('i we he she they');
+
+export const SUBJECT_PRONOUNS = new Set([...NOMINATIVE_PRONOUNS, 'you', 'it']);
 
 export const PRONOUNS = new Set([
   ...SUBJECT_PRONOUNS,

@@ -12,29 +12,43 @@ import { isOwnerText, splitOwner } from './splitOwner.js';
 
 const MAX_NOTE_LENGTH = 300;
 const EMPTY_ENTRY_PATTERN = /^(none|n\/a|tbd|tbc)$/i;
-const FULL_SENTENCE_PATTERN = /^(i|we|you|please|need to)\b/i;
+const OBJECT_BOUNDARIES = [
+  'determiner',
+  'subordinator',
+  'coordinator',
+  'pronoun',
+  'symbol',
+  'preposition',
+];
+const VERB_COMPLEMENTS = ['adjective', 'adverb', 'particle', 'number'];
+
+// The tagger takes many nouns in terse notes for verbs, so the next word has to confirm it.
+const isPredicate = (token, index, tokens) => {
+  const next = tokens[index + 1]?.partOfSpeech;
+  const isConfirmed =
+    token.partOfSpeech === 'auxiliary' ||
+    VERB_COMPLEMENTS.includes(next) ||
+    (token.tags.has('PastTense') && next !== 'noun');
+  return index > 0 && isFiniteVerb(token, index, tokens) && isConfirmed;
+};
+
+/** True for "Test results look good", whose first word is a noun. */
+const isDeclarative = (tokens) => {
+  const predicateIndex = tokens.findIndex(isPredicate);
+  return (
+    predicateIndex > 0 &&
+    !tokens
+      .slice(0, predicateIndex)
+      .some(({ partOfSpeech }) => OBJECT_BOUNDARIES.includes(partOfSpeech))
+  );
+};
 
 const isImperative = ({ text, owner, dueDate }) => {
   const tokens = tagText(text);
   const isVerb =
     startsWithTaskVerb(tokens) || (Boolean(owner || dueDate) && classifyVerb(tokens) === 'other');
-  if (!isVerb || tokens.length < 2 || tokens[0].suffix || tokens[1].word === 'of') return false;
-  // In "Test results look good" the first word is a noun.
-  const clauseEnd = tokens.findIndex(({ partOfSpeech }) =>
-    ['determiner', 'subordinator', 'coordinator', 'pronoun', 'symbol', 'preposition'].includes(
-      partOfSpeech,
-    ),
-  );
-  return !tokens
-    .slice(0, clauseEnd < 0 ? undefined : clauseEnd)
-    .some(
-      (token, index) =>
-        index > 0 &&
-        isFiniteVerb(token, index, tokens) &&
-        (token.partOfSpeech === 'auxiliary' ||
-          ['adjective', 'adverb', 'particle', 'number'].includes(tokens[index + 1]?.partOfSpeech) ||
-          (token.tags.has('PastTense') && tokens[index + 1]?.partOfSpeech !== 'noun')),
-    );
+  const hasObject = tokens.length > 1 && !tokens[0].suffix && tokens[1].word !== 'of';
+  return isVerb && hasObject && !isDeclarative(tokens);
 };
 
 /** Rewrites a table row as the equivalent line, "task deadline (owner)". */
@@ -57,16 +71,15 @@ const findHeadingOwner = ({ parent }, { language }) => {
   return language === 'en' && !parent?.isTitle && isOwnerText(heading) ? heading : null;
 };
 
-/** True for an entry that is ticked, marked as done, or in a section that holds no tasks. */
-export const isExcludedEntry = ({ block, text, section }) =>
+/** True for an entry that is checked, marked as done, or a decision. */
+export const isClosedEntry = ({ block, text, section }) =>
   block.marker === 'checked' ||
-  ['decision', 'nonTask'].includes(section) ||
+  ['decision', 'finished'].includes(section) ||
   (block.cells ?? [text]).some((cell) => FINISHED_STATUS_PATTERN.test(foldText(cell)));
 
 /** Returns the action item that a list item, board line or table row states, or null. */
 export const parseNoteTask = ({ block, text, section }, context) => {
-  if (text.length > MAX_NOTE_LENGTH || splitSentences(text).length > 1) return null;
-  if (FULL_SENTENCE_PATTERN.test(text) || EMPTY_ENTRY_PATTERN.test(text)) return null;
+  if (text.length > MAX_NOTE_LENGTH || EMPTY_ENTRY_PATTERN.test(text)) return null;
 
   const row = block.cells && parseTableRow(block, context);
   const dated = createActionItem(

@@ -2,20 +2,22 @@ import { foldText } from '../../common/foldText.js';
 import { createBlock, listAncestors } from '../../common/outline/blocks.js';
 import {
   DECISION_LABEL_PATTERN,
-  NON_TASK_LABEL_PATTERN,
+  DISCUSSION_LABEL_PATTERN,
+  FINISHED_LABEL_PATTERN,
   TASK_LABEL_PATTERN,
 } from '../vocabulary/notes.js';
 
 const LABEL_PATTERNS = Object.entries({
   task: TASK_LABEL_PATTERN,
   decision: DECISION_LABEL_PATTERN,
-  nonTask: NON_TASK_LABEL_PATTERN,
+  finished: FINISHED_LABEL_PATTERN,
+  discussion: DISCUSSION_LABEL_PATTERN,
 });
 const MAX_BOARD_COLUMN_COUNT = 8;
 const MAX_LABEL_LENGTH = 40;
 const INLINE_LABEL_PATTERN = /^(?:([^:：]{1,24})[:：]|(TODO|ACTION|DONE)\b(?: [-–])?)\s*(?=\S)/;
 
-/** Returns the section that a heading or label starts: task, decision, nonTask or null. */
+/** Returns the section that a heading or label starts: a key of LABEL_PATTERNS, or null. */
 export const classifyLabel = (text) => {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const label = foldText(text)

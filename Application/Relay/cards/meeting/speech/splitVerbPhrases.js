@@ -1,21 +1,17 @@
 import {
-  COPULAS,
   createWordSet,
-  FILLER_ADVERBS,
-  NON_FINAL_WORDS,
+  NOMINATIVE_PRONOUNS,
   QUESTION_WORDS,
 } from '../../common/english/functionWords.js';
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
 import { joinWords } from '../../common/english/tokenize.js';
 import { classifyVerb, startsWithTaskVerb } from '../classifyVerb.js';
+import { cleanPhrase } from './cleanPhrase.js';
 
-const PREFERRED_TOKEN_COUNT = 20;
-const MAX_TOKEN_COUNT = 24;
 const CLAUSE_LOOKAHEAD = 5;
 
 const CLAUSE_OPENERS = createWordSet(`
   because but so although though unless since whereas while otherwise which once whenever`);
-const NOMINATIVE_PRONOUNS = createWordSet('i we he she they');
 // Words after which a clause is the object of the task: "check if it works".
 const COMPLEMENT_VERBS = createWordSet(`
   ask check see find know confirm verify test determine decide figure investigate tell remind sure
@@ -24,9 +20,8 @@ const EMBEDDING_WORDS = new Set([
   ...QUESTION_WORDS,
   ...createWordSet('that whether if before after until as'),
 ]);
-const TRAILING_PHRASE_PATTERN =
-  / (as well|too|also|(?<!(before|by|until) )then|please|though|again|first|now|maybe|probably|for (me|us|you)|or (something|whatever|so)( like that)?|and (stuff|things|everything|so on)( like that)?|i (think|guess|suppose|hope)|as (always|usual)|a (little )?bit|at some point|if possible|sir|ma'am|guys|(right )?after this|that is it|(and|or) \S+ (if|whether) \S+ (will|can|is))$/;
-const DANGLING_PARTS_OF_SPEECH = ['coordinator', 'subordinator', 'interjection', 'symbol'];
+const PURPOSE_OPENER_PATTERN = /^(just (to|so|in)|in case|as (soon|long))\b/;
+const NEW_PROMISE_PATTERN = /^(i|we) (will|am|think|guess|mean|do not)\b/;
 
 const startsClause = (tokens) => {
   const clause = tokens.filter(({ partOfSpeech }) => partOfSpeech !== 'adverb');
@@ -45,38 +40,35 @@ const startsClause = (tokens) => {
   );
 };
 
+const takeWindow = (tokens, start) => tokens.slice(Math.max(0, start), start + CLAUSE_LOOKAHEAD);
+
 const isPhraseEnd = (tokens, index) => {
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  const lookAhead = (start) => tokens.slice(start, start + CLAUSE_LOOKAHEAD);
+  const [window, nextWindow] = [takeWindow(tokens, index), takeWindow(tokens, index + 1)];
   if (/[;:?!–]/.test(previous.suffix) || token.partOfSpeech === 'interjection') return true;
 
-  const takesClause = tokens
-    .slice(Math.max(0, index - 5), index)
-    .some(({ word }) => COMPLEMENT_VERBS.has(word));
-  if (['if', 'when', 'which'].includes(token.word) && takesClause) return false;
-  if (token.word === 'which' && !previous.suffix)
-    return startsClause(lookAhead(index + 1)) || tokens[index + 1].partOfSpeech === 'auxiliary';
-  if (CLAUSE_OPENERS.has(token.word) || ['if', 'when'].includes(token.word)) return true;
-  if (/^(just (to|so|in)|in case|as (soon|long))$/.test(joinWords(tokens.slice(index, index + 2))))
-    return true;
-  if (token.partOfSpeech === 'coordinator') {
-    const changesSubject =
-      tokens[index + 1]?.word === 'then' && !classifyVerb(lookAhead(index + 2));
-    return changesSubject || startsClause(lookAhead(index + 1));
-  }
-  if (previous.suffix.includes(','))
-    return token.word === 'supposed' || (!takesClause && startsClause(lookAhead(index)));
-
-  // After a noun, a pronoun starts a relative clause: "the notes we took".
-  const isEmbedded =
-    takesClause ||
-    EMBEDDING_WORDS.has(previous.word) ||
-    ['noun', 'verb'].includes(previous.partOfSpeech);
-  const isNewPromise = /^(i|we) (will|am|think|guess|mean|do not)\b/.test(
-    joinWords(lookAhead(index)),
+  const takesClause = takeWindow(tokens, index - CLAUSE_LOOKAHEAD).some(({ word }) =>
+    COMPLEMENT_VERBS.has(word),
   );
-  if (isNewPromise) return !EMBEDDING_WORDS.has(previous.word) && !takesClause;
-  return NOMINATIVE_PRONOUNS.has(token.word) && !isEmbedded;
+  if (token.word === 'if' || token.word === 'when') return !takesClause;
+  if (token.word === 'which' && !previous.suffix) {
+    return !takesClause && (startsClause(nextWindow) || nextWindow[0].partOfSpeech === 'auxiliary');
+  }
+  if (CLAUSE_OPENERS.has(token.word) || PURPOSE_OPENER_PATTERN.test(joinWords(window))) return true;
+  if (token.partOfSpeech === 'coordinator') {
+    const changesSubject = nextWindow[0]?.word === 'then' && !classifyVerb(nextWindow.slice(1));
+    return changesSubject || startsClause(nextWindow);
+  }
+  if (previous.suffix.includes(',')) {
+    return token.word === 'supposed' || (!takesClause && startsClause(window));
+  }
+  if (takesClause || EMBEDDING_WORDS.has(previous.word)) return false;
+
+  // After a noun or verb, a pronoun may start a dependent clause: "the notes we took".
+  const mayBeDependent = ['noun', 'verb'].includes(previous.partOfSpeech);
+  return mayBeDependent
+    ? NEW_PROMISE_PATTERN.test(joinWords(window))
+    : NOMINATIVE_PRONOUNS.has(token.word);
 };
 
 /** Returns the index of the verb when another task starts at `index`: "[and then] book a room". */
@@ -98,59 +90,6 @@ const findCoordinatedVerb = (tokens, index) => {
     startsWithTaskVerb(phrase) ||
     (classifyVerb(phrase) === 'other' && phrase[0].partOfSpeech === 'verb');
   return hasOwnObject && isVerb ? verbIndex : -1;
-};
-
-const shortenPhrase = (tokens) => {
-  if (tokens.length <= MAX_TOKEN_COUNT) return tokens;
-  const end = tokens
-    .slice(0, MAX_TOKEN_COUNT)
-    .findLastIndex(
-      (token, index) =>
-        index <= PREFERRED_TOKEN_COUNT &&
-        token.partOfSpeech === 'noun' &&
-        tokens[index + 1].partOfSpeech !== 'noun' &&
-        tokens[index + 1].word !== 'of',
-    );
-  return tokens.slice(0, end < 0 ? PREFERRED_TOKEN_COUNT : end + 1);
-};
-
-const trimPhraseEnd = (tokens) => {
-  const [trailingPhrase] = joinWords(tokens).match(TRAILING_PHRASE_PATTERN) ?? [];
-  if (trailingPhrase) return trimPhraseEnd(tokens.slice(0, 1 - trailingPhrase.split(' ').length));
-
-  const { word, partOfSpeech } = tokens.at(-1);
-  const isDangling =
-    NON_FINAL_WORDS.has(word) ||
-    NOMINATIVE_PRONOUNS.has(word) ||
-    (COPULAS.has(word) && !tokens.some((token) => QUESTION_WORDS.has(token.word))) ||
-    DANGLING_PARTS_OF_SPEECH.includes(partOfSpeech) ||
-    (word === 'that' && tokens.at(-2)?.partOfSpeech === 'noun' && tokens.length > 2);
-  return isDangling && tokens.length > 1 ? trimPhraseEnd(tokens.slice(0, -1)) : tokens;
-};
-
-const isStrayLetter = ({ text }) => /^[b-z]$/.test(text);
-
-// On a checklist, the "you" of "send you the file" would mean the reader.
-const isDispensableRecipient = (tokens, index) =>
-  index === 1 &&
-  /^(send|email|forward) you (the|an?|my|our|some|that|those)$/.test(joinWords(tokens.slice(0, 3)));
-
-const cleanPhrase = (tokens) => {
-  const fluentTokens = tokens
-    .filter(
-      ({ word }, index) =>
-        index === 0 ||
-        !(
-          FILLER_ADVERBS.has(word) ||
-          isStrayLetter(tokens[index]) ||
-          isDispensableRecipient(tokens, index)
-        ),
-    )
-    .map((token, index) => {
-      const isListComma = index > 0 && ['noun', 'adjective', 'number'].includes(token.partOfSpeech);
-      return { ...token, suffix: token.suffix.replace(isListComma ? /…|\.{3}/ : /[,…]|\.{3}/, '') };
-    });
-  return trimPhraseEnd(shortenPhrase(fluentTokens));
 };
 
 /** Cuts `predicate` at the end of its clause and returns one token list per coordinated task. */

@@ -18,13 +18,15 @@ export const DECISION_LABEL_PATTERN = createLabelPattern([
   '[决決][定议議](?:事[项項])?|[结結][论論]|결정(?: ?사항)?',
 ]);
 
-/** Sections whose items are finished or not agreed, even when they read as imperatives. */
-export const NON_TASK_LABEL_PATTERN = createLabelPattern([
-  'done|completed?|finished|shipped|agenda|topics?|ideas?|brainstorm|parking lot|parked|maybe',
-  "someday|rejected|won't do|options?|goals?|objectives?|pros|cons|risks?|questions?|went well",
-  'attendees|present|absent|apologies|participants|yesterday|last week',
-  'erledigt|tagesordnung|ideen|fait|termine|ordre du jour|idees|hecho|fatto|feito|klaar',
-  '已?完成|完了|[议議][程題]|완료',
+export const FINISHED_LABEL_PATTERN = createLabelPattern([
+  "done|completed?|finished|shipped|rejected|won't do|yesterday|last week",
+  'erledigt|fait|termine|hecho|fatto|feito|klaar|已?完成|完了|완료',
+]);
+
+/** Sections whose items nobody has taken on, even when they read as imperatives. */
+export const DISCUSSION_LABEL_PATTERN = createLabelPattern([
+  'agenda|topics?|ideas?|brainstorm|parking lot|parked|maybe|someday|options?|goals?|objectives?',
+  'pros|cons|risks?|questions?|went well|tagesordnung|ideen|ordre du jour|idees|[议議][程題]',
 ]);
 
 export const OWNER_LABEL_PATTERN = createLabelPattern([

@@ -108,3 +108,14 @@ export const VERB_PREAMBLE_PATTERN = new RegExp(
 export const CONTACT_VERBS = createWordSet(`
   call phone ring text message ping nudge chase ask email e-mail contact remind invite notify tell
   talk speak`);
+
+/** Words that speakers append to a verb phrase and a checklist does without. */
+export const TRAILING_PHRASE_PATTERN = new RegExp(
+  ` (${[
+    'as well|too|also|(?<!(before|by|until) )then|please|though|again|first|now|maybe|probably',
+    '(or (something|whatever|so)|and (stuff|things|everything|so on))( like that)?',
+    'i (think|guess|suppose|hope)|as (always|usual)|a (little )?bit|at some point|if possible',
+    "for (me|us|you)|sir|ma'am|guys|(right )?after this|that is it",
+    '(and|or) \\S+ (if|whether) \\S+ (will|can|is)',
+  ].join('|')})$`,
+);

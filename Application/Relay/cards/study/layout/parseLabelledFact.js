@@ -18,13 +18,21 @@ const DATE_PATTERN =
 
 // In priority order. Each has the groups `label` and `value`.
 const NOTATIONS = [
+  // Term: meaning
   /^(?<label>[^:：=]{2,70}?) ?(?::\s|：|:(?=\p{L}{2}))\s?(?<value>.+)$/u,
+  // Term – meaning
   /^(?<label>[^=]{2,60}?)(?: [-–—] |—| ?(?:→|->|=>|⇒) ?)(?<value>[^=]+)$/u,
+  // x = formula
   /^(?<label>[^=]{1,100}?) ?(?<equals>=) ?(?<value>.+)$/u,
+  // Run-in Heading. A sentence
   /^(?<label>\p{Lu}[\p{L}-]{3,}(?: (?:of|for|and|\p{Lu}[\p{L}-]+)){0,3})\. (?<value>\p{Lu}.{15,})$/u,
+  // Run-in Heading The sentence
   /^(?<label>\p{Lu}\p{Ll}{3,}(?: \p{Lu}\p{Ll}+){0,2}) (?<value>(?:The|An?|If|When|Every) \p{Ll}.{15,})$/u,
+  // Event (1815)
   /^(?<label>[^(（.,]{3,50}?) ?[(（](?<value>[^()（）]{0,20}\d{4})[)）]$/u,
+  // Term (short gloss)
   /^(?<label>[\p{Lu}\p{Ll}'-]{3,}(?: [\p{L}'-]{3,}){0,2}) ?\((?<value>(?!e\.g|see )[^() ]{2,20} [^()]{3,50})\)$/u,
+  // 术语 (English term) meaning
   /^(?<label>\p{Lo}{2,8} ?[(（][A-Za-z ]{2,40}[)）]) ?(?<value>\p{Lo}.{5,})$/u,
 ];
 
@@ -57,34 +65,42 @@ const isTerm = (label, language) => {
   );
 };
 
-const createEquationFact = ({ label, value }, { topic }) =>
-  createQuestionFact(prependTopic(`${label} = ${BLANK}`, topic), value, FACT_SCORES.structure);
+const createEquationFact = ({ label, value }, topic) => {
+  // "x = 5" belongs to a worked example.
+  const isGeneral = /\p{L}{3}|\p{Lo}/u.test(label) || /\p{L}/u.test(value);
+  const question = prependTopic(`${label} = ${BLANK}`, topic);
+  return isGeneral ? createQuestionFact(question, value, FACT_SCORES.structure) : null;
+};
+
+const createCompletionFact = (clause, value, topic) => {
+  if (/^(i|we|you|it|this|there)\b/i.test(clause)) return null;
+  return createQuestionFact(prependTopic(`${clause} …`, topic), value, FACT_SCORES.relation);
+};
+
+const formatTermFront = (term, value, { topic, language }) => {
+  if (DATE_PATTERN.test(term)) return prependTopic(formatPrompt('event', term, language), topic);
+  return isTerm(term, language) && countWords(value) >= MIN_DEFINITION_WORD_COUNT
+    ? formatPrompt('define', term, language)
+    : formatPrompt('describe', appendTopic(term, topic), language);
+};
 
 const createFact = ({ label, value, equals }, context) => {
   const { topic, language } = context;
   const term = capitalizeText(label.replace(/^["'“‘](.*)["'”’]$/, '$1'));
-  const askFor = (prompt, subject) =>
-    createQuestionFact(formatPrompt(prompt, subject, language), value, FACT_SCORES.structure);
-  if (DATE_PATTERN.test(value)) return askFor('date', term);
-  if (equals && (isFormula(`=${value}`) || !/\p{L}{3}|\p{Lo}/u.test(label) || isClause(label))) {
-    return topic || /\p{L}{4}/u.test(label) ? createEquationFact({ label, value }, context) : null;
-  }
-  if (language === 'en' && isClause(label)) {
-    return /^(i|we|you|it|this|there)\b/i.test(label)
-      ? null
-      : createQuestionFact(prependTopic(`${term} …`, topic), value, FACT_SCORES.relation);
-  }
-  if (isFormula(value) || /^[^,;]+ = /.test(value))
-    return askFor('formula', isTerm(label, language) ? term : appendTopic(term, topic));
+  const createPromptFact = (prompt, needsTopic) => {
+    const question = formatPrompt(prompt, needsTopic ? appendTopic(term, topic) : term, language);
+    return createQuestionFact(question, value, FACT_SCORES.structure);
+  };
 
-  const isDefinition = isTerm(label, language) && countWords(value) >= MIN_DEFINITION_WORD_COUNT;
-  const front = DATE_PATTERN.test(label)
-    ? prependTopic(formatPrompt('event', label, language), topic)
-    : formatPrompt(
-        isDefinition ? 'define' : 'describe',
-        isDefinition ? term : appendTopic(term, topic),
-        language,
-      );
+  if (DATE_PATTERN.test(value) && !equals) return createPromptFact('date', countWords(term) === 1);
+  if (equals && (isFormula(`=${value}`) || !/\p{L}{3}|\p{Lo}/u.test(label) || isClause(label))) {
+    return createEquationFact({ label, value }, topic);
+  }
+  if (language === 'en' && isClause(label)) return createCompletionFact(term, value, topic);
+  if (isFormula(value) || /^[^,;]+ = /.test(value)) {
+    return createPromptFact('formula', !isTerm(label, language));
+  }
+  const front = formatTermFront(term, value, context);
   return createTermFact(
     { front, term, description: value, score: FACT_SCORES.definition },
     language,
