@@ -24,7 +24,7 @@ const environmentSchema = z.object({
   UPLOAD_DIRECTORY: z.string().default(os.tmpdir()),
   ENGINE_THREADS: countSchema.default(os.availableParallelism()),
   ENGINE_CONCURRENCY: countSchema.optional(),
-  MAX_QUEUED_JOBS: countSchema.default(300),
+  MAX_QUEUED_JOBS: countSchema.default(600),
   SHORT_JOB_TIMEOUT_SECONDS: secondsSchema.default(180),
   LONG_JOB_TIMEOUT_SECONDS: secondsSchema.default(3600),
   LEASE_SECONDS: secondsSchema.min(2).default(15),

@@ -30,7 +30,7 @@ export const createStructureRouter = (dependencies) => {
 
     const { images, pdf, capturedOn = install.today, ...cardOptions } = parameters;
     const { type, language, sourceLanguage } = cardOptions;
-    const engineTask = engines.createTask({ size, owner: install.id }, async (runStep) => {
+    const engineTask = engines.createTask({ size, install }, async (runStep) => {
       const pages = (images || pdf) && (await runStep('ocr', { images, pdf, sourceLanguage }));
       return runStep('structuring', { ...cardOptions, capturedOn, pages });
     });

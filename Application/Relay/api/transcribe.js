@@ -32,7 +32,7 @@ export const createTranscribeRouter = (dependencies) => {
     const upload = await saveUpload(configuration.uploadDirectory, readBody(request, response));
     const durationSeconds = await measureDuration(upload);
     const size = { byteCount: upload.byteCount, durationSeconds };
-    const engineTask = engines.createTask({ size, owner: install.id }, (runStep) =>
+    const engineTask = engines.createTask({ size, install }, (runStep) =>
       runStep('transcription', { audioPath: upload.filePath, language, durationSeconds }),
     );
 

@@ -1,4 +1,5 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
+import { ipKeyGenerator } from 'express-rate-limit';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { hashInstallId } from '../../jobs/installKeys.js';
@@ -22,12 +23,12 @@ const headerSchema = z.object({
     .optional(),
 });
 
-/** Sets `request.install` to {id, hash, today}, where `today` is the date on the device. */
+/** Sets `request.install` to {id, hash, address, today}; `today` is the date on the device. */
 export const identifyInstall = (getCurrentTime) => (request, response, next) => {
   const headers = parseRequest(headerSchema, request.headers);
   const id = headers['x-install-id'];
   const today = DateTime.fromJSDate(getCurrentTime(), { zone: headers['x-time-zone'] }).toISODate();
-  request.install = { id, hash: hashInstallId(id), today };
+  request.install = { id, hash: hashInstallId(id), address: ipKeyGenerator(request.ip), today };
   next();
 };
 

@@ -84,13 +84,13 @@ export const createEngines = ({ configuration, logger, metrics }) => {
    * Returns {assertCapacity, run} for `work`, which receives a function `(step, parameters)` that
    * runs "ocr", "transcription" or "structuring". `size` selects the lane.
    */
-  const createTask = ({ size, owner }, work) => {
+  const createTask = ({ size, install }, work) => {
     const laneName = selectLaneName(size);
-    const { byteCount } = size;
+    const task = { owners: [install.address, install.id], byteCount: size.byteCount };
     return {
-      assertCapacity: () => lanes[laneName].assertCapacity(byteCount),
+      assertCapacity: () => lanes[laneName].assertCapacity(task),
       run: ({ signal, onProgress }) =>
-        lanes[laneName].runTask({ owner, byteCount, signal }, () =>
+        lanes[laneName].runTask({ ...task, signal }, () =>
           work((step, parameters) => runStep(step, parameters, { laneName, signal, onProgress })),
         ),
     };

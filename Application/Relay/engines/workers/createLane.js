@@ -2,18 +2,24 @@ import { sumBy } from 'es-toolkit/math';
 import { createOverloadedError } from '../../failures.js';
 import { createFairQueue } from './fairQueue.js';
 
+// A client can invent install IDs, so one address must not be able to fill the queue.
+const MAX_SHARE_PER_ADDRESS = 0.5;
+
 /**
  * Runs at most `concurrency` tasks at once from a bounded, fair queue. `onChange` is called
- * whenever the counts change.
+ * whenever the counts change. A task's `owners` is [address, install ID].
  */
 export const createLane = ({ concurrency, maxQueuedCount, maxQueuedBytes, onChange }) => {
   const queue = createFairQueue();
   let runningCount = 0;
 
-  const assertCapacity = (byteCount) => {
+  const assertCapacity = ({ owners: [address], byteCount }) => {
+    const isFull = (entries, share) =>
+      entries.length >= share * maxQueuedCount ||
+      byteCount + sumBy(entries, (entry) => entry.byteCount) > share * maxQueuedBytes;
     const entries = queue.listItems();
-    const queuedBytes = byteCount + sumBy(entries, (entry) => entry.byteCount);
-    if (entries.length >= maxQueuedCount || queuedBytes > maxQueuedBytes) {
+    const addressEntries = entries.filter(({ owners }) => owners[0] === address);
+    if (isFull(entries, 1) || isFull(addressEntries, MAX_SHARE_PER_ADDRESS)) {
       throw createOverloadedError();
     }
   };
@@ -27,22 +33,22 @@ export const createLane = ({ concurrency, maxQueuedCount, maxQueuedBytes, onChan
     onChange();
   };
 
-  const waitForTurn = ({ owner, byteCount, signal }) =>
+  const waitForTurn = ({ owners, byteCount, signal }) =>
     new Promise((resolve, reject) => {
       signal.throwIfAborted();
-      const entry = { byteCount, start: resolve };
+      const entry = { owners, byteCount, start: resolve };
       signal.addEventListener('abort', () => {
-        queue.remove(owner, entry);
+        queue.remove(owners, entry);
         reject(signal.reason);
         onChange();
       });
-      queue.add(owner, entry);
+      queue.add(owners, entry);
       dispatchNext();
     });
 
-  /** Calls `work` in `owner`'s turn. Aborting `signal` removes a task that is still queued. */
-  const runTask = async ({ owner, byteCount, signal }, work) => {
-    await waitForTurn({ owner, byteCount, signal });
+  /** Calls `work` in the task's turn. Aborting `signal` removes a task that is still queued. */
+  const runTask = async ({ owners, byteCount, signal }, work) => {
+    await waitForTurn({ owners, byteCount, signal });
     try {
       return await work();
     } finally {
