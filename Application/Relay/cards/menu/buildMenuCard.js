@@ -50,11 +50,11 @@ const createDish = (item, language, targetLanguage) => {
 
 /** Builds a menu result from `pages`. Throws RelayError "no_items" when they are not a menu. */
 export const buildMenuCard = ({ pages, language: targetLanguage, sourceLanguage }) => {
-  const menuLanguage = sourceLanguage ?? detectMenuLanguage(pages);
-  const entriesByPage = analyzePages(pages, menuLanguage);
-  const items = removeDuplicates(
-    pairTranslations(entriesByPage.flatMap(createItems), menuLanguage),
-  );
+  const textLanguage = sourceLanguage ?? detectMenuLanguage(pages);
+  const entriesByPage = analyzePages(pages, textLanguage);
+  const printedItems = entriesByPage.flatMap(createItems);
+  const menuLanguage = sourceLanguage ?? refineMenuLanguage(textLanguage, printedItems);
+  const items = removeDuplicates(pairTranslations(printedItems, menuLanguage));
   if (!isMenu(items, pages, menuLanguage)) throw new RelayError('no_items', NOT_A_MENU_MESSAGE);
 
   const dishes = rankDishes(items.map((item) => createDish(item, menuLanguage, targetLanguage)));

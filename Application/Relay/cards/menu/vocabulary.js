@@ -22,12 +22,12 @@ export const TRAILING_CONNECTOR = new RegExp(`(?:[,&+、，]| ${joinWords(CONNEC
 
 /** Opens a surcharge, whose price is not the price of a dish. */
 export const ADD_ON =
-  compileSearch(`add, add-ons?, additional, substitute, sub, upgrade, supplement,
+  compileSearch(`add, add-ons?, additional, substitute, ^\\W?sub(?= \\p{L}), upgrade, supplement,
   suppl[eé]ment\\p{L}*, suplemento, aufpreis, aggiunta, adicional, toeslag, tambah, thêm, 另加, [大中][碗份杯]加, 加收,
   升级, 升級, 추가`);
 
 const SIZES = `s, m, l, xl, sm, sml, md, med, lg, lge, reg, small, medium, large, regular, mini, half,
-  full, whole, single, double, cup, bowl, glass, bottle, pint, pitcher, carafe, slice, hot, iced?,
+  full, whole, single, double, cup, bowl, glass, bottle, pint, pt, quart, qt, cone, pitcher, carafe, slice, hot, iced?,
   cold, lrg, each, per person, klein, mittel, gro(?:ß|ss), glas, flasche, petite?, moyenne?, grande?, verre, bouteille,
   peque[nñ][oa], median[oa], m[eé]di[oa], tapa, ración, copa, botella, piccol[oa], calice, bottiglia,
   dose, meia dose, groot, fles, küçük, orta, büyük, kecil, besar, panas, sejuk, nhỏ, vừa, lớn,
@@ -35,7 +35,10 @@ const SIZES = `s, m, l, xl, sm, sml, md, med, lg, lge, reg, small, medium, large
   เย็น, ปั่น`;
 
 export const SIZE_LABEL = new RegExp(`^${joinWords(SIZES)}(?: ${joinWords(SIZES)}){0,3}$`, 'iu');
-export const TRAILING_SIZE_LABEL = new RegExp(`${WORD_START}${joinWords(SIZES)}[ .:]{0,3}$`, 'iu');
+export const TRAILING_SIZE_LABEL = new RegExp(
+  `[(（]?(?<!\\d)${WORD_START}${joinWords(SIZES)}[ .:)）]{0,3}$`,
+  'iu',
+);
 
 const PROTEINS = `chicken, beef, pork, lamb, goat, duck, shrimps?, prawns?, fish, salmon, seafood, steak,
   tofu, paneer, veg, veggies?, vegetables?`;
@@ -43,6 +46,16 @@ const PROTEINS = `chicken, beef, pork, lamb, goat, duck, shrimps?, prawns?, fish
 /** Labels one of several prices of a dish: "Chicken 12 / Beef 14". */
 export const PROTEIN_LABEL = compileWhole(
   `${joinWords(PROTEINS)}(?: (?:or )?${joinWords(PROTEINS)})*`,
+);
+
+/** Words at the end of a name that belong to its price or are nutrition facts. */
+export const NAME_SUFFIX = new RegExp(
+  `(?: ${joinWords(`from, only, just, (?:\\d{1,2} )?for, ab, vanaf, desde, à partir de, \\d{2,4} ?k?cals?, cal\\.? \\d{2,4}`)}|税込|税抜|每[斤份位个只])[ .:]*$`,
+  'iu',
+);
+
+export const DAY_PREFIX = compilePrefix(
+  '(?:mon|tues|wednes|thurs|fri|satur|sun)days?(?: special)? ?[:–-](?= )',
 );
 
 /** Printed in place of a price. */

@@ -55,6 +55,16 @@ test('detects the language from the dishes', () => {
   assert.equal(buildFromText(SPANISH_MENU).menuLanguage, 'es');
 });
 
+test('detects the local language under English descriptions', () => {
+  const card = buildFromText([
+    'Coniglio alla cacciatora   € 14',
+    'rabbit stewed with tomatoes, olives, onions and white wine',
+    'Zuppa di ceci   € 8',
+    'chickpea soup with rosemary, garlic and toasted bread',
+  ]);
+  assert.equal(card.menuLanguage, 'it');
+});
+
 test('prefers the language that the user names', () => {
   assert.equal(buildFromText(SPANISH_MENU, { sourceLanguage: 'pt' }).menuLanguage, 'pt');
 });

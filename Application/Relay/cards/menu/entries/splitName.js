@@ -1,5 +1,5 @@
 import { countWords } from '../../common/phrases.js';
-import { DIET_CODE } from '../vocabulary.js';
+import { DIET_CODE, NAME_SUFFIX } from '../vocabulary.js';
 
 const MAX_NAME_WORD_COUNT = 16;
 
@@ -19,9 +19,9 @@ const DESCRIPTION_BOUNDARIES = [
   /[:：](?= ?\S+ \S+ \S+ \S)/,
 ];
 const TRAILING_CODES =
-  /(?:[ ,/]{1,2}(?:V|VE|VG|GF|DF)){1,4}$| (?:[A-Za-z]|\d{1,2})(?:, ?(?:[A-Za-z]|\d{1,2})){1,13}$/;
+  /(?:[ ,/]{1,2}(?:V|VE|VG|GF|DF)){1,4}$| (?:[A-Za-z]|\d{1,2})(?:, ?(?:[A-Za-z]|\d{1,2})){1,13}$| \[[\d, ]+\]/;
 const PARENTHESES = / ?[(（]([^()（）]*)(?:[)）]|$)/g;
-const EDGE_PUNCTUATION = /^[\s,.:;|/·•*~–—-]{1,8}|[\s,.:：;|/·•*~$€£¥–—-]{1,8}$/g;
+const EDGE_PUNCTUATION = /^[\s,.:;|/·•*~–—-]{1,8}|[\s(,.:：;|/·•*~$€£¥–—-]{1,8}$/g;
 
 export const trimPunctuation = (text) => text.replace(EDGE_PUNCTUATION, '');
 
@@ -32,7 +32,7 @@ const isRemark = (content, name) =>
   (content.length > 4 && content.length > 0.42 * name.length);
 
 export const findDescriptionStart = (text) => {
-  const indexes = [...DESCRIPTION_BOUNDARIES, TRAILING_CODES]
+  const indexes = [...DESCRIPTION_BOUNDARIES, TRAILING_CODES, NAME_SUFFIX]
     .map((boundary) => text.search(boundary))
     .filter((index) => index > 1 && !/[(（][^)）]*$/.test(text.slice(0, index)));
   if (indexes.length > 0) return Math.min(...indexes);

@@ -76,7 +76,25 @@ const alignColumn = (column, searchCells, usualSide) => {
 const precedesText = (price, searchCells) =>
   findPriceLinks(price, searchCells).some(({ side }) => side === 'right');
 
-/** Sets `priceCells` and `priceSide` on each text cell that has prices. */
+const endsWithInteger = ({ lines, priceCells: [first, ...others] }) =>
+  others.length === 0 && lines.includes(first.lines[0]) && /^\d+$/.test(first.text);
+
+const assignPrice = (owner, { price, cell, side }, isMainColumn) => {
+  // In "Chicken 65   220", the price is the number in the column that the other dishes use.
+  const hasNumberInName = cell.prices && isMainColumn && endsWithInteger(owner);
+  if (hasNumberInName) owner.text += ` ${cell.text}`;
+  // A number before a name that has another price is an item number.
+  const hasItemNumber = !cell.prices && owner.priceSide === 'right' && side !== 'right';
+  if (!owner.priceCells || hasNumberInName || hasItemNumber) {
+    Object.assign(owner, { priceCells: [], priceSide: side });
+  }
+  owner.priceCells.push(price);
+};
+
+/**
+ * Sets `priceCells` on each text cell that has prices, and `priceSide` to the side of the price on
+ * which the text lies.
+ */
 export const attachPrices = (cells) => {
   const searchCells = createCellSearch(cells);
   const columns = groupIntoColumns(cells.filter(({ prices }) => prices))
@@ -85,19 +103,17 @@ export const attachPrices = (cells) => {
     .sort((a, b) => a.x - b.x);
 
   const ownersByPrice = new Map();
-  const sideCounts = { left: 0, right: 0, above: 0 };
+  const sideCounts = { left: 0, right: 0, above: 0, below: 0 };
   for (const { column } of columns) {
     const usualSide = sideCounts.right > sideCounts.left + 2 ? 'right' : 'left';
-    for (const { price, cell, side } of alignColumn(column, searchCells, usualSide)) {
-      sideCounts[side] += 1;
-      const owner = cell.prices ? ownersByPrice.get(cell) : cell;
+    const links = alignColumn(column, searchCells, usualSide);
+    const isMainColumn = computeShare(links, ({ cell }) => !cell.prices) >= 0.5;
+    for (const link of links) {
+      const owner = link.cell.prices ? ownersByPrice.get(link.cell) : link.cell;
       if (!owner) continue;
-      ownersByPrice.set(price, owner);
-      // A number before a name that also has a price after it is an item number.
-      if (!owner.priceCells || (owner.priceSide === 'right' && side !== 'right' && !cell.prices)) {
-        Object.assign(owner, { priceCells: [], priceSide: side });
-      }
-      owner.priceCells.push(price);
+      sideCounts[link.side] += 1;
+      ownersByPrice.set(link.price, owner);
+      assignPrice(owner, link, isMainColumn);
     }
   }
 };

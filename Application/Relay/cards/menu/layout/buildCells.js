@@ -1,7 +1,14 @@
 import { minBy } from 'es-toolkit';
 import { mergeBoxes } from '../../common/source.js';
 import { recognizeHeading } from '../lexicon/recognizeHeading.js';
-import { ADD_ON, CHOICE_HEADING, DIET_CODE, NOTICE_PATTERNS, TIME_RANGE } from '../vocabulary.js';
+import {
+  ADD_ON,
+  CHOICE_HEADING,
+  DAY_PREFIX,
+  DIET_CODE,
+  NOTICE_PATTERNS,
+  TIME_RANGE,
+} from '../vocabulary.js';
 import {
   createCellSearch,
   extendBox,
@@ -25,7 +32,7 @@ const MAX_FRAGMENT_COUNT = 12;
 const IDEOGRAPHS = /^[\u3040-\u9fff]{2,10}$/;
 const BULLET = /^[^\p{L}\p{N}("“„«'‘（【[&+]+|^[+«] (?=\p{Lu})/u;
 const ITEM_NUMBER =
-  /^(?:(?:no\.? ?|#)?[a-z]{0,2}\d{1,3}[a-z]? ?(?:[.)、:]|[-–] )(?!\d)|[a-z]{1,2}\d{1,3} |0\d{1,2} |[①-⑳])\s*/i;
+  /^(?:(?:no\.? ?|#)?[a-z]{0,2}\d{1,3}[a-z]? ?(?:[.)、:]|[-–] )(?!\d)|[a-z]{1,2}\d{1,3} |0\d{1,2}(?= |\p{Lo})|[①-⑳])\s*/iu;
 
 const isSingleCharacter = (cell) => /^\P{L}?\p{Lo}\P{L}?$/u.test(cell.text) && !cell.prices;
 
@@ -82,7 +89,7 @@ const isNotice = ({ text, lines: [line] }) =>
   line.isLegend || line.hasTimeRange || NOTICE_PATTERNS.some((pattern) => pattern.test(text));
 
 const describeText = (cell, language) => {
-  const unbulleted = cell.text.replace(BULLET, '');
+  const unbulleted = cell.text.replace(DAY_PREFIX, '').replace(BULLET, '');
   const text = unbulleted.replace(ITEM_NUMBER, '') || unbulleted;
   const style = measureStyle(cell, text);
   return {

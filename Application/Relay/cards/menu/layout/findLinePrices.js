@@ -1,3 +1,4 @@
+import { checkReading } from '../prices/checkReading.js';
 import { findAmounts } from '../prices/findAmounts.js';
 import { parsePrice } from '../prices/parsePrice.js';
 import { ADD_ON, MARKET_PRICE, TRAILING_SIZE_LABEL } from '../vocabulary.js';
@@ -6,63 +7,51 @@ import { ADD_ON, MARKET_PRICE, TRAILING_SIZE_LABEL } from '../vocabulary.js';
 const MAX_UNMARKED_RATIO = 25;
 const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
 
-const INTEGER_PREFIX = /(?:^|[\s/|:：~–—)）.·\p{Lo}\p{M}-]|\p{L}{3})$/u;
-const INTEGER_SUFFIX = /^(?:[ .*·|–—-]{0,3}(?:$|\t|\|)| ?[/|·] ?\d| \d| \(?(?:V|VG|GF|DF)\b)/;
-const NEXT_IDEOGRAPHIC_NAME = /^ ?\p{Lo}{2}/u;
+const CONTEXT_LENGTH = 100;
 
-const isDelimitedInteger = (text, { start, end }, { allowsIntegers }) => {
-  const before = text.slice(Math.max(0, start - 4), start);
-  const after = text.slice(end, end + 6);
-  if (/(?:^|\t)[^\p{L}\d(（]{0,2}$/u.test(before) && /^[^\p{L}\d]{0,2}$/u.test(after)) return true;
-  if (allowsIntegers && TRAILING_SIZE_LABEL.test(text.slice(Math.max(0, start - 12), start)))
-    return true;
-  if (!allowsIntegers || !INTEGER_PREFIX.test(before) || /\d ?[-–]\s?$/.test(before)) return false;
-  return (
-    INTEGER_SUFFIX.test(after) ||
-    (/\p{Lu}[ |/·–-]+$/u.test(before) && /^ \p{L}\p{Ll}/u.test(after)) ||
-    (/\p{Lo}{2}/u.test(before) && NEXT_IDEOGRAPHIC_NAME.test(after))
-  );
-};
+const CELL_START = /(?:^|\t)[^\p{L}\d(（]{0,2}$/u;
+const CELL_END = /^[^\p{L}\d]{0,2}$/u;
+const NAME_END = /(?:^|[\s/|:：~–—)）.·\p{Lo}\p{M}-]|\p{L}{3})(?<!\d ?[-–]\s?)$/u;
 
-const isParenthesized = (text, { start }) =>
-  /\p{L}.*[(（][^)）]*$|[(（][^)）]*\p{L}[^)）]*$/u.test(
-    text.slice(Math.max(0, start - 100), start),
-  );
+// The text before and after a bare integer that is a price, on a page that has such prices.
+const INTEGER_CONTEXTS = [
+  // The last word, or one before another price or a diet code: "Soup 7", "Soup 7 / 9", "Soup 7 GF".
+  [NAME_END, /^(?:[ .*·|–—-]{0,3}(?:$|\t|\|)| ?[/|·] ?\d| \d| \(?(?:vg?|[gd]f)\b)/i],
+  // After a size: "Cup 5 Bowl 8".
+  [TRAILING_SIZE_LABEL, /^[ ,/]+\p{L}+\.? ?\d/u],
+  // Between an upper-case name and its description: "SOUP 7 with bread".
+  [/\p{Lu}{2}[ |/·–-]{1,3}$/u, /^ \p{L}\p{Ll}/u],
+  // Between two ideographic names.
+  [/\p{Lo}{2}\s{0,2}$/u, /^ ?\p{Lo}{2}/u],
+];
 
-const isSurcharge = (text, { start }) => {
-  const before = text.slice(Math.max(0, start - 100), start);
-  return /\+ ?$/.test(before) || ADD_ON.test(before);
-};
+const getContext = (text, { start, end }) => ({
+  before: text.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+  after: text.slice(end, end + CONTEXT_LENGTH),
+});
 
-const isPrice = (text, amount, convention) => {
-  if (Number(amount.price) === 0 || isSurcharge(text, amount)) return false;
-  const isAloneInParentheses = /^\(.+\)$/.test(text.slice(amount.start - 1, amount.end + 1));
-  if (amount.notation === 'marked') return isAloneInParentheses || !isParenthesized(text, amount);
+const isDelimitedInteger = ({ before, after }, { allowsIntegers }) =>
+  (CELL_START.test(before) && CELL_END.test(after)) ||
+  /[大中小半][份碗杯]$/.test(before) ||
+  (allowsIntegers &&
+    INTEGER_CONTEXTS.some(([prefix, suffix]) => prefix.test(before) && suffix.test(after)));
 
-  if (isParenthesized(text, amount)) return false;
-  if (Number(amount.price) > MAX_UNMARKED_RATIO * convention.medianPrice) return false;
-  if (YEAR.test(amount.text) && !(amount.text.endsWith('0') && convention.medianPrice > 200)) {
-    return false;
-  }
-  return amount.notation === 'decimal' || isDelimitedInteger(text, amount, convention);
-};
+const isInRemark = ({ before }) => /[(（][^)）]*$/.test(before) && /\p{L}/u.test(before);
 
-/**
- * Among whole prices, ".15" starts with the last dot of a leader. Among prices with cents, "650" has
- * lost its decimal point and "95" its integer part.
- */
-const checkDecimalPoint = (amount, { hasCents, avoidsIntegers, medianPrice }) => {
-  const ratio = Number(amount.price) / medianPrice;
-  if (!hasCents && avoidsIntegers && amount.notation === 'integer') {
-    return { ...amount, isImplausible: ratio > 6 || ratio < 0.05 };
-  }
-  if (!hasCents && /^\.[1-9]/.test(amount.text))
-    return { ...amount, price: amount.number.slice(1) };
-  if (!hasCents || amount.price !== amount.number || /\D/.test(amount.number)) return amount;
-  if (ratio > 50 && ratio < 200 && /^\d{2,3}[059]$/.test(amount.price) && !YEAR.test(amount.text)) {
-    return { ...amount, price: amount.price.replace(/\d\d$/, '.$&'), isRepaired: true };
-  }
-  return { ...amount, isImplausible: ratio > 4 && /^\d[59]$/.test(amount.text) };
+const isSurcharge = ({ before }) => /\+ ?$/.test(before) || ADD_ON.test(before);
+
+const isVintageOrCode = ({ text, price }, { medianPrice }) =>
+  Number(price) > MAX_UNMARKED_RATIO * medianPrice ||
+  (YEAR.test(text) && !(text.endsWith('0') && medianPrice > 200));
+
+const isPrice = (amount, context, convention) => {
+  if (Number(amount.price) === 0 || isSurcharge(context)) return false;
+  const fillsParentheses = context.before.endsWith('(') && context.after.startsWith(')');
+  if (amount.notation === 'marked') return fillsParentheses || !isInRemark(context);
+
+  if (isInRemark(context)) return fillsParentheses && /\.\d\d$/.test(amount.text);
+  if (isVintageOrCode(amount, convention)) return false;
+  return amount.notation === 'decimal' || isDelimitedInteger(context, convention);
 };
 
 const findMarketPrice = (text) => {
@@ -76,7 +65,7 @@ const findMarketPrice = (text) => {
 export const findLinePrices = (text, convention) => {
   const prices = findAmounts(text)
     .map((amount) => ({ ...amount, ...parsePrice(amount, convention) }))
-    .map((amount) => checkDecimalPoint(amount, convention))
-    .filter((amount) => isPrice(text, amount, convention));
+    .map((amount) => checkReading(amount, convention))
+    .filter((amount) => isPrice(amount, getContext(text, amount), convention));
   return prices.length > 0 ? prices : findMarketPrice(text);
 };

@@ -33,7 +33,8 @@ const mergeTrailingText = (textCells) => {
   return sortLeftToRight(textCells).filter((cell) => {
     const name = namesByLine.get(cell.lines[0]);
     if (cell.priceCells) namesByLine.set(cell.lines.at(-1), cell);
-    if (!name || cell.priceCells || cell.style.letterCase === 'none') return true;
+    if (!name || cell.priceCells || (cell.style.letterCase === 'none' && !isRemark(cell)))
+      return true;
     Object.assign(name, { sideCell: cell, box: mergeBoxes([name.box, cell.box]) });
     return false;
   });

@@ -1,4 +1,5 @@
 const COMPATIBILITY_CHARACTER = /[\u00a0\u202f\u3000０-９Ａ-Ｚａ-ｚ＄．／￥￦￡]/g;
+const SUPERSCRIPT_CODES = /⁽?([⁰¹²³⁴-⁹]{1,2}(?:[, ][⁰¹²³⁴-⁹]{1,2}){0,13})⁾?/g;
 const LEADER = /(?:[.·•_] ?){2,}|[…⋯‥]+|[-–—]{3,}/g;
 const LEADER_BEFORE_PRICE = /^[.·](?= ?(?:\p{Sc}|\d+[.,]\d|\d+ ?元))/u;
 const MISREAD_CURRENCY_SYMBOL = /^(?:[vyY=>关羊半](?=\d{1,4}$)|[SLE](?=\d{1,3}\.\d\d$))/;
@@ -28,6 +29,8 @@ const convertToTabs = (text) => '\t'.repeat(text.length);
 export const normalizeText = (text) =>
   text
     .replace(COMPATIBILITY_CHARACTER, (character) => character.normalize('NFKC'))
+    .replace(SUPERSCRIPT_CODES, (_, codes) => ` [${codes.normalize('NFKC')}]`)
+    .replace(/(?<![\d.])\.?(\d\d) ?¢/g, '0.$1')
     .replace(LEADER, convertToTabs)
     .replace(LEADER_BEFORE_PRICE, convertToTabs)
     .replace(MISREAD_CURRENCY_SYMBOL, convertToTabs)

@@ -18,12 +18,15 @@ const locateCharacters = ({ text, words = [], box }) => {
 
 const getLabelWords = (text) =>
   text
-    .replace(/\d ?(?:g|ml|cl|oz|cm|pcs?)\b/gi, '')
+    .replace(/\d ?(?:g|ml|cl|oz|cm|pcs?|pieces?|inch|lb)\b/gi, '')
     .replace(/[^\p{L}\p{M}]+/gu, ' ')
     .trim();
 
-/** True for text such as "Large", "(大)" or "Small (350 g)". */
-export const isSizeLabel = (text) => SIZE_LABEL.test(getLabelWords(text));
+/** True for text such as "Large", "(大)", "6 pcs" or "Small (350 g)". */
+export const isSizeLabel = (text) => {
+  const words = getLabelWords(text);
+  return words ? SIZE_LABEL.test(words) : /\p{L}/u.test(text);
+};
 
 const isProteinLabel = (text) => PROTEIN_LABEL.test(getLabelWords(text));
 

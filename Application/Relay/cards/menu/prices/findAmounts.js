@@ -21,7 +21,7 @@ const NUMBER = [
   String.raw`(?<=^|[\s\p{Sc}])\.\d\d(?![.,]\d)`,
 ].join('|');
 const SCALE = String.raw` ?(?<scale>${joinAlternatives(Object.keys(SUFFIX_EXPONENTS))})(?!${LATIN})`;
-const CENTS = String.raw`(?<infix>€)(?<cents>\d\d)(?![\d€]|[.,]\d)`;
+const CENTS = String.raw`(?: (?=€ \d\d$))?(?<infix>€)(?: (?=\d\d$))?(?<cents>\d\d)(?![\d€]|[.,]\d)`;
 // In "$5 $7" the second symbol belongs to the next amount.
 const SUFFIX = String.raw`(?! ?(?:${SYMBOL}|${CODE})\d)(?: ?(?<suffix>${joinAlternatives(MARKERS)}))(?!(?<=${LATIN})${LATIN})`;
 const DASH = String.raw`(?<dash>[.,:/][-–—=]{1,2})(?!\d)`;

@@ -12,6 +12,7 @@ import { findAmounts } from './findAmounts.js';
 import { getMarkerCurrency, parsePrice } from './parsePrice.js';
 
 const MIN_INTEGER_SHARE = 0.3;
+const PRICE_ENDING = /^(?:[^\p{L}\d)]*$|\|| \(?(?:vg?|[gd]f)\b)/iu;
 const PRICE_NOTE = /price|preis|prix|precio|prezzi|preço|prijzen|fiyat|τιμές|harga|giá|单位|單位/iu;
 
 /** Finds a note such as "All prices in euros". */
@@ -47,7 +48,7 @@ const inferCurrency = (amounts, texts, language) => {
 
 const findLikelyPrices = (text) =>
   findAmounts(text).filter(
-    ({ notation, end }) => notation !== 'integer' || !/[\p{L}\d)]/u.test(text.slice(end, end + 4)),
+    ({ notation, end }) => notation !== 'integer' || PRICE_ENDING.test(text.slice(end, end + 5)),
   );
 
 /** Bare integers may be item codes, so they count only where little else is printed. */
