@@ -13,7 +13,7 @@ export const trimPunctuation = (text) =>
   text.trim().replace(/(?<![\s.,;:!。，：；])[\s.,;:!。，：；]+$/, '');
 
 /** Replaces every mention of `term` in `text`, singular or plural, with a blank. */
-export const maskTerm = (text, term) => {
+const maskTerm = (text, term) => {
   const source = hasUnspacedScript(term)
     ? escapeRegExp(term)
     : String.raw`(?<![\p{L}\p{N}])${escapeRegExp(term.replace(/(?<=\p{Ll}{3})s$/u, ''))}s?(?![\p{L}\p{N}])`;

@@ -10,7 +10,7 @@ const MAX_CARD_LENGTH = 400;
 const MIN_SCORE = 1;
 const NEIGHBOR_COUNT = 4;
 // Each further card with the same answer ranks this much lower.
-const REPEATED_ANSWER_PENALTY = 1.2;
+const REPEATED_ANSWER_PENALTY = 2.5;
 // Likewise for each further card from the same tenth of the source.
 const SECTION_COUNT = 10;
 const CROWDED_SECTION_PENALTY = 0.2;

@@ -46,6 +46,13 @@ const TASKS = {
   'a wordy preamble': ["I'll just go ahead and try to fix the export.", 'Fix the export'],
   fillers: ["I'll, um, email the, uh, you know, supplier.", 'Email the supplier'],
   'repeats and false starts': ["I I'll draft the the cont contract.", 'Draft the contract'],
+  'an abandoned phrase': [
+    "I'll book a room for the for our visitors.",
+    'Book a room for our visitors',
+  ],
+  'a corrected plural': ["I'll write the summaries summary.", 'Write the summary'],
+  'a trailing reference': ["I'll update the handbook to reflect that.", 'Update the handbook'],
+  'a listener as the recipient': ["I'll send you those photos.", 'Send the photos'],
   'a trailing reason': ["I'll call the bank because the card expired.", 'Call the bank'],
   'a following clause': ["I'll print the map and then we can leave.", 'Print the map'],
   'an object clause': ["I'll check if the van is free.", 'Check if the van is free'],
@@ -86,6 +93,7 @@ const NON_TASKS = {
   'a request for a spoken update': 'Can you give us an update on the release?',
   'a remark': "I'll ask a question about the budget.",
   'moving on': "Let's move on to the budget.",
+  'a message without a subject': "I'll send you a note.",
   'a promise without an object': "I'll do that.",
 };
 for (const [name, speech] of Object.entries(NON_TASKS)) {

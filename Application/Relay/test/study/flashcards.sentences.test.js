@@ -122,9 +122,20 @@ test('makes no cards of chatter in a lecture', () => {
     'My dog is a big fan of mornings.',
     'The exam is a week from Monday.',
     'This is a really neat slide.',
+    'The projector cable is dangling beside the podium.',
     'A comet is a ball of ice and dust.',
   );
   assert.deepEqual(cards, [['What is a comet?', 'A ball of ice and dust']]);
+});
+
+test('reads a glossary that addresses its reader as notes, not as speech', () => {
+  const glossary = [
+    'Asset: what you own',
+    'Debt: what you owe',
+    'Wage: what you earn',
+    'Rent: what you pay',
+  ];
+  assert.equal(buildCards(...glossary).length, glossary.length);
 });
 
 test('hides every mention of a fill-in answer', () => {

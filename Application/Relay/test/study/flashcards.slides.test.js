@@ -58,6 +58,10 @@ const NOISE = {
   'a caption': [['Figure 2: Clouds are a sign of rising air', 100, 640]],
   'a question to the audience': [['• Which have you seen?', 100, 640]],
   'a repeated footer': [['Weather basics: a short course for pilots', 100, 1420, { height: 40 }]],
+  'the branches of a flowchart': [
+    ['Yes', 160, 640],
+    ['No', 160, 740],
+  ],
   'diagram labels': [
     ['Sun', 1300, 800],
     ['Sea level', 1600, 1100],

@@ -82,6 +82,18 @@ test('never offers a term together with a narrower form of it', () => {
   );
 });
 
+test('never offers two formulas for one variable', () => {
+  const questions = buildQuestions(
+    'P = V × I',
+    'Power P = W / t',
+    'F = m × g',
+    'Q = C × U',
+    'E = h × f',
+  );
+  const powerOptions = questions[0].options.filter((option) => ['V × I', 'W / t'].includes(option));
+  assert.deepEqual(powerOptions, ['V × I']);
+});
+
 test('offers exactly one member of the list that it asks about', () => {
   const metals = ['Iron', 'Copper', 'Zinc', 'Tin'];
   const input = createPhotoInput(

@@ -16,7 +16,7 @@ const CLOSED_CLASSES = [
   ['coordinator', functionWords.COORDINATORS],
   ['subordinator', functionWords.SUBORDINATORS],
   ['interjection', functionWords.INTERJECTIONS],
-  ['adverb', functionWords.createWordSet('not now then also well maybe again too less')],
+  ['adverb', functionWords.createWordSet('not now then also well maybe again too less else')],
 ];
 const OPEN_CLASSES = [
   ['number', 'Value'],

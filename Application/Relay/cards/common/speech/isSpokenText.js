@@ -1,8 +1,20 @@
 import { parseListMarker } from '../outline/listMarkers.js';
 
 const MAX_STRUCTURED_LINE_SHARE = 0.15;
+const MIN_GLOSSARY_ENTRY_COUNT = 4;
+const MIN_GLOSSARY_LINE_SHARE = 0.6;
 const MIN_CONVERSATIONAL_WORD_SHARE = 0.012;
-const CONVERSATIONAL_WORD_PATTERN = /\b(I|[Ww]e|[Yy]ou|[Ll]et['’]s|[Uu][mh]|[Oo]kay|[Yy]eah)\b/g;
+const CONVERSATIONAL_WORD_PATTERN =
+  /\b(I(?=['’ ][a-z])|[Ww]e|[Yy]ou|[Ll]et['’]s|[Uu][mh]|[Oo]kay|[Yy]eah)\b/g;
+const LABEL_PATTERN = /^([\p{L} '-]{2,40}?)(?::| [-–—]) (?!I\b|We\b|Can\b)/u;
+
+// Speaker labels repeat; the terms of a glossary do not.
+const isGlossary = (lines) => {
+  const labels = new Set(lines.flatMap((line) => line.match(LABEL_PATTERN)?.[1] ?? []));
+  return labels.size >= Math.max(MIN_GLOSSARY_ENTRY_COUNT, MIN_GLOSSARY_LINE_SHARE * lines.length);
+};
+
+const isStructuredLine = (line) => parseListMarker(line).marker || /:$| = /.test(line);
 
 /** Distinguishes an English transcript from pasted notes or prose, which arrive in the same field. */
 export const isSpokenText = (text) => {
@@ -10,10 +22,8 @@ export const isSpokenText = (text) => {
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
-  const structuredLines = lines.filter(
-    (line) => parseListMarker(line).marker || line.endsWith(':'),
-  );
-  if (structuredLines.length > MAX_STRUCTURED_LINE_SHARE * lines.length) return false;
+  const structuredCount = lines.filter(isStructuredLine).length;
+  if (structuredCount > MAX_STRUCTURED_LINE_SHARE * lines.length || isGlossary(lines)) return false;
 
   const conversationalCount = text.match(CONVERSATIONAL_WORD_PATTERN)?.length ?? 0;
   return conversationalCount >= MIN_CONVERSATIONAL_WORD_SHARE * text.split(/\s+/).length;

@@ -1,10 +1,12 @@
 import {
+  ARTICLES,
   AUXILIARIES,
   createWordSet,
   DETERMINERS,
+  PREPOSITIONS,
   SUBJECT_PRONOUNS,
 } from '../english/functionWords.js';
-import { isCommonWord } from '../english/lexicon.js';
+import { isCommonWord, isDictionaryWord } from '../english/lexicon.js';
 import { joinWords } from '../english/tokenize.js';
 
 const FILLER_PATTERN = /^(u+[hm]+|e+r+m*|e+h+|a+h+|h+m+|m+h?m+|mm-hmm|uh-huh|huh)$/;
@@ -69,8 +71,27 @@ const isRestart = ([subject, auxiliary, nextSubject, nextAuxiliary]) =>
     (token) => AUXILIARIES.has(token?.word) && !/[.?!]/.test(token.suffix),
   );
 
+// "For their for the club", "a sched a timetable": a phrase is abandoned before its noun.
+const isPhraseRestart = ([opener, abandoned, nextOpener]) =>
+  opener.word === nextOpener?.word &&
+  !abandoned.suffix &&
+  (PREPOSITIONS.has(opener.word)
+    ? ARTICLES.has(abandoned.word) || /^(my|your|our|their)$/.test(abandoned.word)
+    : ARTICLES.has(opener.word) &&
+      /^[a-z]{1,5}$/.test(abandoned.text) &&
+      !isDictionaryWord(abandoned.word));
+
+// "The summaries summary": the speaker corrects a plural.
+const isCorrectedPlural = ([first, second]) =>
+  Boolean(second) &&
+  !first.suffix &&
+  first.word === second.word.replace(/y$/, 'ie') + 's' &&
+  second.word.length > 3;
+
 const getRepeatLength = (tokens, index) => {
-  if (isRestart(tokens.slice(index, index + 4))) return 2;
+  const window = tokens.slice(index, index + 4);
+  if (isRestart(window) || isPhraseRestart(window)) return 2;
+  if (isCorrectedPlural(window)) return 1;
   for (let length = MAX_REPEAT_LENGTH; length > 0; length -= 1) {
     if (tokens[index].word !== tokens[index + length]?.word) continue;
     const first = tokens.slice(index, index + length);

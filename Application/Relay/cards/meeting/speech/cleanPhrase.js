@@ -47,15 +47,23 @@ const isStrayLetter = ({ text }) => /^[b-z]$/.test(text);
 // On a checklist, the "you" of "send you the file" would mean the reader.
 const isDispensableRecipient = (tokens, index) =>
   index === 1 &&
-  /^(send|email|forward) you (the|an?|my|our|some|that|those)$/.test(joinWords(tokens.slice(0, 3)));
+  /^(send|email|forward|give) you (the|an?|my|our|some|that|those)$/.test(
+    joinWords(tokens.slice(0, 3)),
+  );
 
 const isDispensable = (token, index, tokens) =>
   index > 0 &&
-  (FILLER_ADVERBS.has(token.word) || isStrayLetter(token) || isDispensableRecipient(tokens, index));
+  (FILLER_ADVERBS.has(token.word) ||
+    isStrayLetter(token) ||
+    isDispensableRecipient(tokens, index) ||
+    (token.word === 'and' && tokens[index + 1]?.word === 'including'));
 
 // A comma after a noun may separate list items; any other comma marks a hesitation.
-const removePauseMarks = (token, index) => {
-  const mayEndListItem = index > 0 && ['noun', 'adjective', 'number'].includes(token.partOfSpeech);
+const removePauseMarks = (token, index, tokens) => {
+  const mayEndListItem =
+    index > 0 &&
+    ['noun', 'adjective', 'number'].includes(token.partOfSpeech) &&
+    tokens[index + 1]?.partOfSpeech !== 'preposition';
   return { ...token, suffix: token.suffix.replace(mayEndListItem ? /…|\.{3}/ : /[,…]|\.{3}/, '') };
 };
 

@@ -4,7 +4,7 @@ import { findDueDate } from '../findDueDate.js';
 import { ASSIGNMENT_CONTEXT_PATTERN } from '../vocabulary/cues.js';
 import { findCommitments } from './findCommitments.js';
 import { findOwner } from './findOwner.js';
-import { resolvePronouns } from './resolvePronouns.js';
+import { removeTrailingReference, resolvePronouns } from './resolvePronouns.js';
 import { MIN_TASK_SCORE, scoreTask } from './scoreTask.js';
 import { splitVerbPhrases } from './splitVerbPhrases.js';
 
@@ -54,7 +54,8 @@ const createTasks = (commitment, passage, context) => {
 
   return splitVerbPhrases(commitment.predicate).flatMap((spokenPhrase) => {
     const phrase = resolvePronouns(spokenPhrase, [...passage.precedingTokens, ...lead]);
-    const item = createActionItem({ text: joinTokens(phrase), owner, source }, context);
+    const text = joinTokens(removeTrailingReference(phrase));
+    const item = createActionItem({ text, owner, source }, context);
     const { dueDate, computedFrom } = item.dueDate ? item : (frontedDeadline ?? item);
     const hasResolvedPronoun = phrase !== spokenPhrase;
     const score = scoreTask({ commitment, phrase, passage, owner, dueDate, hasResolvedPronoun });

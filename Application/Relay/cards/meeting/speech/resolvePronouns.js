@@ -1,12 +1,16 @@
 import { createWordSet } from '../../common/english/functionWords.js';
 import { findNounPhrases, isSpecificNoun } from '../../common/english/nounPhrases.js';
 import { isPersonName } from '../../common/english/tagTokens.js';
+import { countPrecedingTokens, joinWords } from '../../common/english/tokenize.js';
 import { CONTACT_VERBS } from '../vocabulary/verbs.js';
 
 // A thing stays in focus for fewer tokens than a person does.
-const MAX_THING_DISTANCE = 25;
+const MAX_THING_DISTANCE = 14;
 // The object of these verbs is a whole matter, not the last thing mentioned.
 const CLAUSAL_OBJECT_VERBS = createWordSet('do find figure work think make keep take leave try');
+
+const TRAILING_REFERENCE_PATTERN =
+  /(?<= )(of|on|for|from|about|with|to|(to|that|which) \S+) (it|that|this)$/;
 
 const isStandalone = (tokens, index) =>
   !['noun', 'adjective', 'number', 'determiner', 'pronoun', 'auxiliary', 'verb'].includes(
@@ -75,4 +79,12 @@ export const resolvePronouns = (phrase, context) => {
     }
   }
   return phrase;
+};
+
+/** Drops an ending such as "of it" or "to reflect that", which means nothing outside the meeting. */
+export const removeTrailingReference = (phrase) => {
+  const words = joinWords(phrase);
+  const match = words.match(TRAILING_REFERENCE_PATTERN);
+  const remainder = match ? phrase.slice(0, countPrecedingTokens(words, match.index)) : phrase;
+  return remainder.slice(1).some(isSpecificNoun) ? remainder : phrase;
 };

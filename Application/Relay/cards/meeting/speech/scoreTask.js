@@ -7,11 +7,12 @@ import { joinWords } from '../../common/english/tokenize.js';
 import { classifyVerb } from '../classifyVerb.js';
 import * as cues from '../vocabulary/cues.js';
 import { WORK_PRODUCT_STEMS } from '../vocabulary/nouns.js';
-import { PROCEDURAL_OBJECT_PATTERN } from '../vocabulary/verbs.js';
+import { CONTENTLESS_TASK_PATTERN, PROCEDURAL_OBJECT_PATTERN } from '../vocabulary/verbs.js';
 
 export const MIN_TASK_SCORE = 3.5;
 
 const LEAD_TOKEN_COUNT = 14;
+const OPENING_TOKEN_COUNT = 6;
 const VERB_WEIGHTS = { errand: 2, work: 1, other: 0, procedural: -2, nonTask: -Infinity };
 
 // An unknown capitalized subject may be a product: "Postgres will rebuild the index".
@@ -26,6 +27,15 @@ const hasKnownOwner = ({ commitment, passage, owner }) => {
 
 const isWorkProductOrPerson = (token) =>
   WORK_PRODUCT_STEMS.has(getStem(token.word)) || (isPersonName(token) && token.tags.has('Person'));
+
+// A condition that opens the sentence governs all of it.
+const isConditional = ({ leadWords, passage, commitment }) => {
+  const opening = passage.sentence.tokens.slice(
+    0,
+    Math.min(commitment.cueIndex, OPENING_TOKEN_COUNT),
+  );
+  return [leadWords, joinWords(opening)].some((words) => cues.CONDITION_PATTERN.test(words));
+};
 
 /** Each kind of evidence for or against a task, with the weight that it adds to the cue's. */
 const EVIDENCE = [
@@ -56,7 +66,7 @@ const EVIDENCE = [
   { weight: -2.5, applies: ({ passage }) => passage.sentence.tokens.at(-1).word === 'now' },
   { weight: -0.5, applies: ({ hasResolvedPronoun }) => hasResolvedPronoun },
   { weight: -0.75, applies: ({ clauseWords }) => cues.HEDGE_PATTERN.test(clauseWords) },
-  { weight: -1.5, applies: ({ leadWords }) => cues.CONDITION_PATTERN.test(leadWords) },
+  { weight: -1.5, applies: isConditional },
   { weight: -3, applies: ({ leadWords }) => cues.SUPPOSITION_PATTERN.test(leadWords) },
   { weight: -3, applies: ({ phrase }) => PROCEDURAL_OBJECT_PATTERN.test(joinWords(phrase)) },
 ];
@@ -79,6 +89,7 @@ const isRuledOut = ({ commitment, phrase, passage, lead, leadWords, clauseWords,
     !/^(right|okay|ok|yeah)$/.test(passage.sentence.tokens.at(-1).word)) ||
   (commitment.needsAssignmentContext && !passage.isAssigningTasks) ||
   (isEmbedded(lead) && !/\bdo (\S+ )?is\b/.test(clauseWords)) ||
+  CONTENTLESS_TASK_PATTERN.test(joinWords(phrase)) ||
   cues.DOUBT_PATTERN.test(leadWords) ||
   cues.REFUSAL_PATTERN.test(replyWords);
 

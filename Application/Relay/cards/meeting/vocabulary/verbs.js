@@ -115,7 +115,10 @@ export const TRAILING_PHRASE_PATTERN = new RegExp(
     'as well|too|also|(?<!(before|by|until) )then|please|though|again|first|now|maybe|probably',
     '(or (something|whatever|so)|and (stuff|things|everything|so on))( like that)?',
     'i (think|guess|suppose|hope)|as (always|usual)|a (little )?bit|at some point|if possible',
-    "for (me|us|you)|sir|ma'am|guys|(right )?after this|that is it",
+    "for (me|us|you)|sir|ma'am|guys|(right )?after this|before this meeting|that is it",
     '(and|or) \\S+ (if|whether) \\S+ (will|can|is)',
   ].join('|')})$`,
 );
+
+/** A message with neither a recipient nor a subject. */
+export const CONTENTLESS_TASK_PATTERN = /^(send|write)( out)? an? (e-?mail|mail|message|note)$/;

@@ -1,4 +1,5 @@
 import { meanBy } from 'es-toolkit';
+import { NON_FINAL_WORDS } from '../../common/english/functionWords.js';
 import { isDictionaryWord } from '../../common/english/lexicon.js';
 
 const MAX_HANDWRITING_CONFIDENCE = 0.93;
@@ -25,6 +26,9 @@ export const markUncertainLines = (page) =>
  */
 export const isGarbled = (text, lines, maxMisspelledShare = MAX_MISSPELLED_SHARE) => {
   if (!lines.some(({ isUncertain }) => isUncertain)) return false;
+  // A dangling connective means that the rest of the sentence was not read.
+  if (NON_FINAL_WORDS.has(text.match(/ ([a-z]{1,8}) ?\.?$/)?.[1])) return true;
+
   const words = (text.toLowerCase().match(/[\p{L}\d]+/gu) ?? []).filter((word) =>
     /\p{L}{3}/u.test(word),
   );

@@ -21,6 +21,8 @@ const MAX_LIST_ITEM_WORD_COUNT = 5.5;
 // Under one label, more statements than this are separate ideas and get a card each.
 const MAX_STATEMENT_COUNT = 3;
 const MAX_DEPENDENT_LABEL_WORD_COUNT = 2;
+// In line heights.
+const MAX_MISALIGNMENT = 0.5;
 const ITEM_LABEL_PATTERN = /^([^:：=]{2,40}?)(?:[:：]| [-–—] )./;
 const PLURAL_LABEL_PATTERN = /(?:[^siu\s']s|ena|ria)(?: (?:of|for|in|to|\S+ed)\b|$)/i;
 
@@ -49,11 +51,17 @@ const lacksSubject = (text, language) => {
 const isAudiencePrompt = ({ text, children }) =>
   /[?？]/.test(text) || (children.length === 0 && /^examples? of [^:]+$/i.test(text));
 
+// What is left of a chart's axis or a flowchart's branches.
+const isStrayLabel = ({ text, marker }) => !marker && /^(\P{L}{1,3}|yes|no)$/iu.test(text);
+
 // A list is all phrases or all sentences; a mixture is a section with its own subheadings.
 const isUniform = (items) => {
   const sentenceCount = items.filter(({ block }) => block.text.endsWith('.')).length;
   return sentenceCount <= 1 || sentenceCount >= items.length - 1;
 };
+
+const isAligned = ({ lines: [first] }, { lines: [second] }) =>
+  Math.abs(first.indent - second.indent) < MAX_MISALIGNMENT * first.box.height;
 
 const createItem = (child) => ({
   ...child,
@@ -65,7 +73,11 @@ const selectItems = ({ label, isHeading }, children, language) => {
   const items = children
     .filter(
       ({ block, statements }) =>
-        statements.length > 0 && !block.cells && !block.isHeading && !isAudiencePrompt(block),
+        statements.length > 0 &&
+        !block.cells &&
+        !block.isHeading &&
+        !isAudiencePrompt(block) &&
+        !isStrayLabel(block),
     )
     .map(createItem);
   const texts = items.map(({ text }) => text);
@@ -76,7 +88,9 @@ const selectItems = ({ label, isHeading }, children, language) => {
       : [];
   }
   if (items.every(({ hasExplicitFact }) => hasExplicitFact)) return [];
-  if (items.length > 1 && isTerse(texts) && (!isHeading || isUniform(items))) return items;
+  const isList = items.every(({ block }) => block.marker || isAligned(block, items[0].block));
+  if (items.length > 1 && isList && isTerse(texts) && (!isHeading || isUniform(items)))
+    return items;
 
   const statements = items.filter(
     ({ block, hasExplicitFact }) => !hasExplicitFact && block.children.length === 0,
@@ -100,7 +114,8 @@ const selectItems = ({ label, isHeading }, children, language) => {
 
   // Phrases too short for a card of their own still describe the label together.
   const phrases = statements.filter(
-    ({ facts, text }) => facts.length === 0 && lacksSubject(text, language),
+    ({ block, facts, text }) =>
+      facts.length === 0 && isAligned(block, items[0].block) && lacksSubject(text, language),
   );
   return phrases.length > 1 ? phrases : [];
 };
@@ -156,7 +171,7 @@ export const parseGroupFact = ({ block, statements, hasExplicitFact, context }, 
     back: formatBack(texts, items[0].block.marker === 'number'),
     score: FACT_SCORES.structure,
     quiz: isTerm && !isList ? quiz : null,
-    list: isList ? { label, items: texts } : null,
+    list: isList && !front.endsWith('…') ? { label, items: texts } : null,
   };
   return { fact, members: [block, ...items.map((item) => item.block)] };
 };

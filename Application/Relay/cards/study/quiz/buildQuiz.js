@@ -17,11 +17,12 @@ const MAX_EXPLANATION_LENGTH = 300;
 // A hash stands in for randomness, so that the same source always gives the same quiz.
 const hashText = (text) => hash('sha256', text, 'buffer').readUInt32BE();
 
-const createOption = (text, { position, score }) => ({
+const createOption = (text, { front, position, score }) => ({
   text: capitalizeText(text),
   kind: classifyAnswer(text),
   stems: getContentStems(text),
   position,
+  variable: front.match(/(\S{1,20}) = _+$/)?.[1],
   isDefined: score >= FACT_SCORES.structure,
 });
 

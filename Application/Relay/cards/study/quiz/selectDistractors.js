@@ -7,9 +7,11 @@ const YEAR_STEPS = [3, 7, 12];
 
 const isSubset = (first, second) => [...first].every((stem) => second.has(stem));
 
-// "wave" and "sound wave" could both be right.
+// "Dune" and "coastal dune" could both be right, as could two formulas for one variable.
 const overlaps = (first, second) =>
-  isSubset(first.stems, second.stems) || isSubset(second.stems, first.stems);
+  isSubset(first.stems, second.stems) ||
+  isSubset(second.stems, first.stems) ||
+  (Boolean(first.variable) && first.variable === second.variable);
 
 /** Returns nearby years, of which `earlierCount` precede `answer`. */
 const createYearDistractors = (answer, earlierCount) => {

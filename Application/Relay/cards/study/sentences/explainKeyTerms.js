@@ -2,7 +2,8 @@ import { maxBy, sortBy } from 'es-toolkit';
 import { getContentStems } from '../../common/contentStems.js';
 import { findNounPhrases } from '../../common/english/nounPhrases.js';
 import { joinTokens, joinWords } from '../../common/english/tokenize.js';
-import { createTermFact, FACT_SCORES } from '../facts.js';
+import { capitalizeText } from '../../common/phrases.js';
+import { FACT_SCORES } from '../facts.js';
 import {
   COURSE_TALK_PATTERN,
   EXPLANATORY_WORD_PATTERN,
@@ -75,12 +76,7 @@ export const explainKeyTerms = (sentences, facts, terms) => {
     )?.[1];
     if (!best) return [];
     usedSources.add(best.source);
-    const fact = {
-      front: `Explain: ${term}`,
-      term,
-      description: joinTokens(best.tokens),
-      score: FACT_SCORES.mention,
-    };
-    return [{ ...createTermFact(fact, 'en'), source: best.source }];
+    const back = capitalizeText(joinTokens(best.tokens));
+    return [{ front: `Explain: ${term}`, back, score: FACT_SCORES.mention, source: best.source }];
   });
 };

@@ -5,6 +5,7 @@ import { findNounPhrases, isCapitalized } from '../../common/english/nounPhrases
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
 import { joinTokens, joinWords } from '../../common/english/tokenize.js';
 import { createClozeFact, FACT_SCORES } from '../facts.js';
+import { DEPENDENT_CLAUSE_PATTERN, NARRATION_PATTERN } from '../vocabulary/english.js';
 import { countContentWords, splitSubject } from './clauses.js';
 
 const MIN_CLUE_WORD_COUNT = 3;
@@ -16,10 +17,14 @@ const BONUSES = { name: 1, year: 3.5, number: 2, subject: 1, clueWord: 0.15 };
 const PENALTIES = { topic: 3, listMember: 1, reference: 0.5, excessToken: 0.05 };
 const MAX_COUNTED_CLUE_WORDS = 6;
 
+const isPartOfQuotation = (phrase) =>
+  /["'“‘]/.test(phrase[0].prefix) && phrase.at(-1).suffix === '';
+
 const listTermCandidates = (tokens, { terms, topic }) => {
   const topicStems = getContentStems(topic ?? '');
   return findNounPhrases(tokens)
     .map(({ start, end }) => ({ start, phrase: tokens.slice(start, end) }))
+    .filter(({ phrase }) => !isPartOfQuotation(phrase))
     .filter(({ phrase }) => phrase.every(({ text }) => /^\p{L}[\p{L}\d'-]*$/u.test(text)))
     .map(({ start, phrase }) => {
       const answer = joinTokens(phrase).replace(/^\P{L}+|["'”)\]]+$/gu, '');
@@ -56,23 +61,27 @@ const scoreClause = (tokens) =>
   sumBy(tokens, ({ partOfSpeech }) => partOfSpeech === 'pronoun') * PENALTIES.reference -
   Math.max(0, tokens.length - PREFERRED_TOKEN_COUNT) * PENALTIES.excessToken;
 
+const isFragment = (tokens) =>
+  tokens[0].prefix === '(' ||
+  tokens[0].partOfSpeech === 'auxiliary' ||
+  (tokens[0].partOfSpeech === 'subordinator' &&
+    !tokens.slice(0, -1).some(({ suffix }) => suffix === ','));
+
 const isStatement = (tokens, { topic, isSpoken }) => {
   const words = joinWords(tokens);
-  if (tokens.length > MAX_TOKEN_COUNT || tokens[0].prefix === '(') return false;
-  if (/\b(this|these|those(?! (who|that|which)))\b|^(because|how|where|what|to be)\b/.test(words))
+  if (tokens.length > MAX_TOKEN_COUNT || isFragment(tokens) || DEPENDENT_CLAUSE_PATTERN.test(words))
     return false;
-  if (
-    tokens[0].partOfSpeech === 'subordinator' &&
-    !tokens.slice(0, -1).some(({ suffix }) => suffix === ',')
-  )
-    return false;
-  if (isSpoken)
-    return (
-      tokens.some(isFiniteVerb) && !/^(it|they|that|their|our)\b|\b(would|might)\b/.test(words)
-    );
+
+  const hasPredicate = tokens.some(
+    (token, index) => index > 0 && isFiniteVerb(token, index, tokens),
+  );
+  if (isSpoken) return hasPredicate && !NARRATION_PATTERN.test(words);
+  // Under a heading, a bullet needs no subject.
   return (
-    tokens.some(isFiniteVerb) ||
-    (topic !== null && countContentWords(tokens) > 3 && !POSSESSIVES.has(tokens[0].word))
+    hasPredicate ||
+    (topic !== null &&
+      countContentWords(tokens) > MIN_CLUE_WORD_COUNT &&
+      !POSSESSIVES.has(tokens[0].word))
   );
 };
 

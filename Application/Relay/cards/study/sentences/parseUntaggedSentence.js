@@ -4,6 +4,7 @@ import { createClozeFact, createTermFact, FACT_SCORES, trimPunctuation } from '.
 import {
   ANAPHORIC_TERM_PATTERN,
   DEFINITION_PATTERNS_BY_LANGUAGE,
+  DEPENDENT_SENTENCE_PATTERN,
 } from '../vocabulary/otherLanguages.js';
 import { formatPrompt } from '../vocabulary/prompts.js';
 
@@ -54,6 +55,6 @@ const parseCloze = (sentence, { topic, terms }) => {
 /** Makes a definition or a fill-in-the-blank fact of a sentence in a language without a tagger. */
 export const parseUntaggedSentence = (text, context) => {
   const sentence = trimPunctuation(text);
-  if (/[?？]$/.test(sentence)) return null;
+  if (/[?？]$/.test(sentence) || DEPENDENT_SENTENCE_PATTERN.test(sentence)) return null;
   return parseDefinition(sentence, context.language) ?? parseCloze(sentence, context);
 };

@@ -41,3 +41,11 @@ export const ENUMERATION_LEAD_PATTERN =
 
 /** Phrases that accompany a gesture. */
 export const POINTING_PATTERN = /\b((like|at) this|this$|(this|these|those) guys?|that way)\b/;
+
+/** Clauses that make no sense without the sentence before them. */
+export const DEPENDENT_CLAUSE_PATTERN =
+  /\b(this|these|ones|those(?! (who|that|which)))\b|^(because|how|where|what|to be)\b/;
+
+/** Speech that narrates an example ("it is moving", "we would get") and states no general fact. */
+export const NARRATION_PATTERN =
+  /^(it|they|that|their|our|there)\b|\b(would|might|we|say|(is|are) [a-z]{2,}ing)\b/;

@@ -45,3 +45,7 @@ export const DEFINITION_PATTERNS_BY_LANGUAGE = {
 /** Subjects that refer to an earlier sentence, and so are no term. */
 export const ANAPHORIC_TERM_PATTERN =
   /^(?:(?:es|er|sie|dies\S*|hier|dabei|ce|cet|cette|ces|cela|ceci|ils?|elles?|est[eoa]s?|es[eoa]|quest[oaie]|ist?s?o|el[ea]|dit|dat|deze)(?: |$)|(?:das|het)$|[这這那它他其]|これ|それ)/iu;
+
+/** Sentences without a subject of their own, and the speaker's remarks. */
+export const DEPENDENT_SENTENCE_PATTERN =
+  /^(?:是|我|今天|大家|(?:ich|heute|je|aujourd['’]hui|hoy|oggi|hoje|ik|vandaag)\b)/iu;
