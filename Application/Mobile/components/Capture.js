@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import {
@@ -23,11 +23,10 @@ const renderBackdrop = (props) => (
   />
 );
 
-const renderBackground = ({ style }) => (
-  <View style={[style, styles.background]}>
-    <AccentDisc />
-  </View>
-);
+const SheetBackground = ({ style }) => {
+  const isModeStep = !useCaptureOptions()?.type;
+  return <View style={[style, styles.background]}>{isModeStep && <AccentDisc />}</View>;
+};
 
 /** The capture sheet. It is mounted only while it is open. */
 const Capture = () => {
@@ -37,6 +36,7 @@ const Capture = () => {
   const { width } = useSafeAreaFrame();
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheetRef.current.close();
       return true;
@@ -54,7 +54,7 @@ const Capture = () => {
       enablePanDownToClose
       topInset={insets.top + spacing.md}
       backdropComponent={renderBackdrop}
-      backgroundComponent={renderBackground}
+      backgroundComponent={SheetBackground}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
       onClose={closeCaptureSheet}

@@ -44,7 +44,7 @@ const CapturePages = ({ route }) => {
   return (
     <Screen footer={footer}>
       <AppText variant="detail" tone="muted">
-        {`${pageCount} of ${MAX_IMAGE_COUNT} pages. Check that the text is sharp and in the frame.`}
+        {`${pageCount} of ${MAX_IMAGE_COUNT} pages. Check that the text is sharp.`}
       </AppText>
       <View style={styles.grid}>
         {imagePaths.map((path, index) => (

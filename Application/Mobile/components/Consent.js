@@ -32,7 +32,7 @@ const Consent = ({ navigation }) => {
     <IntroScreen
       overline="Your privacy"
       title="Before you upload"
-      subtitle="Cards are made on a server. Until you agree, captures stay on this phone. You can change this in Settings."
+      subtitle="Cards are made on a server, and only if you agree. You can change this in Settings."
       footer={footer}
     >
       <RowGroup>

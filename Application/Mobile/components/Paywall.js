@@ -39,7 +39,7 @@ const Paywall = () => {
     <IntroScreen
       overline="Pocketcue Unlimited"
       title="No monthly limit"
-      subtitle="Make, regenerate and email as many cards as you need."
+      subtitle="Make all the cards you need."
       footer={footer}
     >
       <UsagePanel />

@@ -4,8 +4,8 @@ import { useCard } from '../tools/queries/cards';
 import { useIsOnline } from '../tools/queries/connectivity';
 import QueryScreen from './Common/QueryScreen';
 import { showToast } from './Common/toastStore';
-import { returnToLibrary } from './Processing/returnToLibrary';
 import ProcessingStatus from './Processing/ProcessingStatus';
+import { returnToLibrary } from './Processing/returnToLibrary';
 
 const Processing = ({ navigation, route }) => {
   const { captureId } = route.params;

@@ -1,12 +1,19 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import Capture from '../components/Capture';
-import { useIsCaptureSheetOpen } from '../components/Capture/captureSheetStore';
+import { closeCaptureSheet, useIsCaptureSheetOpen } from '../components/Capture/captureSheetStore';
+import { showToast } from '../components/Common/toastStore';
 import { useDataLifecycle } from '../tools/queue/useDataLifecycle';
 import NavigationEffects from './NavigationEffects';
 import { NAVIGATION_THEME } from './navigationTheme';
 import RootStack from './RootStack';
+
+const handleSheetError = () => {
+  closeCaptureSheet();
+  showToast('Capture ran into a problem. Please try again.', { tone: 'error' });
+};
 
 const AppNavigator = () => {
   useDataLifecycle();
@@ -26,7 +33,11 @@ const AppNavigator = () => {
       <View aria-hidden={isCaptureSheetOpen} collapsable={false} style={styles.stack}>
         <RootStack />
       </View>
-      {isCaptureSheetOpen && <Capture />}
+      {isCaptureSheetOpen && (
+        <ErrorBoundary fallback={null} onError={handleSheetError}>
+          <Capture />
+        </ErrorBoundary>
+      )}
       {routeName !== null && <NavigationEffects routeName={routeName} />}
     </NavigationContainer>
   );

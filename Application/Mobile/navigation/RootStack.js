@@ -26,6 +26,8 @@ const SCREEN_OPTIONS = {
   headerBackButtonDisplayMode: 'minimal',
   // The long-press menu pops several screens natively, which bypasses usePreventRemove.
   headerBackButtonMenuEnabled: false,
+  // From iOS 26, a swipe anywhere goes back, which conflicts with seeking and panning.
+  fullScreenGestureEnabled: false,
 };
 
 const MODAL_OPTIONS = { presentation: 'modal', headerShown: false };

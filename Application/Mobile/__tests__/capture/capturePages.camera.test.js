@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
 import { launchApp, relaunchApp } from '../support/app';
 import { queueSamples, readRows, selectMode, waitForCapture } from '../support/captureFlows';
 import { device } from '../support/device';
@@ -29,6 +30,11 @@ test('several camera pages make one capture', async () => {
 
   const { imagePaths } = await waitForCapture(services, { isDraft: 0 });
   expect(JSON.parse(imagePaths)).toHaveLength(2);
+});
+
+test('no copy of a photo stays in the cache', async () => {
+  await photographFirstPage();
+  expect(readdirSync(device.cacheDirectory)).toEqual([]);
 });
 
 test('removing a page deletes its file', async () => {

@@ -1,5 +1,6 @@
 import { MAX_PDF_BYTES, MAX_TRANSCRIPT_LENGTH } from '@pocketcue/contract/limits.js';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { launchApp } from '../support/app';
 import {
   importFiles,
@@ -51,13 +52,23 @@ test("the relay's spoken languages are shown before recording", async () => {
   expect(await screen.findByText(/transcribed in English, German/)).toBeVisible();
 });
 
-test('the back button closes the sheet instead of leaving the app', async () => {
+test('Close dismisses the sheet', async () => {
   await launchApp();
   await selectMode('Menu');
+  await press('Close');
 
-  expect(await device.pressBack()).toBe(true);
   expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the sheet instead of leaving the app', async () => {
+    await launchApp();
+    await selectMode('Menu');
+
+    expect(await device.pressBack()).toBe(true);
+    expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
+  });
+}
 
 test('the screen behind the sheet is hidden from screen readers', async () => {
   await launchApp();
@@ -103,17 +114,16 @@ describe('with the microphone denied', () => {
 });
 
 test('a menu is captured with the chosen languages', async () => {
-  device.locale.languageCode = 'sv';
   const services = await launchApp();
   await selectMode('Menu');
   await press('Menu language');
   await press('Portuguese', { role: 'radio' });
   await press('Translate into');
-  await press('English', { role: 'radio' });
+  await press('German', { role: 'radio' });
   queueSamples('menu.jpg');
   await press('Photos');
 
-  await waitForCapture(services, { isDraft: 0, sourceLanguage: 'pt', language: 'en' });
+  await waitForCapture(services, { isDraft: 0, sourceLanguage: 'pt', language: 'de' });
 });
 
 test('a PDF over the size limit is rejected with the limit', async () => {

@@ -64,7 +64,14 @@ test('a recording that the system ends is saved and announced', async () => {
   const services = await launchAndRecord(12);
   await act(async () => device.recorder.finish());
 
-  expect((await device.answerAlert('OK')).message).toContain('ended outside Pocketcue');
+  expect((await device.answerAlert('OK')).message).toContain('Your phone ended the recording');
+  await waitForCapture(services, { isDraft: 0, audioDurationSec: 12 });
+});
+
+test('an encoder error ends the recording and keeps its audio', async () => {
+  const services = await launchAndRecord(12);
+  await act(async () => device.recorder.reportError());
+
   await waitForCapture(services, { isDraft: 0, audioDurationSec: 12 });
 });
 

@@ -1,5 +1,5 @@
 import { File, FileMode, Paths } from 'expo-file-system';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { createAdtsParser } from '../../tools/recording/adts';
 import { remuxAdtsToMp4 } from '../../tools/recording/remux';

@@ -51,12 +51,11 @@ test("a subscriber manages the subscription in the platform's store", async () =
 });
 
 test('the target language is saved', async () => {
-  device.locale.languageCode = 'sv';
   const services = await openSettings();
   await press('Translate menus into');
-  await press('English', { role: 'radio' });
+  await press('German', { role: 'radio' });
 
-  await waitForSettings(services, { targetLanguage: 'en' });
+  await waitForSettings(services, { targetLanguage: 'de' });
 });
 
 test('the reminder time is saved', async () => {
@@ -82,6 +81,14 @@ test('upload consent can be withdrawn', async () => {
   await device.answerAlert('Turn off');
 
   await waitForSettings(services, { uploadConsent: 'declined' });
+});
+
+test("the whole library's dates can be shared as a calendar", async () => {
+  await openSettingsWithCapture();
+  await press('Export dates and tasks');
+
+  await waitFor(() => expect(device.shares).toHaveLength(1));
+  expect(readFileSync(fileURLToPath(device.shares[0].url), 'utf8')).toContain('Payment due');
 });
 
 test('Delete all data empties the library', async () => {

@@ -45,7 +45,7 @@ const ActiveRecording = ({ session }) => {
         <LevelMeter store={store} isPaused={isPaused} />
         <AppText variant="detail" tone="muted" centered>
           {canRecordInBackground
-            ? 'Recording continues with the screen locked.'
+            ? 'You can lock the screen while recording.'
             : 'Keep Pocketcue open. To record with the screen locked, allow its notifications in Settings.'}
         </AppText>
       </View>

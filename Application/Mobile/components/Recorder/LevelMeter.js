@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
     borderRadius: radii.round,
   },
-  pausedBar: { backgroundColor: colors.border },
+  pausedBar: { backgroundColor: colors.outline },
 });
 
 export default LevelMeter;

@@ -8,7 +8,7 @@ import { useServices } from '../../tools/ServicesContext';
 
 const MESSAGE_BY_END_REASON = {
   limit: `The ${MAX_AUDIO_SECONDS / 60}-minute limit was reached. Everything up to it is kept.`,
-  system: 'The recording was ended outside Pocketcue. Everything until then is kept.',
+  system: 'Your phone ended the recording. Everything until then is kept.',
   empty: 'It was too short to hold any sound, so nothing was saved.',
 };
 

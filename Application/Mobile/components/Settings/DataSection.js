@@ -10,7 +10,7 @@ const getProgressProps = ({ isPending, progress }) => ({
 
 const DataSection = ({ settings }) => {
   const actions = useDataActions();
-  const { exportBackup, restoreBackup, deleteAllData } = actions;
+  const { exportCalendar, exportBackup, restoreBackup, deleteAllData } = actions;
   const isBusy = exportBackup.isPending || restoreBackup.isPending || deleteAllData.isPending;
   const hasConsent = settings.uploadConsent === 'granted';
 
@@ -23,6 +23,12 @@ const DataSection = ({ settings }) => {
           label="Uploads for processing"
           value={hasConsent ? 'On' : 'Off'}
           onPress={hasConsent ? actions.handleRevokeConsent : actions.handleReviewConsent}
+        />
+        <ValueRow
+          icon="calendar-outline"
+          label="Export dates and tasks"
+          busy={exportCalendar.isPending}
+          onPress={exportCalendar.mutate}
         />
         <ValueRow
           {...getProgressProps(exportBackup)}

@@ -42,7 +42,7 @@ export const PRIVACY_DOCUMENT = {
     {
       title: 'What the server remembers',
       description:
-        'Your install ID, how many actions it has used and, if you subscribe, the store’s transaction ID, product and expiry date.',
+        'How many actions you have used and, if you subscribe, the product and its dates. These are filed under a scrambled form of your install ID.',
     },
     {
       title: 'Backups',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '../../tools/format/text';
-import { useExportBackup, useRestoreBackup } from '../../tools/queries/exports';
+import { useExportBackup, useExportCalendar, useRestoreBackup } from '../../tools/queries/exports';
 import { useDeleteAllData, useUpdateSettings } from '../../tools/queries/settings';
 import { useServices } from '../../tools/ServicesContext';
 import { showToast } from '../Common/toastStore';
@@ -15,6 +15,7 @@ export const useDataActions = () => {
   const navigation = useNavigation();
   const { dialogs, documentPicker } = useServices();
   const updateSettings = useUpdateSettings();
+  const exportCalendar = useExportCalendar();
   const exportBackup = useExportBackup();
   const restoreBackup = useRestoreBackup();
   const deleteAllData = useDeleteAllData();
@@ -40,7 +41,7 @@ export const useDataActions = () => {
     const isConfirmed = await dialogs.confirm({
       title: 'Delete all data?',
       message:
-        'This deletes every card, trip, photo, recording and reminder, and anything the server still holds. It can’t be undone. Your install ID, usage and subscription are kept.',
+        'This deletes every card, trip, photo, recording and reminder, your settings and allergies, and anything the server still holds. It can’t be undone. Your install ID, usage and subscription are kept.',
       confirmLabel: 'Delete all',
       isDestructive: true,
     });
@@ -50,6 +51,7 @@ export const useDataActions = () => {
   };
 
   return {
+    exportCalendar,
     exportBackup,
     restoreBackup,
     deleteAllData,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import { createClipboard } from './clipboard';
 import { createDatabase } from './database';
 import DatePicker from './DatePicker';
@@ -16,6 +17,11 @@ import { getRelayUrl } from './relayUrl';
 import { createReminders } from './reminders';
 import { createSpeech } from './speech';
 
+// A content:// URI refers to the user's own file rather than to a copy.
+const deleteCachedFile = (uri) => {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+};
+
 /** The parameters are the services whose native code is not part of the Expo SDK. */
 export const createServices = ({ billing, callMonitor, sharing }) => {
   const mediaFiles = createMediaFiles();
@@ -27,7 +33,7 @@ export const createServices = ({ billing, callMonitor, sharing }) => {
     DatePicker,
     dialogs: createDialogs(),
     documentPicker: createDocumentPicker(),
-    imagePicker: createImagePicker(),
+    imagePicker: createImagePicker({ deleteOriginal: deleteCachedFile }),
     keyValueStore: AsyncStorage,
     links: createLinks(),
     locale: createLocale(),

@@ -29,32 +29,40 @@ const encodeJpeg = async (uri) => {
   return jpeg.uri;
 };
 
-// Sequential, so that one decoded bitmap is in memory at a time.
-const encodePickerResult = async (result, maxCount) => {
-  const uris = [];
-  for (const asset of result?.assets?.slice(0, maxCount) ?? []) {
-    uris.push(await encodeJpeg(asset.uri));
-  }
-  return uris;
+/**
+ * The photo functions resolve to temporary URIs of downscaled JPEGs, or to [] when cancelled.
+ * `deleteOriginal(uri)` removes the full-size copy that the system picker leaves in the cache.
+ */
+export const createImagePicker = ({ deleteOriginal } = {}) => {
+  // Sequential, so that one decoded bitmap is in memory at a time.
+  const encodePickerResult = async (result, maxCount) => {
+    const originalUris = result?.assets?.map(({ uri }) => uri) ?? [];
+    try {
+      const jpegUris = [];
+      for (const uri of originalUris.slice(0, maxCount)) jpegUris.push(await encodeJpeg(uri));
+      return jpegUris;
+    } finally {
+      originalUris.forEach((uri) => deleteOriginal?.(uri));
+    }
+  };
+
+  return {
+    requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+
+    takePhoto: async () => encodePickerResult(await launchCameraAsync(PICKER_OPTIONS)),
+
+    pickPhotos: async (maxCount) => {
+      const result = await launchImageLibraryAsync({
+        ...PICKER_OPTIONS,
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: maxCount,
+      });
+      // Android's fallback file chooser ignores selectionLimit.
+      return encodePickerResult(result, maxCount);
+    },
+
+    /** The result of a picker that was open when Android killed the app. */
+    getPendingPhotos: async () => encodePickerResult(await getPendingResultAsync()),
+  };
 };
-
-/** The photo functions resolve to temporary URIs of downscaled JPEGs, or to [] when cancelled. */
-export const createImagePicker = () => ({
-  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
-
-  takePhoto: async () => encodePickerResult(await launchCameraAsync(PICKER_OPTIONS)),
-
-  pickPhotos: async (maxCount) => {
-    const result = await launchImageLibraryAsync({
-      ...PICKER_OPTIONS,
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit: maxCount,
-    });
-    // Android's fallback file chooser ignores selectionLimit.
-    return encodePickerResult(result, maxCount);
-  },
-
-  /** The result of a picker that was open when Android killed the app. */
-  getPendingPhotos: async () => encodePickerResult(await getPendingResultAsync()),
-});

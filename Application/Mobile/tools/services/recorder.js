@@ -55,12 +55,12 @@ const pauseNativeRecorder = (nativeRecorder) => {
   if (nativeRecorder.getStatus().isRecording) nativeRecorder.pause();
 };
 
-const readNativeStatus = (nativeRecorder) => {
+const readNativeStatus = (nativeRecorder, isFinished) => {
   // On iOS, getStatus() reports isRecording even when a call kept the recorder from starting.
   if (!nativeRecorder.isRecording) pauseNativeRecorder(nativeRecorder);
   const status = nativeRecorder.getStatus();
   return {
-    state: getRecorderState(status),
+    state: isFinished ? 'stopped' : getRecorderState(status),
     durationMs: status.durationMillis,
     meteringDb: status.metering ?? SILENCE_DB,
   };
@@ -88,6 +88,7 @@ const prepareNativeRecorder = async (allowsBackgroundRecording) => {
   await setAudioModeAsync({ ...PLAYBACK_MODE, allowsRecording: true, allowsBackgroundRecording });
   // Unlike prepareToRecordAsync, the constructor takes the platform's options at the top level.
   const { android, ios, ...commonOptions } = RECORDING_OPTIONS;
+  // eslint-disable-next-line import/namespace -- The rule cannot see a native module's members.
   const nativeRecorder = new AudioModule.AudioRecorder({
     ...commonOptions,
     ...Platform.select({ android, ios }),
@@ -106,13 +107,18 @@ const prepareRecording = async ({ callMonitor, onChange }) => {
   const nativeRecorder = await prepareNativeRecorder(canRecordInBackground);
   if (!canRecordInBackground) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 
-  const statusSubscription = nativeRecorder.addListener('recordingStatusUpdate', onChange);
+  // After an encoder error, Android emits isFinished but goes on reporting that it is recording.
+  let isFinished = false;
+  const statusSubscription = nativeRecorder.addListener('recordingStatusUpdate', (event) => {
+    isFinished ||= event.isFinished;
+    onChange();
+  });
   const unsubscribeFromCalls = pauseDuringCalls({ nativeRecorder, callMonitor, onChange });
 
   return {
     audioPath: getRecordingPath(nativeRecorder.uri),
     canRecordInBackground,
-    getStatus: () => readNativeStatus(nativeRecorder),
+    getStatus: () => readNativeStatus(nativeRecorder, isFinished),
     record: () => startNativeRecorder(nativeRecorder),
     pause: () => pauseNativeRecorder(nativeRecorder),
     stop: async () => {

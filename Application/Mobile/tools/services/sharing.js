@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
+import { EXPORT_DIRECTORY } from '../rules/mediaPaths';
 
 const openShareSheet = async (options) => {
   const { success } = await Share.open({ ...options, failOnCancel: false });
@@ -16,8 +17,8 @@ export const createSharing = () => ({
   shareText: ({ title, text }) => openShareSheet({ title, subject: title, message: text }),
 
   shareTextFile: async ({ fileName, mimeType, text }) => {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     return shareFile({ uri: file.uri, mimeType });
   },

@@ -98,7 +98,12 @@ export class AudioRecorder {
     nativeEvents.emit('recordingStatusUpdate', { isFinished: true, hasError: false });
   }
 
-  /** The file ends mid-frame, as it does when the app is killed. */
+  /** Android keeps its recording state after an error. */
+  reportError() {
+    if (!isAndroid) this.state = 'stopped';
+    nativeEvents.emit('recordingStatusUpdate', { isFinished: true, hasError: true });
+  }
+
   receiveAudio(seconds) {
     if (this.state === 'recording') {
       this.durationSeconds += Math.min(seconds, this.remainingSeconds);
