@@ -1,6 +1,4 @@
-export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
-
-export const clamp = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum);
+import { sumBy } from 'es-toolkit';
 
 /** Returns the weighted median of the items' values, or undefined when there is no item. */
 export const computeMedian = (items, getValue, getWeight = () => 1) => {
@@ -11,3 +9,8 @@ export const computeMedian = (items, getValue, getWeight = () => 1) => {
   }
   return undefined;
 };
+
+/** Returns the mean of the items' values, or 0 when there is no item. */
+export const computeMean = (items, getValue) => sumBy(items, getValue) / Math.max(1, items.length);
+
+export { clamp } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import { sumBy } from '../statistics.js';
+import { sumBy } from 'es-toolkit';
 import { FRAME_SAMPLE_COUNT, FRAME_SECONDS } from './createVoiceDetector.js';
 
 const convertToFrameCount = (seconds) => Math.round(seconds / FRAME_SECONDS);

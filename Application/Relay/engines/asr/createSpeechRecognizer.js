@@ -3,6 +3,7 @@ import { createSession, Tensor } from '../onnx.js';
 import { SAMPLE_RATE } from './decodeAudio.js';
 import { appendToken, createHypothesis } from './hypothesis.js';
 
+const MIN_PEAK_LEVEL = 0.3;
 const START_TOKEN = 1;
 const HIDDEN_SIZE = 288;
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
@@ -23,6 +24,13 @@ const convertTokensToText = (tokens, vocabulary) =>
     .toString()
     .replace(/(?:[▁\s\p{Cc}\uFFFD]|<+\w+>+)+/gu, ' ')
     .trim();
+
+const amplifyQuietClip = (samples) => {
+  const peak = samples.reduce((maximum, sample) => Math.max(maximum, sample), Number.EPSILON);
+  return peak < MIN_PEAK_LEVEL
+    ? samples.map((sample) => (sample * MIN_PEAK_LEVEL) / peak)
+    : samples;
+};
 
 /** Pads the encoder outputs of several clips to one batch, and masks the padding. */
 const createEncoderInputs = (hiddenStates) => {
@@ -76,13 +84,13 @@ export const createSpeechRecognizer = async (modelDirectory, threadCount) => {
   const encodeClip = async (samples) => {
     const shape = [1, samples.length];
     const outputs = await encoder.run({
-      input_values: new Tensor('float32', samples, shape),
+      input_values: new Tensor('float32', amplifyQuietClip(samples), shape),
       attention_mask: new Tensor('int64', new BigInt64Array(samples.length).fill(1n), shape),
     });
     return outputs.last_hidden_state;
   };
 
-  /** Recognizes clips as one batch. Returns `{text, tokenCount, logProbability, hasLooped}` each. */
+  /** Recognizes clips as one batch. Returns `{text, logProbabilities, hasLooped}` for each. */
   const recognizeClips = async (clips) => {
     const hiddenStates = await Promise.all(clips.map(encodeClip));
     const hypotheses = clips.map(({ length }) => createHypothesis(length / SAMPLE_RATE));

@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit';
 import { readModelFile } from '../models/modelFiles.js';
 import { createSession, Tensor } from '../onnx.js';
-import { clamp } from '../statistics.js';
 import { SAMPLE_RATE } from './decodeAudio.js';
 
 export const FRAME_SAMPLE_COUNT = 512;

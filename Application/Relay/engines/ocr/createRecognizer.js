@@ -1,9 +1,12 @@
 import protobuf from 'protobufjs';
 import { readModelFile } from '../models/modelFiles.js';
 import { createSession } from '../onnx.js';
-import { convertToTensor } from './createDetector.js';
+import { convertToTensor } from './convertToTensor.js';
+import { correctCharacters } from './correctCharacters.js';
+import { cropLine } from './cropRegion.js';
 
 const BLANK_INDEX = 0;
+const MIN_ALTERNATIVE_PROBABILITY = 0.01;
 
 // The part of onnx.proto that holds the metadata, which onnxruntime-node does not expose.
 const ModelProto = protobuf
@@ -25,6 +28,19 @@ const findMostProbableIndex = (probabilities) => {
   return bestIndex;
 };
 
+/** Returns the runners-up to `bestIndex`, the most probable first. */
+const findAlternatives = (probabilities, bestIndex, alphabet) => {
+  if (probabilities[bestIndex] > 1 - MIN_ALTERNATIVE_PROBABILITY) return [];
+  const indexes = [];
+  for (let index = BLANK_INDEX + 1; index < probabilities.length; index += 1) {
+    if (probabilities[index] > MIN_ALTERNATIVE_PROBABILITY && index !== bestIndex)
+      indexes.push(index);
+  }
+  return indexes
+    .sort((first, second) => probabilities[second] - probabilities[first])
+    .map((index) => alphabet[index]);
+};
+
 /** Greedy CTC decoding. `position` is a character's centre as a fraction of the crop's width. */
 const decodeCharacters = ({ data, dims: [, frameCount, classCount] }, alphabet) => {
   const characters = [];
@@ -38,7 +54,12 @@ const decodeCharacters = ({ data, dims: [, frameCount, classCount] }, alphabet) 
       character.position += 0.5 / frameCount;
       character.confidence = Math.max(character.confidence, confidence);
     } else if (index !== BLANK_INDEX) {
-      characters.push({ text: alphabet[index], confidence, position: (frame + 0.5) / frameCount });
+      characters.push({
+        text: alphabet[index],
+        confidence,
+        position: (frame + 0.5) / frameCount,
+        alternatives: findAlternatives(probabilities, index, alphabet),
+      });
     }
     previousIndex = index;
   }
@@ -50,10 +71,12 @@ export const createRecognizer = async (modelDirectory, threadCount) => {
   const alphabet = readAlphabet(modelBytes);
   const session = await createSession(modelBytes, threadCount);
 
-  const recognizeCharacters = async (crop) => {
-    const outputs = await session.run({ x: convertToTensor(crop) });
-    return decodeCharacters(outputs[session.outputNames[0]], alphabet);
+  /** Returns a recognition: `{region, characters: [{text, confidence, position, alternatives}]}`. */
+  const recognizeRegion = async (bitmap, region) => {
+    const outputs = await session.run({ x: convertToTensor(cropLine(bitmap, region)) });
+    const characters = decodeCharacters(outputs[session.outputNames[0]], alphabet);
+    return { region, characters: correctCharacters(characters, region) };
   };
 
-  return { recognizeCharacters, close: () => session.release() };
+  return { recognizeRegion, close: () => session.release() };
 };

@@ -1,5 +1,10 @@
-import { clamp } from '../statistics.js';
-import { getRegionPoint, rotatePoint } from './regions.js';
+import { clamp } from 'es-toolkit';
+import { getAspectRatio, getRegionPoint, rotatePoint } from './regions.js';
+
+const LINE_HEIGHT_PX = 48;
+const WIDTH_MULTIPLE_PX = 8;
+const MIN_LINE_WIDTH_PX = 16;
+const MAX_LINE_WIDTH_PX = 3200;
 
 /** Resamples `region` of an RGB bitmap to an upright bitmap of the given size (bilinear). */
 export const cropRegion = (bitmap, region, { width, height }) => {
@@ -16,7 +21,8 @@ export const cropRegion = (bitmap, region, { width, height }) => {
     for (let column = 0; column < width; column += 1) {
       const x = clamp(start.x + column * step.x - 0.5, 0, bitmap.width - 1.001);
       const y = clamp(start.y + column * step.y - 0.5, 0, bitmap.height - 1.001);
-      const [left, top] = [Math.floor(x), Math.floor(y)];
+      const left = Math.floor(x);
+      const top = Math.floor(y);
       const pixelIndex = top * rowLength + 3 * left;
       for (let above = pixelIndex; above < pixelIndex + 3; above += 1) {
         const below = above + rowLength;
@@ -28,4 +34,11 @@ export const cropRegion = (bitmap, region, { width, height }) => {
     }
   }
   return { data, width, height };
+};
+
+/** Crops a line of text at the size that the recognizers take. */
+export const cropLine = (bitmap, region) => {
+  const stepCount = Math.round((LINE_HEIGHT_PX * getAspectRatio(region)) / WIDTH_MULTIPLE_PX);
+  const width = clamp(stepCount * WIDTH_MULTIPLE_PX, MIN_LINE_WIDTH_PX, MAX_LINE_WIDTH_PX);
+  return cropRegion(bitmap, region, { width, height: LINE_HEIGHT_PX });
 };

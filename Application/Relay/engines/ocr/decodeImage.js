@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 const MAX_LONG_EDGE_PX = 3072;
 
-// Only the decoders for photos may parse uploads; no image is ever decoded twice.
+// Process-wide: only the photo decoders may parse uploads, and decoded images are not cached.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
@@ -22,8 +22,8 @@ const convertToBitmap = async (pipeline) => {
   return { data, width: info.width, height: info.height };
 };
 
-/** Decodes an uploaded image to an RGB bitmap `{data, width, height}` in its EXIF orientation. */
-export const decodeImage = async (imageBuffer) => {
+/** Validates the header of an uploaded image and returns it as a sharp pipeline. */
+export const openImage = async (imageBuffer) => {
   if (imageBuffer.length === 0) rejectUnsupportedMedia();
   const image = sharp(imageBuffer, { limitInputPixels: false, failOn: 'error' });
   const { width, height } = await image.metadata().catch(rejectUnsupportedMedia);
@@ -33,6 +33,12 @@ export const decodeImage = async (imageBuffer) => {
       `A photo can have at most ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
     );
   }
+  return image;
+};
+
+/** Decodes an uploaded image to an RGB bitmap `{data, width, height}` in its EXIF orientation. */
+export const decodeImage = async (imageBuffer) => {
+  const image = await openImage(imageBuffer);
   return convertToBitmap(
     image
       .autoOrient()

@@ -55,3 +55,32 @@ export const encloseInRegion = (points, angle) => {
   const { x, y, width, height } = getBoundingBox(points.map((point) => rotatePoint(point, -angle)));
   return { ...rotatePoint({ x: x + width / 2, y: y + height / 2 }, angle), width, height, angle };
 };
+
+export const getAspectRatio = ({ width, height }) => width / height;
+
+export const getImageRegion = ({ width, height }) => ({
+  x: width / 2,
+  y: height / 2,
+  width,
+  height,
+  angle: 0,
+});
+
+/** Returns the offset of `point` from the centre of `region`, along the region's own axes. */
+export const getRegionOffset = (region, point) =>
+  rotatePoint({ x: point.x - region.x, y: point.y - region.y }, -region.angle);
+
+const computeIntersection = (distance, firstLength, secondLength) =>
+  Math.max(
+    0,
+    Math.min(firstLength, secondLength, (firstLength + secondLength) / 2 - Math.abs(distance)),
+  );
+
+/** Returns the fraction of `region` that `cover` overlaps, taking their edges as parallel. */
+export const computeCoverage = (region, cover) => {
+  const { x, y } = getRegionOffset(region, cover);
+  const { width, height } = alignRegion(cover, region.angle);
+  const area =
+    computeIntersection(x, region.width, width) * computeIntersection(y, region.height, height);
+  return area / (region.width * region.height);
+};
