@@ -2,7 +2,7 @@ import { RelayError } from '@pocketcue/contract/errors.js';
 import { MAX_RANKED_DISH_COUNT } from '@pocketcue/contract/limits.js';
 import { union, uniqBy } from 'es-toolkit';
 import { analyzePages } from './analyzePages.js';
-import { detectMenuLanguage } from './detectMenuLanguage.js';
+import { detectMenuLanguage, refineMenuLanguage } from './detectMenuLanguage.js';
 import { createItems } from './entries/createItems.js';
 import { findTitle } from './findTitle.js';
 import { isMenu } from './isMenu.js';

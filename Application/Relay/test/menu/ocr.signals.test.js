@@ -6,14 +6,12 @@ const BOLD = { strokeWidth: 3 };
 const REGULAR = { strokeWidth: 1.8 };
 
 const createWords = (text, boldWordCount) =>
-  text
-    .split(' ')
-    .map((word, index) => ({
-      text: word,
-      x: 50 + 60 * index,
-      width: 55,
-      ...(index < boldWordCount ? BOLD : REGULAR),
-    }));
+  text.split(' ').map((word, index) => ({
+    text: word,
+    x: 50 + 60 * index,
+    width: 55,
+    ...(index < boldWordCount ? BOLD : REGULAR),
+  }));
 
 test('reads lighter text below a bold name as its description', () => {
   const card = buildFromLines([

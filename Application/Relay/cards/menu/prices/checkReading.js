@@ -16,7 +16,7 @@ const checkAgainstCents = (amount, ratio) => {
 /** Compares a parsed amount with the rest of its page, and sets `isRepaired` or `isImplausible`. */
 export const checkReading = (amount, { hasCents, avoidsIntegers, medianPrice }) => {
   // Among whole prices, ".15" starts with the last dot of a leader.
-  if (!hasCents && amount.start === 0 && /^\.[1-9]/.test(amount.text)) {
+  if (!hasCents && (amount.start === 0 || amount.marker) && /^\.[1-9]/.test(amount.text)) {
     return { ...amount, price: amount.number.slice(1) };
   }
   if (/\D/.test(amount.number)) return amount;
