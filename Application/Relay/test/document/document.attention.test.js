@@ -22,7 +22,15 @@ const CLAUSES = {
     'Daarna rekenen wij incassokosten.',
   ],
   'The price can change': ['Your monthly price is going up in spring.'],
-  'A notice period applies': ['Die Kündigungsfrist beträgt drei Monate.'],
+  'There is a notice period of 3 months': ['Die Kündigungsfrist beträgt drei Monate.'],
+  'Ignoring this has consequences': [
+    'If you do not act, we will close the account.',
+    'Andernfalls leiten wir weitere Schritte ein.',
+  ],
+  'You can object until 3 March 2027': ['Write to us by 3 March 2027, to dispute this decision.'],
+  'You need to respond by 3 March 2027': ['Let us know your choice before 3 March 2027.'],
+  'The price changes on 1 May 2027': ['Vanaf 1 mei 2027 stijgt uw huur met 3%.'],
+  'What you are asked to do': ['Please bring your passport with you.'],
   'You need to respond': ['Please return the signed form within 10 days.'],
 };
 
@@ -34,46 +42,9 @@ for (const [summary, clauses] of Object.entries(CLAUSES)) {
   }
 }
 
-const BILL_ROWS = ['Invoice', 'Total     $80.00', 'Due date: 20 March 2027'];
-
-test('an open invoice states the amount and the due date', () => {
-  assert.deepEqual(listSummaries(buildFromRows(BILL_ROWS)), [
-    'A payment of $80.00 is due by 20 March 2027.',
-  ]);
-});
-
-for (const status of [
-  'PAID',
-  'This invoice has been paid by card.',
-  'Amount paid     $80.00',
-  'Balance due     $0.00',
-]) {
-  test(`"${status}" removes the payment warnings`, () => {
-    const card = buildFromRows([...BILL_ROWS, status, 'A late fee applies to overdue accounts.']);
-    assert.deepEqual(listSummaries(card), ['Nothing left to pay']);
-  });
-}
-
-for (const status of [
-  'If you have already paid, ignore this letter.',
-  'This invoice has not been paid.',
-  'Goods remain ours until fully paid.',
-]) {
-  test(`"${status}" keeps the payment warning`, () => {
-    assert.equal(buildFromRows([...BILL_ROWS, status]).attentionItems[0].severity, 'warning');
-  });
-}
-
-test('a direct debit is not a request to pay', () => {
-  const card = buildFromRows([...BILL_ROWS, 'The total will be debited from your account.']);
-  assert.deepEqual(
-    card.attentionItems.map(({ severity }) => severity),
-    ['info'],
-  );
-});
-
 for (const clause of [
   'This plan will not automatically renew.',
+  'Your rent will not increase this year.',
   'There are no late fees on this plan.',
   'Der Vertrag verlängert sich nicht automatisch.',
 ]) {
@@ -100,4 +71,27 @@ test('the excerpt of a long clause keeps its figure', () => {
 test('a sentence that ends in a group of digits is not quoted with the next one', () => {
   const card = buildFromRows(['Quote account 7741 32. A late fee of $5 applies.']);
   assert.equal(card.attentionItems[0].text, 'Paying late costs extra: “A late fee of $5 applies.”');
+});
+
+test('a negation in an earlier clause does not hide a late fee', () => {
+  const card = buildFromRows(['If it is not paid, a late fee of $9 applies.']);
+  assert.deepEqual(listSummaries(card), ['Paying late costs extra']);
+});
+
+test('a penalty rate for paying late is not a price change', () => {
+  const card = buildFromRows(['You may owe a late fee and your rate may be increased to 30%.']);
+  assert.deepEqual(listSummaries(card), ['Paying late costs extra']);
+});
+
+test('an option to stay from month to month is not an automatic renewal', () => {
+  const card = buildFromRows([
+    'Lease',
+    'To continue month-to-month, the tenant gives 20 days notice.',
+  ]);
+  assert.deepEqual(listSummaries(card), ['There is a notice period of 20 days']);
+});
+
+test('a date that needs checking is left out of the summary', () => {
+  const card = buildFromRows(['Please return the form by 03/04/2027.']);
+  assert.deepEqual(listSummaries(card), ['You need to respond']);
 });

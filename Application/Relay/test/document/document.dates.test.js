@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildFromRows, findKeyDate } from './support.js';
+import { buildFromRows, findKeyDate, listDates } from './support.js';
 
 const findDueDate = (rows, options) => findKeyDate(buildFromRows(rows, options), 'Payment due');
 
@@ -141,4 +141,58 @@ test('lists deadlines first', () => {
     card.keyDates.map(({ label }) => label),
     ['Payment due', 'Dated'],
   );
+});
+
+test('lists both roles of one day', () => {
+  const card = buildFromRows(['Renewal date: 1 May 2027', 'Due date: 1 May 2027']);
+  assert.deepEqual(listDates(card), ['Payment due 2027-05-01', 'Renews 2027-05-01']);
+});
+
+test('the date of a quoted invoice is not the date of the reminder', () => {
+  const card = buildFromRows(['Ihre Rechnung 77 vom 13.10.2026', 'Bonn, den 5. Januar 2027']);
+  assert.equal(findKeyDate(card, 'Dated').date, '2027-01-05');
+});
+
+test('a missed due date does not hide the new deadline of a reminder', () => {
+  const card = buildFromRows([
+    'Date: 5 January 2027',
+    'Due date: 20 November 2026',
+    'Please pay within 7 days.',
+  ]);
+  assert.deepEqual(listDates(card).slice(0, 2), [
+    'Payment due 2027-01-12',
+    'Payment was due 2026-11-20',
+  ]);
+});
+
+test('resolves a numeric deadline without a year', () => {
+  const rows = ['Datum: 20.12.2026', 'Bitte zahlen Sie bis 15.01. den Betrag.'];
+  assert.equal(findDueDate(rows, { language: 'de' }).date, '2027-01-15');
+});
+
+test('computes terms that run to the end of the month', () => {
+  const rows = ['Date : 14/01/2027', 'Paiement à 30 jours fin de mois'];
+  assert.equal(findDueDate(rows, { language: 'fr' }).date, '2027-02-28');
+});
+
+test('a period "beginning with" a day counts that day', () => {
+  const rows = ['Date: 1 March 2027', 'Pay within 14 days beginning with the date of this notice.'];
+  assert.equal(findDueDate(rows).date, '2027-03-14');
+});
+
+test('omits a column of transaction dates', () => {
+  const card = buildFromRows(['Total     $9.00', 'Date\n13/12/2026\n14/12/2026\n15/12/2026']);
+  assert.deepEqual(card.keyDates, []);
+});
+
+test('lists only the new date of a rescheduled hearing, with its time', () => {
+  const card = buildFromRows([
+    'The hearing on 2 March 2027 is adjourned to 9 April 2027 at 10:30.',
+  ]);
+  assert.deepEqual(listDates(card), ['Appointment at 10:30 2027-04-09']);
+});
+
+test('the last line of a paragraph takes no label from the words above it', () => {
+  const card = buildFromRows(['Sent by courier, the parcel should reach you around\n4 May 2027.']);
+  assert.deepEqual(listDates(card), ['Also mentioned 2027-05-04']);
 });

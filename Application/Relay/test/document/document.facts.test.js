@@ -71,6 +71,63 @@ test('labels the parties of a contract by their roles', () => {
   );
 });
 
+test('a person with a title is not the sender', () => {
+  const card = buildFromRows(['Madame Odile Roux\n4 rue Haute', 'Total     9,00 €']);
+  assert.equal(getFactValue(card, 'From'), undefined);
+});
+
+test('the return address above an envelope window names the sender', () => {
+  const card = buildFromRows([
+    'Radhaus Ost · Torweg 3 · 10115 Berlin\nKern Bau GmbH\nFeldweg 8',
+    'Summe     9,00 €',
+  ]);
+  assert.equal(getFactValue(card, 'From'), 'Radhaus Ost');
+});
+
+test('joins a sender that wraps onto a second line', () => {
+  const card = buildFromRows(['Upper Tarn\nWater Authority', 'Total     $9.00']);
+  assert.equal(getFactValue(card, 'From'), 'Upper Tarn Water Authority');
+});
+
+test('a sender with an equally likely rival has low confidence', () => {
+  const card = buildFromRows(['Invoice', 'Stone Works Ltd     Orchard Media Ltd', 'Total   $9.00']);
+  assert.equal(card.keyFacts[0].lowConfidence, true);
+});
+
+test('separates the new amount from the old one', () => {
+  const card = buildFromRows(['Your premium rises from $30.00 to $34.00.']);
+  assert.equal(getFactValue(card, 'Premium (new)'), '$34.00');
+});
+
+test('takes a label from after the amount', () => {
+  const card = buildFromRows(['The total includes a $7.00 late fee.']);
+  assert.equal(getFactValue(card, 'Late fee'), '$7.00');
+});
+
+test('the description of a transaction is not a fact', () => {
+  const card = buildFromRows(['Closing balance     $50.00', '05 Dec     Rent     $700.00']);
+  assert.equal(getFactValue(card, 'Rent'), undefined);
+});
+
+test('a total without currency or decimals has low confidence', () => {
+  const [{ value, lowConfidence }] = buildFromRows(['Invoice', 'Grand total     1450']).keyFacts;
+  assert.deepEqual({ value, lowConfidence }, { value: '1450', lowConfidence: true });
+});
+
+test('a postcode beside the heading is not the invoice number', () => {
+  const card = buildFromRows(['Factuur     5611 AB Eindhoven', 'Totaal     € 9,00']);
+  assert.equal(getFactValue(card, 'Invoice number'), undefined);
+});
+
+test('the account of a direct debit is labelled as the reader’s own', () => {
+  const card = buildFromRows(['Wir buchen von Ihrem Konto DE89370400440532013000 ab.']);
+  assert.equal(card.keyFacts[0].label, 'Your IBAN');
+});
+
+test('a month without a day is a fact', () => {
+  assert.equal(getFactValue(buildFromRows(['Your plan ends in June 2027.']), 'Ends'), 'June 2027');
+});
+
 test('rejects text that is not paperwork', () => {
   assert.throws(() => buildFromRows(['Keep Out', 'mind the step']), { code: 'no_items' });
 });

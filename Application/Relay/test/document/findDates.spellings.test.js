@@ -14,6 +14,7 @@ const SPELLINGS = [
   '21-3-2027',
   '21-Mar-27',
   '21 Mar 27',
+  'Mar-21-2027',
   'March 21st, 2027',
   'MARCH 21 , 2027',
   'March 212027',

@@ -1,13 +1,19 @@
 import { convertTextToPage } from '../../cards/common/textLayout.js';
 import { buildDocumentCard } from '../../cards/document/buildDocumentCard.js';
 
-/** Builds a card from `rows`, laid out as a page with a blank row between them. */
-export const buildFromRows = (rows, { language = 'en', region } = {}) =>
-  buildDocumentCard({
-    pages: [convertTextToPage(rows.join('\n\n'), language)],
-    region,
-    capturedOn: '2027-01-08',
+export const buildFromPages = (pageTexts, { language = 'en', region } = {}) => {
+  const pages = pageTexts.map((text, index) => {
+    const page = convertTextToPage(text, language);
+    const pageNumber = index + 1;
+    return { ...page, pageNumber, lines: page.lines.map((line) => ({ ...line, pageNumber })) };
   });
+  return buildDocumentCard({ pages, region, capturedOn: '2027-01-08' });
+};
+
+/** Builds a card from `rows`, laid out as a page with a blank row between them. */
+export const buildFromRows = (rows, options) => buildFromPages([rows.join('\n\n')], options);
+
+export const listDates = (card) => card.keyDates.map(({ label, date }) => `${label} ${date}`);
 
 export const findKeyDate = (card, label) =>
   card.keyDates.find((keyDate) => keyDate.label === label);

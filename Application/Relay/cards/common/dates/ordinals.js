@@ -5,7 +5,7 @@ const TEENS =
   );
 
 /** English ordinals from 1 to 31. */
-export const ORDINAL_WORDS = [
+const ORDINAL_WORDS = [
   ...UNITS,
   'tenth',
   ...TEENS,
@@ -14,6 +14,8 @@ export const ORDINAL_WORDS = [
   'thirtieth',
   'thirty-first',
 ];
+
+export const ORDINAL_PATTERN_SOURCE = ORDINAL_WORDS.join('|').replaceAll('-', '[- ]');
 
 export const parseOrdinalWord = (word) =>
   ORDINAL_WORDS.indexOf(word.toLowerCase().replace(' ', '-')) + 1;

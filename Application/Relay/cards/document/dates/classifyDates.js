@@ -1,101 +1,73 @@
-import { foldText } from '../../common/foldText.js';
-import { findNearestRule, hasCue } from '../text/cues.js';
-import { getCellLabels, getInlineLabel } from '../text/labels.js';
-import { getMentionLines, getTextAfter } from '../text/mentions.js';
-import { DIRECT_DEBIT_CUE } from '../vocabulary/amounts.js';
-import { PRICE_CHANGE_CUE } from '../vocabulary/clauses.js';
-import {
-  DATE_ROLE_RULES,
-  DEFINED_DATE_PATTERN,
-  PERIOD_BEFORE_PATTERN,
-  RANGE_SEPARATOR_PATTERN,
-  WEAK_DATE_ROLE_RULES,
-} from '../vocabulary/dateRoles.js';
-import { AGREEMENT_CUE } from '../vocabulary/durations.js';
-import { PREAMBLE_CUE } from '../vocabulary/parties.js';
-import { classifyDeadline } from './classifyDeadline.js';
+import { hasCue } from '../text/cues.js';
+import { getCellLabels, getColumnLabels, getInlineLabel } from '../text/labels.js';
+import { getMentionLines } from '../text/mentions.js';
+import { LIST_SEPARATOR_PATTERN, RANGE_SEPARATOR_PATTERN } from '../vocabulary/dateRoles.js';
+import { AGREEMENT_CUE } from '../vocabulary/periods.js';
+import { classifyByLabel, findLabelledRole } from './classifyByLabel.js';
+import { findIssueDate } from './issueDate.js';
 
-const MAX_LABEL_DISTANCE = 60;
-const MAX_PREPOSITION_DISTANCE = 24;
-const MAX_DATELINE_EXTRA_LENGTH = 28;
-const LIST_SEPARATOR_PATTERN = /^[ ,;]*(?:and|und|et|y|e|en)? ?$/;
+const MIN_TRANSACTION_COUNT = 3;
+const SCHEDULE_ROLES = ['due', 'debit', 'deadline', 'appointment'];
 
-const findRule = (labels, rules, maxDistance) =>
-  labels.map((label) => findNearestRule(label.slice(-maxDistance), rules)).find(Boolean);
-
-// In a form, the label of a date can continue the row above it.
-const getContextText = (mention) => {
-  const [line] = getMentionLines(mention);
-  return `${foldText(line.left?.above?.text ?? '')} ${mention.sentence.foldedText}`;
+const getRangeRoles = (rangeStart, { isContract }) => {
+  const { foldedText, sectionHeading } = rangeStart.sentence;
+  const context = [sectionHeading, foldedText, ...getCellLabels(rangeStart)].join(' ');
+  return isContract && hasCue(context, AGREEMENT_CUE)
+    ? ['start', 'end']
+    : ['periodStart', 'periodEnd'];
 };
 
-const refineRole = (role, mention) => {
-  const { foldedText } = mention.sentence;
-  if (role === 'deadline') return classifyDeadline(mention);
-  if (role === 'due' && classifyDeadline(mention) === 'discount') return 'discount';
-  if (role !== 'start' && role !== 'other') return role;
-  if (hasCue(foldedText, PRICE_CHANGE_CUE)) return 'priceChange';
-  return hasCue(getContextText(mention), DIRECT_DEBIT_CUE) ? 'debit' : role;
-};
-
-const classifyPreposition = (role, mention) => {
-  const { foldedText } = mention.sentence;
-  const refinedRole = refineRole(role, mention);
-  if (!['start', 'end'].includes(refinedRole) || hasCue(foldedText, AGREEMENT_CUE))
-    return refinedRole;
-  // "Until" introduces a deadline in a sentence that asks for an action.
-  const deadlineRole = classifyDeadline(mention);
-  return role === 'end' && deadlineRole !== 'deadline' ? deadlineRole : 'other';
-};
-
-const classifyByLabel = (mention, inlineLabel) => {
-  if (PERIOD_BEFORE_PATTERN.test(inlineLabel)) return { role: 'other' };
-  const definedTerm = getTextAfter(mention, 70).match(DEFINED_DATE_PATTERN)?.[1];
-  const labels = [definedTerm ?? inlineLabel, ...getCellLabels(mention)];
-  const rule = findRule(labels, DATE_ROLE_RULES, MAX_LABEL_DISTANCE);
-  const weakRole = findRule(labels, WEAK_DATE_ROLE_RULES, MAX_PREPOSITION_DISTANCE)?.role;
-  // "To stop the renewal, cancel by 1 May": the preposition outranks the earlier noun.
-  const isOutranked = weakRole === 'deadline' && !['due', 'debit'].includes(rule?.role);
-  if (rule && !isOutranked) return { role: refineRole(rule.role, mention) };
-  return { role: classifyPreposition(weakRole ?? 'other', mention), isInferred: true };
-};
-
-const isDateline = (mention) =>
-  mention.sentence.text.length <= mention.text.length + MAX_DATELINE_EXTRA_LENGTH;
-
-const isInPreamble = ({ sentence }) => hasCue(sentence.foldedText, PREAMBLE_CUE);
-
-/** Adds a `role` (a key of DATE_LABELS, or null) to each date mention. */
-export const classifyDates = (mentions, { isContract }) => {
+const classifyInSequence = (mentions, document) => {
   const dates = [];
   for (const mention of mentions) {
     const previous = dates.at(-1);
     const inlineLabel = getInlineLabel(mention, previous);
     const followsDate = previous?.sentence === mention.sentence;
     if (followsDate && RANGE_SEPARATOR_PATTERN.test(inlineLabel)) {
-      Object.assign(previous, {
-        role: isContract ? 'start' : 'periodStart',
-        isRangeStart: true,
-        isInferred: false,
-      });
-      dates.push({ ...mention, role: isContract ? 'end' : 'periodEnd' });
-    } else if (followsDate && LIST_SEPARATOR_PATTERN.test(inlineLabel) && inlineLabel.trim()) {
-      dates.push({ ...mention, role: previous.role });
+      const [startRole, endRole] = getRangeRoles(previous, document);
+      Object.assign(previous, { role: startRole, isRangeStart: true, isInferred: false });
+      dates.push({ ...mention, role: endRole });
+    } else if (followsDate && LIST_SEPARATOR_PATTERN.test(inlineLabel)) {
+      dates.push({ ...mention, role: previous.role, isInferred: previous.isInferred });
     } else {
       dates.push({ ...mention, ...classifyByLabel(mention, inlineLabel) });
     }
   }
+  return dates;
+};
 
-  const dateline =
-    dates.find((date) => date.role === 'issued') ??
-    dates.find(
-      (date) =>
-        date.role === 'other' &&
-        date.year &&
-        (isDateline(date) || (isContract && isInPreamble(date))),
-    );
+/** Groups the dates that start vertically adjacent lines. */
+const groupColumns = (dates) => {
+  const columnsByLine = new Map();
+  for (const date of dates.filter(({ index }) => index === 0)) {
+    const [line] = getMentionLines(date);
+    const column = columnsByLine.get(line.above) ?? [];
+    column.push(date);
+    columnsByLine.set(line, column);
+  }
+  return [...new Set(columnsByLine.values())];
+};
+
+/** Updates the dates of `column`: a schedule shares its header, and transactions are omitted. */
+const applyColumnRole = (column) => {
+  const unlabelledDates = column.filter(({ isInferred }) => isInferred);
+  const headerRole = findLabelledRole(getColumnLabels(column[0]));
+  if (SCHEDULE_ROLES.includes(headerRole) && unlabelledDates.length > 0) {
+    for (const date of column) Object.assign(date, { role: headerRole, isInSchedule: true });
+  } else if (unlabelledDates.length >= MIN_TRANSACTION_COUNT) {
+    for (const date of unlabelledDates) date.role = null;
+  }
+};
+
+/** Adds a `role` (a key of DATE_LABELS, or null) to each date mention. */
+export const classifyDates = (mentions, document) => {
+  const dates = classifyInSequence(mentions, document);
+  groupColumns(dates).forEach(applyColumnRole);
+
+  const issueDate = findIssueDate(dates);
   return dates.map((date) => {
-    if (date === dateline) return { ...date, role: 'issued' };
-    return date.role === 'issued' ? { ...date, role: 'other' } : date;
+    if (date === issueDate) return { ...date, role: 'issued' };
+    const isOfOtherDocument = date.role === 'issued' || date.role === 'dated';
+    return isOfOtherDocument ? { ...date, role: 'other' } : date;
   });
 };

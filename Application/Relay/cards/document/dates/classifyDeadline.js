@@ -1,25 +1,24 @@
 import { findFirstRule, hasCue } from '../text/cues.js';
 import { getCellLabels } from '../text/labels.js';
-import { getTextAfter, getTextBefore } from '../text/mentions.js';
-import { CANCELLATION_CUE, DISCOUNT_CUE, PAYMENT_CUE, REPLY_CUE } from '../vocabulary/dateRoles.js';
-
-const MAX_CLAUSE_LENGTH = 120;
-const CLAUSE_SEPARATOR_PATTERN = /[,;] (?!the |you )| (?:oder|or net) /;
-const ACTION_RULES = [
-  { role: 'notice', cue: CANCELLATION_CUE },
-  { role: 'reply', cue: REPLY_CUE },
-  { role: 'due', cue: PAYMENT_CUE },
-];
+import { getTextAfter, getTextBefore, splitClauses } from '../text/mentions.js';
+import { findMoney } from '../text/money.js';
+import { DEADLINE_RULES, DISCOUNT_CUE } from '../vocabulary/deadlines.js';
+import { NET_CUE } from '../vocabulary/periods.js';
 
 /** Returns what the deadline at `mention` is for, from its clause or else its sentence. */
 export const classifyDeadline = (mention) => {
+  const textAfter = getTextAfter(mention);
+  if (hasCue(textAfter, NET_CUE)) return 'due';
+
   const clause = [
     ...getCellLabels(mention),
-    getTextBefore(mention, MAX_CLAUSE_LENGTH).split(CLAUSE_SEPARATOR_PATTERN).at(-1),
-    getTextAfter(mention, MAX_CLAUSE_LENGTH).split(CLAUSE_SEPARATOR_PATTERN)[0],
+    splitClauses(getTextBefore(mention)).at(-1),
+    splitClauses(textAfter)[0],
   ].join(' ');
   if (hasCue(clause, DISCOUNT_CUE)) return 'discount';
-  const rule =
-    findFirstRule(clause, ACTION_RULES) ?? findFirstRule(mention.sentence.foldedText, ACTION_RULES);
-  return rule?.role ?? 'deadline';
+
+  const clauseRule = findFirstRule(clause, DEADLINE_RULES);
+  if (clauseRule) return clauseRule.role;
+  if (findMoney(clause).some(({ hasCurrency }) => hasCurrency)) return 'due';
+  return findFirstRule(mention.sentence.foldedText, DEADLINE_RULES)?.role ?? 'deadline';
 };

@@ -1,32 +1,34 @@
 import { addBusinessDays, addDuration, formatLongDate } from '../../common/dates/calendar.js';
 import { findFirstRule, hasCue } from '../text/cues.js';
-import { findDurations, formatDuration } from '../text/durations.js';
+import { formatDuration } from '../text/durations.js';
 import { getCellLabels } from '../text/labels.js';
-import { findMentions, getTextAfter, getTextBefore } from '../text/mentions.js';
+import { findMentions, getEndIndex, getTextAfter, getTextBefore } from '../text/mentions.js';
 import {
-  AFTER_PATTERN,
+  AFTER_CUE,
   ANCHOR_RULES,
-  BEFORE_PATTERN,
-  NOTICE_CUE,
-  NOTICE_PERIOD_PATTERN,
+  EXCLUSIVE_START_CUE,
+  MONTH_END_CUE,
+  NET_CUE,
   RENEWAL_CUE,
-  WITHIN_PATTERN,
-} from '../vocabulary/durations.js';
+  WITHIN_CUE,
+} from '../vocabulary/periods.js';
 import { classifyDeadline } from './classifyDeadline.js';
+import { findBackwardPreposition, isNoticePeriod } from './contractTerm.js';
 
-const MAX_ANCHOR_DISTANCE = 60;
+const MAX_ANCHOR_LENGTH = 70;
 const MAX_PRINTED_ANCHOR_DISTANCE = 8;
+// Each period is compared with each date, so the bound keeps the cost linear.
+const MAX_PERIOD_COUNT = 500;
+const NET_TERM_PATTERN = /\bnet[- ]?(\d{1,3})\b(?![.,]\d| ?(?:days|%))/gi;
 
 const findNetTerms = (text) =>
-  [...text.matchAll(/\bnet ?(\d{1,3})\b(?![.,]\d| ?(?:days|%))/gi)].map(
-    ({ 0: matchedText, 1: count, index }) => ({
-      index,
-      text: matchedText,
-      count: Number(count),
-      unit: 'days',
-      isNetTerm: true,
-    }),
-  );
+  [...text.matchAll(NET_TERM_PATTERN)].map(({ 0: matchedText, 1: count, index }) => ({
+    index,
+    text: matchedText,
+    count: Number(count),
+    unit: 'days',
+    isNetTerm: true,
+  }));
 
 const findByRole = (dates, ...roles) =>
   roles.map((role) => dates.find((date) => date.role === role)).find(Boolean);
@@ -45,24 +47,36 @@ const createComputedDate = ({ role, duration, sign, anchor, lowConfidence = fals
   };
 };
 
+const moveToMonthEnd = (computedDate) => ({
+  ...computedDate,
+  date: addDuration(computedDate.date.replace(/\d\d$/, '01'), { months: 1, days: -1 }),
+  computedFrom: `${computedDate.computedFrom}, at the end of that month`,
+});
+
+const includeFirstDay = (computedDate) => ({
+  ...computedDate,
+  date: addDuration(computedDate.date, { days: -1 }),
+  computedFrom: `${computedDate.computedFrom}, counting that day`,
+});
+
 const computeEndDate = (term, dates) => {
-  const anchor = findByRole(dates, 'start', 'issued');
-  if (!term || !anchor || findByRole(dates, 'end')) return [];
-  const end = createComputedDate({
-    role: 'end',
-    duration: term,
-    sign: 1,
-    anchor,
-    lowConfidence: !term.isAnniversary,
-  });
-  // A term that starts on the first of a month covers whole months.
-  const coversWholeMonths = anchor.date.endsWith('-01') && !term.isAnniversary;
-  return [coversWholeMonths ? { ...end, date: addDuration(end.date, { days: -1 }) } : end];
+  const termDates = dates.filter(({ sentence }) => sentence === term.sentence);
+  const anchor = findByRole(termDates, 'start') ?? findByRole(dates, 'start', 'issued');
+  if (!anchor || dates.some(({ role, date }) => role === 'end' && date > anchor.date)) return null;
+
+  const lowConfidence = !term.isAnniversary;
+  const end = createComputedDate({ role: 'end', duration: term, sign: 1, anchor, lowConfidence });
+  // A term that starts on the first of a month covers whole months, unless it is counted from it.
+  const endsOnAnniversary = term.isAnniversary || hasCue(getTextAfter(term), EXCLUSIVE_START_CUE);
+  return anchor.date.endsWith('-01') && !endsOnAnniversary ? includeFirstDay(end) : end;
 };
 
-/** Returns the date that is printed or named after the `preposition` that follows `duration`. */
+/**
+ * Returns the date that is printed or named after the `preposition` that follows `duration`. The
+ * result is null for an event without a known date, and undefined when no event is recognized.
+ */
 const findAnchor = (duration, preposition, dates, { isContract }) => {
-  const anchorIndex = duration.index + duration.text.length + preposition.length;
+  const anchorIndex = getEndIndex(duration) + preposition.length;
   const printedDate = dates.find(
     ({ sentence, index }) =>
       sentence === duration.sentence &&
@@ -72,55 +86,69 @@ const findAnchor = (duration, preposition, dates, { isContract }) => {
   if (printedDate) return printedDate;
 
   const [anchorText] = duration.sentence.foldedText
-    .slice(anchorIndex, anchorIndex + MAX_ANCHOR_DISTANCE)
+    .slice(anchorIndex, anchorIndex + MAX_ANCHOR_LENGTH)
     .split(/[,;]/);
   const role = findFirstRule(anchorText, ANCHOR_RULES)?.role;
+  if (!role) return role;
   // In a contract, "the invoice date" and "the due date" refer to future invoices.
-  if (!role || (isContract && ['issued', 'due'].includes(role))) return undefined;
-  return role === 'end' ? findByRole(dates, 'end', 'renewal') : findByRole(dates, role);
+  if (isContract && ['issued', 'due'].includes(role)) return null;
+  return (role === 'end' ? findByRole(dates, 'end', 'renewal') : findByRole(dates, role)) ?? null;
+};
+
+const isRenewalNotice = (duration, { isContract }) => {
+  const { foldedText, previousText } = duration.sentence;
+  // A contract has unrelated notice periods next to its renewal clause; a letter does not.
+  const context = isContract ? foldedText : `${previousText} ${foldedText}`;
+  return isNoticePeriod(duration) && hasCue(context, RENEWAL_CUE);
 };
 
 const computeBackwardDeadline = (duration, dates, document) => {
-  const { foldedText } = duration.sentence;
-  const textAfter = getTextAfter(duration, MAX_ANCHOR_DISTANCE);
-  const preposition = textAfter.match(BEFORE_PATTERN)?.[0];
-  const isRenewalNotice = NOTICE_PERIOD_PATTERN.test(textAfter) && hasCue(foldedText, RENEWAL_CUE);
-  // A preposition after a second period belongs to that period.
-  const hasOwnPreposition = preposition && findDurations(preposition).length === 0;
-  const anchor = hasOwnPreposition
-    ? findAnchor(duration, preposition, dates, document)
-    : isRenewalNotice && findByRole(dates, 'end', 'renewal');
+  const preposition = findBackwardPreposition(duration);
+  let anchor = preposition && findAnchor(duration, preposition, dates, document);
+  if (anchor === undefined && isRenewalNotice(duration, document)) {
+    anchor = findByRole(dates, 'end', 'renewal');
+  }
   if (!anchor) return null;
-  const role = hasCue(foldedText, NOTICE_CUE) ? 'notice' : classifyDeadline(duration);
+  const isNotice = isNoticePeriod(duration) && anchor.role !== 'appointment';
+  const role = isNotice ? 'notice' : classifyDeadline(duration);
   return createComputedDate({ role, duration, sign: -1, anchor });
 };
 
-const computeForwardDeadline = (duration, dates, document) => {
-  const labels = [getTextBefore(duration, 40), ...getCellLabels(duration)];
-  if (!duration.isNetTerm && !labels.some((label) => WITHIN_PATTERN.test(label))) return null;
+const isCountedForwards = (duration) =>
+  duration.isNetTerm ||
+  hasCue(getTextAfter(duration), NET_CUE) ||
+  [getTextBefore(duration) || duration.sentence.previousText, ...getCellLabels(duration)].some(
+    (label) => hasCue(label, WITHIN_CUE),
+  );
 
+const computeForwardDeadline = (duration, dates, document) => {
+  if (!isCountedForwards(duration)) return null;
   const role = classifyDeadline(duration);
-  if (['due', 'discount'].includes(role) && findByRole(dates, role)) return null;
-  const preposition = getTextAfter(duration, MAX_ANCHOR_DISTANCE).match(AFTER_PATTERN)?.[0];
+  const isPrinted = ['due', 'discount'].includes(role) && findByRole(dates, role);
+  if (isPrinted || duration === document.term) return null;
+
+  const preposition = getTextAfter(duration).match(AFTER_CUE)?.[0];
   if (preposition) {
     const anchor = findAnchor(duration, preposition, dates, document);
     // What follows the end of a contract depends on whether it renews.
-    return anchor && anchor.role !== 'end'
-      ? createComputedDate({ role, duration, sign: 1, anchor })
-      : null;
+    if (!anchor || anchor.role === 'end') return null;
+    const deadline = createComputedDate({ role, duration, sign: 1, anchor });
+    return preposition.endsWith('beginning') ? includeFirstDay(deadline) : deadline;
   }
 
-  const anchor = !document.isContract && role !== 'deadline' && findByRole(dates, 'issued');
-  return anchor
-    ? createComputedDate({ role, duration, sign: 1, anchor, lowConfidence: role !== 'due' })
-    : null;
+  const anchor = findByRole(dates, 'issued');
+  if (!anchor || document.isContract || role === 'deadline') return null;
+  const lowConfidence = role !== 'due';
+  const deadline = createComputedDate({ role, duration, sign: 1, anchor, lowConfidence });
+  return hasCue(getTextAfter(duration), MONTH_END_CUE) ? moveToMonthEnd(deadline) : deadline;
 };
 
 /** Returns the dates that follow from a period and one of `printedDates`. */
 export const computeDates = (printedDates, document) => {
-  const endDates = computeEndDate(document.term, printedDates);
-  const dates = [...printedDates, ...endDates];
-  const deadlines = [...document.durations, ...findMentions(document.sentences, findNetTerms)]
+  const endDates = [document.term && computeEndDate(document.term, printedDates)].filter(Boolean);
+  const dates = [...endDates, ...printedDates];
+  const deadlines = [...findMentions(document.sentences, findNetTerms), ...document.durations]
+    .slice(0, MAX_PERIOD_COUNT)
     .map(
       (duration) =>
         computeBackwardDeadline(duration, dates, document) ??

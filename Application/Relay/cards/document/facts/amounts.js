@@ -1,71 +1,94 @@
-import { uniqBy } from 'es-toolkit';
-import { findFirstRule, hasCue } from '../text/cues.js';
-import { getCellLabels, getInlineLabel } from '../text/labels.js';
-import { findMentions, getTextAfter } from '../text/mentions.js';
+import { countBy, groupBy, maxBy, uniqBy } from 'es-toolkit';
+import { getInlineLabel } from '../text/labels.js';
+import { findMentions, findPatternMentions } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
 import {
   AMOUNT_DUE_LABEL,
-  AMOUNT_RULES,
-  PAID_CUE,
-  PAID_EXCEPTION_CUE,
-  PAID_LABEL,
+  BALANCE_LABEL,
+  CHANGE_SEPARATOR_PATTERN,
+  FEE_LABEL,
+  GENERIC_AMOUNT_LABEL,
+  PRIMARY_AMOUNT_LABELS,
+  SECONDARY_AMOUNT_LABELS,
   TAX_LABEL,
   TOTAL_LABEL,
 } from '../vocabulary/amounts.js';
+import { findAmountLabel } from './amountLabels.js';
 
-const MAX_LABEL_DISTANCE = 60;
+const MAX_FEE_COUNT = 3;
+const TOTAL_LABELS = [AMOUNT_DUE_LABEL, TOTAL_LABEL];
+const WHOLE_NUMBER_CELL_PATTERN = /^(?:[1-9]\d{1,6}|[1-9]\d{0,2}(?:,\d{2,3}){1,2})(?=(?:\/-)?$)/g;
 
-const findAmountRule = (mention, previousMention) => {
-  const inlineLabel = getInlineLabel(mention, previousMention).slice(-MAX_LABEL_DISTANCE);
-  // In running text, a number without a currency is a clause number or a quantity.
-  if (!mention.hasCurrency && /[a-z]{2}/.test(getTextAfter(mention, 12))) return undefined;
-  if (!mention.hasCurrency && mention.sentence.text.length > MAX_LABEL_DISTANCE) return undefined;
-  return [inlineLabel, ...getCellLabels(mention)]
-    .map((label) => findFirstRule(label, AMOUNT_RULES))
-    .find(Boolean);
+const labelMoney = (mentions, document) => {
+  const amounts = [];
+  for (const mention of mentions) {
+    const previous = amounts.at(-1);
+    const isNewValue =
+      previous?.sentence === mention.sentence &&
+      CHANGE_SEPARATOR_PATTERN.test(getInlineLabel(mention, previous));
+    if (isNewValue) {
+      amounts.push({ ...mention, label: previous.label ?? 'Price', oldAmount: previous });
+      previous.label = null;
+    } else {
+      amounts.push({ ...mention, label: findAmountLabel(mention, previous, document) });
+    }
+  }
+  return amounts.filter(({ label }) => label);
 };
 
-// Of several totals the largest is the grand total; for other labels the first one counts.
-const compareAmounts = (first, second) =>
-  first.priority - second.priority ||
-  first.label.localeCompare(second.label) ||
-  (first.label === TOTAL_LABEL ? second.units - first.units : second.isPositive - first.isPositive);
-
-/** Returns one money mention for each amount label in the document, most important first. */
-export const findLabelledAmounts = (sentences) => {
-  const amounts = findMentions(sentences, findMoney)
-    .map((mention, index, mentions) => ({
+// Without a currency or decimals, a "total" can also be a quantity.
+const findWholeNumberTotals = (document) =>
+  labelMoney(
+    findPatternMentions(document.sentences, WHOLE_NUMBER_CELL_PATTERN).map((mention) => ({
       ...mention,
-      ...findAmountRule(mention, mentions[index - 1]),
-    }))
-    .filter(({ label }) => label);
-  // With several tax rates or a tax base on the page, no single figure is "the tax".
-  const taxValues = new Set(
-    amounts.filter(({ label }) => label === TAX_LABEL).map(({ text }) => text),
-  );
-  return uniqBy(amounts.sort(compareAmounts), ({ label }) => label).filter(
-    ({ label }) => label !== TAX_LABEL || taxValues.size === 1,
-  );
+      cents: Number(mention.text.replaceAll(',', '')) * 100,
+      isPositive: true,
+      lowConfidence: true,
+    })),
+    document,
+  ).filter(({ label }) => TOTAL_LABELS.includes(label));
+
+/** Returns every money mention that has a `label`, in reading order. */
+export const findLabelledAmounts = (document) => {
+  const amounts = labelMoney(findMentions(document.sentences, findMoney), document);
+  const lacksTotal = !amounts.some(({ label }) => TOTAL_LABELS.includes(label));
+  return lacksTotal && document.kind?.isBill
+    ? [...amounts, ...findWholeNumberTotals(document)]
+    : amounts;
 };
 
-/** Returns the sentence that says a bill is settled, unless an amount contradicts it. */
-export const findPaidSentence = ({ sentences, lines, amounts }) => {
-  const amountDue = amounts.find(({ label }) => label === AMOUNT_DUE_LABEL);
-  if (amountDue && !amountDue.isPositive) return amountDue.sentence;
+// A bill repeats the amount to pay, but not the subtotals that share its label.
+const findMostRepeated = (amounts) => {
+  const counts = countBy(amounts, ({ cents }) => cents);
+  return maxBy(amounts, ({ cents, isPositive }) => (isPositive ? counts[cents] : 0));
+};
 
-  const [total, paid] = [TOTAL_LABEL, PAID_LABEL].map((name) =>
-    amounts.find(({ label }) => label === name),
-  );
-  if (!amountDue && paid && paid.text === total?.text) return paid.sentence;
+const selectForLabel = (label, amountsByLabel, { kind }) => {
+  const amounts = amountsByLabel[label];
+  const distinctAmounts = uniqBy(amounts, ({ cents }) => cents);
+  switch (label) {
+    case AMOUNT_DUE_LABEL:
+      return [findMostRepeated(amounts)];
+    case TOTAL_LABEL:
+      // The totals of a statement are those of its sections.
+      return amountsByLabel[BALANCE_LABEL]?.some(({ isPositive }) => isPositive)
+        ? []
+        : [maxBy(amounts, ({ cents, hasCurrency }) => cents + (hasCurrency ? 0.5 : 0))];
+    case TAX_LABEL:
+      // With several tax rates or a tax base on the page, no single figure is "the tax".
+      return distinctAmounts.length === 1 ? distinctAmounts : [];
+    case FEE_LABEL:
+    case GENERIC_AMOUNT_LABEL:
+      return distinctAmounts.slice(0, kind?.isBill ? 1 : MAX_FEE_COUNT);
+    default:
+      return [amounts.find(({ isPositive }) => isPositive) ?? amounts[0]];
+  }
+};
 
-  // "Already paid   40.00" is a row of a calculation, not a status.
-  const rowLabels = new Set(
-    lines.filter(({ text }) => findMoney(text).length > 0).flatMap((line) => [line, line.left]),
-  );
-  return sentences.find(
-    ({ foldedText, spans }) =>
-      hasCue(foldedText, PAID_CUE) &&
-      !hasCue(foldedText, PAID_EXCEPTION_CUE) &&
-      !(amountDue && rowLabels.has(spans[0].line)),
-  );
+/** Returns the members of `labelledAmounts` that represent their labels, most important first. */
+export const selectAmounts = (labelledAmounts, document) => {
+  const amountsByLabel = groupBy(labelledAmounts, ({ label }) => label);
+  return [...PRIMARY_AMOUNT_LABELS, ...SECONDARY_AMOUNT_LABELS]
+    .filter((label) => label in amountsByLabel)
+    .flatMap((label) => selectForLabel(label, amountsByLabel, document));
 };

@@ -4,7 +4,10 @@ import {
   validateIBAN,
   ValidationErrorsIBAN,
 } from 'ibantools';
-import { findPatternMentions } from '../text/mentions.js';
+import { hasCue } from '../text/cues.js';
+import { findMentions, getTextBefore } from '../text/mentions.js';
+import { OWN_ACCOUNT_CUE } from '../vocabulary/references.js';
+import { createFact } from './createFact.js';
 
 const IBAN_START_PATTERN = /(?<=^|[^A-Z\d]|IBAN)[A-Z]{2} ?\d\d(?=(?: ?[A-Z\d]){11})/g;
 const COUNTRY_SPECIFICATIONS = getCountrySpecifications();
@@ -15,17 +18,26 @@ const hasValidChecksum = (iban) =>
     (code) => code === ValidationErrorsIBAN.WrongAccountBankBranchChecksum,
   );
 
-/** Returns the mentions that have the length of an IBAN, with `iban` and `isValid`. */
-export const findIbans = (sentences) =>
-  findPatternMentions(sentences, IBAN_START_PATTERN).flatMap((mention) => {
-    const [characters] = mention.sentence.text
-      .slice(mention.index)
+const findIbanMatches = (text) =>
+  [...text.matchAll(IBAN_START_PATTERN)].flatMap(({ 0: start, index }) => {
+    const [characters] = text
+      .slice(index)
       .replaceAll(' ', '')
       .match(/^[A-Z\d]+/);
     const length = COUNTRY_SPECIFICATIONS[characters.slice(0, 2)]?.chars;
     if (!length || characters.length < length) return [];
     const iban = characters.slice(0, length);
-    return [{ ...mention, iban: friendlyFormatIBAN(iban), isValid: hasValidChecksum(iban) }];
+    return [
+      { index, text: start, iban: friendlyFormatIBAN(iban), isValid: hasValidChecksum(iban) },
+    ];
   });
 
-export const containsIban = (text) => text.search(IBAN_START_PATTERN) !== -1;
+/** Returns the mentions that have the length of an IBAN, with `iban` and `isValid`. */
+export const findIbans = (sentences) => findMentions(sentences, findIbanMatches);
+
+export const containsIban = (text) => findIbanMatches(text).length > 0;
+
+export const createIbanFact = (mention) => {
+  const isOwnAccount = hasCue(getTextBefore(mention), OWN_ACCOUNT_CUE);
+  return createFact(isOwnAccount ? 'Your IBAN' : 'IBAN', mention, mention.iban);
+};

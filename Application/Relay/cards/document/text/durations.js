@@ -7,14 +7,17 @@ const NUMBERS_BY_WORD = new Map(
   ),
 );
 const WORD = [...NUMBERS_BY_WORD.keys()].map((word) => word.replaceAll('-', '[- ]')).join('|');
+// The lookbehind rejects the tail of a compound number that NUMBER_WORDS does not list.
+const COUNT_IN_WORDS = String.raw`(?<![a-z]|(?:ty|hundred|hundred and)[- ])(?<word>${WORD})(?![a-z])(?: ?\(\d{1,3}\))?`;
+const COUNT_IN_DIGITS = String.raw`\(?(?<!\d[.,/]?)(?<digits>\d{1,3})\)?(?: \([a-z -]{3,30}\))?`;
+const LEADING_QUALIFIER = `(?:calendar|kalender|full|consecutive|clear|contract|${BUSINESS_DAY_WORDS}) ?`;
+const TRAILING_QUALIFIER = ` (?:${BUSINESS_DAY_WORDS})(?![a-z])`;
 const UNIT = Object.entries(DURATION_UNITS)
   .map(([unit, words]) => `(?<${unit}>${words})`)
   .join('|');
 
-// The lookbehind rejects the tail of a compound number that NUMBER_WORDS does not list.
 const DURATION_PATTERN = new RegExp(
-  String.raw`(?:(?<![a-z]|(?:ty|hundred|hundred and)[- ])(?<word>${WORD})(?![a-z])(?: ?\(\d{1,3}\))?|\(?(?<!\d[.,/]?)(?<digits>\d{1,3})\)?(?: \([a-z -]{3,30}\))?)` +
-    String.raw`[- ]?(?:(?:calendar|kalender|full|consecutive|clear|${BUSINESS_DAY_WORDS}) ?)?(?:${UNIT})(?![a-z])(?: (?:${BUSINESS_DAY_WORDS})(?![a-z]))?`,
+  `(?:${COUNT_IN_WORDS}|${COUNT_IN_DIGITS})[- ]?(?:${LEADING_QUALIFIER})?(?:${UNIT})(?![a-z])(?:${TRAILING_QUALIFIER})?`,
   'g',
 );
 const BUSINESS_DAY_PATTERN = new RegExp(BUSINESS_DAY_WORDS);

@@ -1,36 +1,50 @@
 import { foldPreservingIndexes } from '../../common/foldText.js';
-import { getMentionLines, getTextBefore } from './mentions.js';
+import { getEndIndex, getMentionLines, getTextBefore } from './mentions.js';
 
-const MAX_INLINE_LABEL_LENGTH = 110;
+const MAX_LABEL_LENGTH = 110;
+// A cell can hold a weekday, a time or a currency beside its value.
 const MAX_CELL_EXTRA_LENGTH = 18;
+const MERGED_HEADER_WIDTH_RATIO = 3;
+
+const foldLabels = (labels) =>
+  labels.filter(Boolean).map((text) => foldPreservingIndexes(text.slice(-MAX_LABEL_LENGTH)));
+
+/** Returns the line of a mention that fills a table cell, or undefined. */
+export const getCell = (mention) => {
+  const [line] = getMentionLines(mention);
+  // The short last line of a paragraph is not a cell.
+  const isCell =
+    line === mention.sentence.spans[0].line &&
+    line.text.length <= mention.text.length + MAX_CELL_EXTRA_LENGTH;
+  return isCell ? line : undefined;
+};
 
 // OCR can merge neighboring column headers into one line.
-const getColumnHeader = ({ above, box }) => {
-  if (!above?.words || above.box.width < 3 * box.width) return above?.text;
+const getTextAbove = ({ above, box }) => {
+  if (!above?.words || above.box.width < MERGED_HEADER_WIDTH_RATIO * box.width) return above?.text;
   return above.words
     .filter(({ x, width }) => x + width > box.x - box.height && x < box.x + box.width + box.height)
     .map(({ text }) => text)
     .join(' ');
 };
 
-/** Returns the folded text between `previousMention` (or the sentence start) and `mention`. */
-export const getInlineLabel = (mention, previousMention) => {
-  const previousEnd =
-    previousMention?.sentence === mention.sentence
-      ? previousMention.index + previousMention.text.length
-      : 0;
-  return getTextBefore(mention, Math.min(MAX_INLINE_LABEL_LENGTH, mention.index - previousEnd));
+const isHeader = (text) => Boolean(text) && !/\d\d/.test(text);
+
+/** Returns the folded column header of `mention`: its last line, then both lines if it wraps. */
+export const getColumnLabels = (mention) => {
+  const cell = getCell(mention);
+  const header = cell && getTextAbove(cell);
+  if (!isHeader(header)) return [];
+  const upperHeader = getTextAbove(cell.above);
+  return foldLabels([header, isHeader(upperHeader) && `${upperHeader} ${header}`]);
 };
 
-/** Returns the folded row label and column header of a mention that fills a table cell. */
-export const getCellLabels = (mention) => {
-  const [line] = getMentionLines(mention);
-  if (line.text.length > mention.text.length + MAX_CELL_EXTRA_LENGTH) return [];
-  const header = getColumnHeader(line);
-  const wrappedHeader =
-    header && !/\d/.test(header) && line.above.above && `${getColumnHeader(line.above)} ${header}`;
-  const headers = [header, wrappedHeader].filter((text) => text && !/\d\d/.test(text));
-  return [line.left?.text, ...headers]
-    .filter(Boolean)
-    .map((text) => foldPreservingIndexes(text.slice(-MAX_INLINE_LABEL_LENGTH)));
+export const getRowLabels = (mention) => foldLabels([getCell(mention)?.left?.text]);
+
+export const getCellLabels = (mention) => [...getRowLabels(mention), ...getColumnLabels(mention)];
+
+/** Returns the folded text between `previousMention` (or the sentence start) and `mention`. */
+export const getInlineLabel = (mention, previousMention) => {
+  const start = previousMention?.sentence === mention.sentence ? getEndIndex(previousMention) : 0;
+  return getTextBefore(mention, Math.min(MAX_LABEL_LENGTH, mention.index - start));
 };

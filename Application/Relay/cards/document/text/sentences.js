@@ -1,72 +1,56 @@
+import { sortedIndexBy } from 'es-toolkit/compat';
 import { foldPreservingIndexes } from '../../common/foldText.js';
 import { ABBREVIATION_PATTERN } from '../vocabulary/abbreviations.js';
+import { groupParagraphs } from './paragraphs.js';
 
-const MIN_WRAPPED_LINE_LENGTH = 40;
-const MIN_WRAPPED_WIDTH_RATIO = 0.75;
 const MAX_SENTENCE_LENGTH = 1200;
-const FIELD_LABEL_PATTERN = /^\p{Lu}[^:.,]{1,30}:/u;
-const TRAILING_FUNCTION_WORD_PATTERN = / \p{Ll}{1,3}$/u;
-const BULLET_PATTERN = /^[•▪■●*–-]/;
-const SENTENCE_BOUNDARY_PATTERN = /[.!?]["”)]? (?=["“(¿]?\p{Lu}|\d\d?\.[\d.]* \p{Lu})/gu;
+const MAX_ABBREVIATION_LENGTH = 12;
+const SECTION_SENTENCE_COUNT = 3;
+const SENTENCE_BOUNDARY_PATTERN =
+  /[.!?]["”)]? (?=["“(¿]?\p{Lu}|(?:\d\d?\.[\d.]{0,8}|\([a-z]\)) \p{Lu})/gu;
 
-const isWrappedFromAbove = ({ above, box, text }) => {
-  if (!above || BULLET_PATTERN.test(text)) return false;
-  if (FIELD_LABEL_PATTERN.test(text) && !TRAILING_FUNCTION_WORD_PATTERN.test(above.text))
-    return false;
-  if (/ \p{Ll}+ ?:$/u.test(above.text) && /^\p{Sc}.* \p{Ll}/u.test(text)) return true;
-  if (box.y - above.box.y - above.box.height > 1.1 * box.height) return false;
-  if (/^\p{Ll}+(?![\w.@-]*[@./]\w)/u.test(text)) return above.text.includes(' ');
-  return (
-    above.text.length >= MIN_WRAPPED_LINE_LENGTH &&
-    above.box.width >= MIN_WRAPPED_WIDTH_RATIO * box.width
-  );
-};
+const SECTION_NUMBER = String.raw`(?:(?:Section|SECTION|Article|ARTICLE|§) ?)?(?:[\dIVX][\d.IVX]{0,6} )?`;
+const SECTION_TITLE = String.raw`\p{Lu}[\p{L}()]{2,24}(?:[ ;,/&-]{1,3}[\p{L}()]{1,24}){0,3}`;
+const SECTION_HEADING_PATTERN = new RegExp(`^${SECTION_NUMBER}${SECTION_TITLE}(?:\\.?$|:)`, 'u');
 
-const groupParagraphs = (lines) => {
-  const paragraphs = [];
-  const paragraphsByLastLine = new Map();
-  const rowLabels = new Set(
-    lines.filter(({ text }) => !/\p{L}{4}/u.test(text)).map(({ left }) => left),
-  );
-  for (const line of lines) {
-    const startsTableRow =
-      rowLabels.has(line) && (rowLabels.has(line.above) || /^\p{Lu}/u.test(line.text));
-    const isContinuation = isWrappedFromAbove(line) && !startsTableRow;
-    const paragraph = (isContinuation && paragraphsByLastLine.get(line.above)) || [];
-    if (paragraph.length === 0) paragraphs.push(paragraph);
-    paragraphsByLastLine.delete(paragraph.at(-1));
-    paragraph.push(line);
-    paragraphsByLastLine.set(line, paragraph);
-  }
-  return paragraphs;
-};
+const findSentenceEnds = (text) =>
+  [...text.matchAll(SENTENCE_BOUNDARY_PATTERN)]
+    .filter(
+      ({ index }) =>
+        !ABBREVIATION_PATTERN.test(text.slice(Math.max(0, index - MAX_ABBREVIATION_LENGTH), index)),
+    )
+    .map((match) => match.index + match[0].length);
 
 const findSentenceRanges = (text) => {
-  const ends = [...text.matchAll(SENTENCE_BOUNDARY_PATTERN)]
-    .filter(({ index }) => !ABBREVIATION_PATTERN.test(text.slice(Math.max(0, index - 12), index)))
-    .map((match) => match.index + match[0].length);
   const ranges = [];
   let start = 0;
-  for (const boundary of [...ends, text.length]) {
-    while (start < boundary) {
-      const lastSpaceIndex = text.lastIndexOf(' ', start + MAX_SENTENCE_LENGTH);
-      const splitIndex = lastSpaceIndex > start ? lastSpaceIndex + 1 : start + MAX_SENTENCE_LENGTH;
-      const end = boundary - start > MAX_SENTENCE_LENGTH ? splitIndex : boundary;
-      ranges.push({ start, end });
-      start = end;
+  for (const end of [...findSentenceEnds(text), text.length]) {
+    while (end - start > MAX_SENTENCE_LENGTH) {
+      const lengthOfWholeWords =
+        text.slice(start, start + MAX_SENTENCE_LENGTH).lastIndexOf(' ') + 1;
+      const length = lengthOfWholeWords || MAX_SENTENCE_LENGTH;
+      ranges.push({ start, end: start + length });
+      start += length;
     }
+    ranges.push({ start, end });
+    start = end;
   }
   return ranges;
 };
 
+/** Returns the members of the sorted `spans` that overlap the range from `start` to `end`. */
 export const selectSpans = (spans, start, end) =>
-  spans.filter((span) => span.start < end && span.end > start);
+  spans.slice(
+    sortedIndexBy(spans, { end: start + 1 }, (span) => span.end),
+    sortedIndexBy(spans, { start: end }, (span) => span.start),
+  );
 
 const splitParagraph = (lines) => {
   let paragraphText = '';
   const spans = lines.map((line) => {
     const start = paragraphText.length;
-    paragraphText += /\p{Ll}{2}-$/u.test(line.text) ? line.text.slice(0, -1) : `${line.text} `;
+    const isHyphenated = /\p{Ll}{2}-$/u.test(line.text);
+    paragraphText += isHyphenated ? line.text.slice(0, -1) : `${line.text} `;
     return { line, start, end: paragraphText.length };
   });
   return findSentenceRanges(paragraphText).map(({ start, end }) => {
@@ -83,5 +67,22 @@ const splitParagraph = (lines) => {
   });
 };
 
-/** Joins wrapped lines and splits them into sentences. A table cell is a sentence of its own. */
-export const splitSentences = (lines) => groupParagraphs(lines).flatMap(splitParagraph);
+const getOwnHeading = ({ text, foldedText }) =>
+  foldedText.slice(0, text.match(SECTION_HEADING_PATTERN)?.[0].length ?? 0);
+
+/**
+ * Joins wrapped lines and splits them into sentences; a table cell is a sentence of its own. Each
+ * has `text`, `foldedText`, the `spans` of its lines, the folded `previousText` and the folded
+ * `sectionHeading` that closely precedes it, or ''.
+ */
+export const splitSentences = (lines) => {
+  const sentences = groupParagraphs(lines).flatMap(splitParagraph);
+  const headings = sentences.map(getOwnHeading);
+  return sentences.map((sentence, index) => ({
+    ...sentence,
+    previousText: sentences[index - 1]?.foldedText ?? '',
+    sectionHeading:
+      headings.slice(Math.max(0, index - SECTION_SENTENCE_COUNT), index + 1).findLast(Boolean) ??
+      '',
+  }));
+};

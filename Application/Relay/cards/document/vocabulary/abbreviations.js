@@ -1,7 +1,7 @@
 const ABBREVIATIONS = [
-  'inc corp co ltd no nos nr num ref acct mr mrs ms dr st ave apt tel art sec approx vs',
-  'bzw ca ggf inkl zzgl gem abs str vom kd sr sra dott sig mme incl excl',
-  'jan feb mar apr jun jul aug sep sept oct nov dec',
+  'inc corp co ltd no nos nr num ref acct mr mrs ms dr st ave apt tel art sec approx vs rs pvt pty min max',
+  'bzw ca ggf inkl zzgl gem abs str vom kd sr sra dna dña avda dott sig egr prot mme dhr mevr incl excl',
+  'jan feb mar apr jun jul aug sep sept oct okt nov dec dez',
 ]
   .join(' ')
   .replaceAll(' ', '|');

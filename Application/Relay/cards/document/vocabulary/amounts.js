@@ -1,167 +1,186 @@
-import { compileCue } from '../text/cues.js';
+import { compileCue, compileLeadingCue } from '../text/cues.js';
 
 export const AMOUNT_DUE_LABEL = 'Amount due';
+export const BALANCE_LABEL = 'New balance';
+export const DEPOSIT_LABEL = 'Deposit';
+export const FEE_LABEL = 'Fee';
+export const FINE_LABEL = 'Fine';
+export const GENERIC_AMOUNT_LABEL = 'Amount';
 export const MINIMUM_PAYMENT_LABEL = 'Minimum payment';
 export const OVERDUE_LABEL = 'Overdue';
 export const PAID_LABEL = 'Paid';
+export const PREMIUM_LABEL = 'Premium';
+export const REFUND_LABEL = 'Refund';
+export const REGULAR_PAYMENT_LABEL = 'Regular payment';
+export const RENT_LABEL = 'Rent';
 export const TAX_LABEL = 'Tax';
 export const TOTAL_LABEL = 'Total';
 
-/** Amount labels in matching order. `priority` is the display order; a null label is ignored. */
-export const AMOUNT_RULES = [
-  {
-    label: MINIMUM_PAYMENT_LABEL,
-    priority: 2,
-    cue: compileCue(
-      'min(imum|\\.)? (payment|amount|due)|mindestbetrag|paiement minimum|pag(o|amento) minimo',
-    ),
-  },
-  {
-    label: 'Previous balance',
-    priority: 9,
-    cue: compileCue(
-      '(previous|last|prior|opening|beginning) (balance|bill|statement|amount)|(brought|balance) forward|alter saldo|solde precedent|saldo (anterior|precedente)',
-    ),
-  },
-  {
-    label: 'Late fee',
-    priority: 6,
-    cue: compileCue(
-      'late( payment)? (fee|charge)s?|mahn(gebuhr*|kosten)|saumniszuschlag|frais de (retard|recouvrement)|recargo|aanmaningskosten',
-    ),
-  },
-  {
-    label: 'If paid late',
-    priority: 6,
-    cue: compileCue('(if|amount|total) (paid|due|received|postmarked) after'),
-  },
-  {
-    label: OVERDUE_LABEL,
-    priority: 3,
-    cue: compileCue('past due|overdue|arrears|ruckstand|ausstehende*|impaye*|achterstand'),
-  },
-  {
-    label: 'Deposit',
-    priority: 4,
-    cue: compileCue(
-      'deposit|*kaution|depot de garantie|fianza|deposito cauzionale|caucao|waarborgsom|borg',
-    ),
-  },
-  {
-    label: AMOUNT_DUE_LABEL,
-    priority: 0,
-    cue: compileCue(
-      '(amount|balance|total|payment)( now)? (due|owed|owing|payable|outstanding)|(amount|total|left) to pay|please pay|pay this amount|you owe|outstanding (balance|amount)',
-      'zu zahlen*|zahl(ungs)?betrag|(offener?n?|falliger?) betrag|restbetrag|nachzahlung|gesamtforderung',
-      'a (payer|regler)|(montant|reste|solde|total) du(?! [a-z])|a pagar|a ingresar|importe pendiente|total de la deuda|da pagare|(importo|totale) dovuto|em divida|te (betalen|voldoen)|openstaand*',
-    ),
-  },
-  {
-    label: 'New balance',
-    priority: 1,
-    cue: compileCue(
-      '(new|closing|ending|statement|current) balance|neuer (saldo|kontostand)|nouveau solde|(nuevo|nuovo|novo|nieuw) saldo',
-    ),
-  },
-  {
-    label: 'Credit limit',
-    priority: 5,
-    cue: compileCue('credit (limit|line)|kreditlimit|verfugungsrahmen|limite de credito?'),
-  },
-  {
-    label: 'Refund',
-    priority: 2,
-    cue: compileCue(
-      'refund (of|amount|due)|guthaben|erstattung*|a devolver|rimborso|terug te ontvangen',
-    ),
-  },
-  {
-    label: PAID_LABEL,
-    priority: 7,
-    cue: compileCue(
-      '(amount|total|already) paid|payments? received|anzahlung*|bereits (be|ge)zahlt|deja (regle|paye)|acompte|acconto|reeds betaald',
-    ),
-  },
-  {
-    label: TOTAL_LABEL,
-    priority: 1,
-    cue: compileCue(
-      'grand total|invoice (total|amount)|total~(incl*|with (tax|vat))|*brutto*|(rechnungs|end)(betrag|summe)|(gesamt*|summe)~inkl|ttc|total fac?tura|total (con|com) iva|totale (fattura|documento|bolletta)|factuur (totaal|bedrag)|totaal*~incl*',
-    ),
-  },
-  {
-    label: null,
-    cue: compileCue(
-      'sub-? tota*|net|*netto*|excl*|before tax|zwischensumme|ht|hors|base|imponib*|grondslag|discount|savings',
-    ),
-  },
-  {
-    label: 'Rent',
-    priority: 2,
-    cue: compileCue(
-      'rent|rental|*miete|loyer|renta|alquiler|canone|affitto|renda|aluguel|huur(prijs)?',
-    ),
-  },
-  {
-    label: 'Premium',
-    priority: 3,
-    cue: compileCue('premium|*beitrag|*pramie|cotisation|prima anual|premio|premie'),
-  },
-  {
-    label: TAX_LABEL,
-    priority: 8,
-    cue: compileCue('tax(es)?|vat|gst|mwst|ust|*steuer*|tva|iva|btw'),
-  },
-  { label: TOTAL_LABEL, priority: 1, cue: compileCue('total|gesamt*|summe|totale|totaal*') },
-  {
-    label: 'Salary',
-    priority: 2,
-    cue: compileCue('salary|wages?|*gehalt|salaire|remuneration|salario|retribuzione|salaris'),
-  },
-  {
-    label: 'Purchase price',
-    priority: 3,
-    cue: compileCue(
-      '(purchase|sale) price|(option|right) to purchase|kaufpreis|prix de vente|precio de (compra|venta)|koopsom',
-    ),
-  },
-  {
-    label: 'Fine',
-    priority: 2,
-    cue: compileCue(
-      'fine of|penalty( charge)?|(buß|verwarnungs)geld|amende|multa|sanzione|coima|boete',
-    ),
-  },
-  {
-    label: 'Regular payment',
-    priority: 3,
-    cue: compileCue(
-      '(monthly|quarterly|annual)( [a-z]+)? (payment|fee|charge|price|cost|dues)s?|install?ments?|abschlag*|monatlich*|mensu*|cuota|mensil*|mensal*|maand*|termijnbedrag',
-    ),
-  },
-  { label: 'Fee', priority: 7, cue: compileCue('fees?|*gebuhr|frais|honoraires|tasa|taxa') },
-  {
-    label: 'Amount',
-    priority: 7,
-    cue: compileCue(
-      '(sum|amount|payment|price|cost) of|pay|costs?|betrag|in hohe von|somme de|montant de|importe|importo|valor|bedrag van',
-    ),
-  },
+/** Displayed before the references, in this order. */
+export const PRIMARY_AMOUNT_LABELS = [
+  AMOUNT_DUE_LABEL,
+  BALANCE_LABEL,
+  TOTAL_LABEL,
+  MINIMUM_PAYMENT_LABEL,
+  REFUND_LABEL,
+  RENT_LABEL,
+  'Salary',
+  FINE_LABEL,
+  OVERDUE_LABEL,
+  PREMIUM_LABEL,
+  'Purchase price',
+  REGULAR_PAYMENT_LABEL,
+  DEPOSIT_LABEL,
+  'Credit limit',
 ];
 
-/** Statements that nothing is left to pay. */
-export const PAID_CUE = compileCue(
-  '^paid(?! ?(by|to|in|out|on or|after|before))|(has been|was|already|fully|status:?) (pre)?paid|^paid (in full|by (card|credit|debit|visa|mastercard|paypal|cash))|no payment (is )?(due|required|needed)|nothing to pay|do not pay(?=\\W{0,2}$)',
-  '^bezahlt|(bereits|wurde|ist) (be|ge)(zahlt|glichen)|dankend erhalten|acquittee?|^payee?$|(a ete|facture) (payee?|reglee?)|^pagad[oa]|(ha sido|factura|esta|ya) pagad[oa]|^pagat[oa]|(gia|stata|fattura) pagata|^pag[oa]$|(foi|fatura) pag[oa]|^betaald|vooruitbetaald|(reeds|is|al) (betaald|voldaan)',
+/** Displayed after the references, in this order. */
+export const SECONDARY_AMOUNT_LABELS = [
+  'Late fee',
+  'If paid late',
+  'Minimum commitment',
+  'Price',
+  FEE_LABEL,
+  GENERIC_AMOUNT_LABEL,
+  PAID_LABEL,
+  'Deductible',
+  'Loan principal',
+  'Liability limit',
+  'Insurance cover',
+  TAX_LABEL,
+  'Previous balance',
+];
+
+/** In a contract, these words describe future invoices or are ordinary prose. */
+export const BILL_ONLY_LABELS = [
+  AMOUNT_DUE_LABEL,
+  BALANCE_LABEL,
+  OVERDUE_LABEL,
+  PAID_LABEL,
+  TAX_LABEL,
+  'Previous balance',
+  null,
+];
+
+const createRule = (label, ...sources) => ({ label, cue: compileCue(...sources) });
+
+/** Labels that precede an amount, in matching order. A null label is not displayed. */
+export const AMOUNT_RULES = [
+  createRule(
+    MINIMUM_PAYMENT_LABEL,
+    'min(imum|\\.)? (payment|amount due|due)|mindestbetrag|paiement minimum|pag(o|amento) minimo',
+  ),
+  createRule(
+    'Previous balance',
+    '(previous|last|prior|opening|beginning) (balance|bill|statement|amount|dues?|total)|(brought|balance) forward',
+    'alter (saldo|kontostand)|solde precedent|ancien solde|saldo (anterior|precedente)|vorig saldo',
+  ),
+  createRule(
+    'Late fee',
+    'late( payment)? (fee|charge|penalty)s?',
+    'mahn(gebuhr*|kosten)|saumniszuschlag|frais de (retard|recouvrement)|indemnite forfaitaire|recargo|aanmaningskosten',
+  ),
+  createRule('If paid late', '(if|amount|total) (paid |due |payable |received |postmarked )?after'),
+  createRule(OVERDUE_LABEL, 'past due|overdue|arrears|ruckstand|ausstehende*|impaye*|achterstand'),
+  createRule(
+    'Deductible',
+    'deductible|(policy|compulsory|voluntary|total) excess|selbstbeteiligung|selbstbehalt|franchise de|franquicia|franchigia|franquia|eigen risico',
+  ),
+  createRule(
+    DEPOSIT_LABEL,
+    '(?<!direct )deposit(?! paid)|*kaution|depot de garantie|fianza|deposito cauzionale|caucao|waarborgsom|borg',
+  ),
+  createRule(
+    REFUND_LABEL,
+    'refund (of|amount|due)|(will|to) refund|we owe you',
+    'guthaben|erstattung*|en votre faveur|a rembourser|a devolver|rimborso|terug te ontvangen',
+  ),
+  createRule(
+    AMOUNT_DUE_LABEL,
+    '(amount|balance|total|payment|premium)( now)? (due|owed|owing|payable|outstanding)|(amount|total|left|balance) to pay|due now|net payable',
+    'please (pay|remit)|pay this amount|you (still )?owe|(outstanding|unpaid) (balance|amount)|total( amount)? of the debt|(patient|your) responsibility',
+    'zu (be)?zahlen*|zahl(ungs)?betrag|(offener?n?|falliger?) *betrag|restbetrag|nachzahlung*|gesamtforderung',
+    'a (payer|regler)|(montant|reste|restant|solde|total) du(?! [a-z])',
+    'a pagar|a ingresar|importe pendiente|total de la deuda|(da|devo) pagare|(importo|totale)( complessivo)? dovuto|em divida',
+    'te (betalen|voldoen)|openstaand*',
+  ),
+  createRule(
+    BALANCE_LABEL,
+    '(new|closing|ending|statement|current|account) balance|^balance(?=\\W{0,3}$)',
+    'neuer (saldo|kontostand)|nouveau solde|(nuevo|nuovo|novo|nieuw) saldo|saldo finale?|eindsaldo',
+  ),
+  createRule('Credit limit', 'credit (limit|line)|kreditlimit|verfugungsrahmen|limite de credito?'),
+  createRule('Loan principal', 'principal (balance|amount|sum)|outstanding principal|loan amount'),
+  createRule(
+    PAID_LABEL,
+    '(amount|total|already|deposit|you) paid|payments? (received|made)|^paid(?! in| out)|^(visa|mastercard|amex|cash|paypal)(?! advance| price|back)',
+    'anzahlung*|bereits (be|ge)zahlt|gezahlter betrag|deja (regle|paye)|montant (regle|paye)|acompte|acconto|(total|importe) pagado|valor pago|reeds (betaald|voldaan)|^(betaald|bezahlt|paye|regle|pagado|pagato)',
+  ),
+  createRule(
+    TOTAL_LABEL,
+    'grand total|(invoice|order|bill) (total|amount|value)|total~(premium|incl*|inc|with (tax|vat))',
+    '*brutto*|(rechnungs|end)(betrag|summe)(?! ohne| netto)|gesamtbeitrag|(gesamt*|summe)~inkl|ttc',
+    'total( importe)? fac?tura|total (con|com) iva|valor do documento|totale (fattura|documento|bolletta)|factuur (totaal|bedrag)|totaal*~incl*',
+  ),
+  createRule(
+    null,
+    'sub-? tota*|net|excl*|(before|without) tax*|untaxed|discount|savings|estimated|escrow|par value|capital*',
+    'total (payments|credits|deposits|withdrawals|fees|interest|weight|quantity|usage)',
+    '*netto*|ohne (ust|mwst|umsatzsteuer)|zwischensumme|ht|hors|base|imponib*|grondslag',
+  ),
+  createRule(
+    RENT_LABEL,
+    'rent|rental|*miete|loyer|renta|alquiler|canone|affitto|renda|aluguel|huur(prijs)?',
+  ),
+  createRule(
+    PREMIUM_LABEL,
+    'premium|*beitrag|*pramie|cotisation|prima (anual|total)|premio|premie',
+  ),
+  createRule(TAX_LABEL, 'tax(es)?|vat|[cis]?gst|mwst|ust|*steuer*|tva|iva|btw'),
+  createRule(TOTAL_LABEL, 'total|gesamt*|summe|totale|totaal*'),
+  createRule('Salary', 'salary|wages?|*gehalt|salaire|remuneration|salario|retribuzione|salaris'),
+  createRule(
+    'Purchase price',
+    '(purchase|sale) price|(option|right) to purchase|kaufpreis|prix de vente|precio de (compra|venta)|koopsom',
+  ),
+  createRule(
+    FINE_LABEL,
+    'fine of|penalty (charge|of)|(buß|verwarnungs)geld|geldbuße|amende|multa|sanzione|coima|boete',
+  ),
+  createRule('Insurance cover', 'insurance~(least|less than|amount|limits?)|coverage|sum insured'),
+  createRule('Liability limit', 'liab*~(exceed|limited to|in excess of)'),
+  createRule(
+    'Minimum commitment',
+    'minimum( annual)? (purchase|order|sales|commitment|spend)*|(purchase|order|spend)~(not less than|at least|a minimum)',
+  ),
+  createRule(
+    REGULAR_PAYMENT_LABEL,
+    '(monthly|quarterly|annual)( [a-z]+)? (payment|amount|benefit|charge|price|cost|dues)s?|install?ments?',
+    'abschlag*|monatlich*|mensu*|cuota|mensil*|rata|mensal*|maand*|termijnbedrag',
+  ),
+  createRule(FEE_LABEL, 'fees?|retainer|royalty|bonus|*gebuhr|frais|honoraires|tasa|taxa'),
+  createRule('Price', 'price (is|of|will|shall)|rate of'),
+  createRule(
+    GENERIC_AMOUNT_LABEL,
+    '(sum|amount|payment|cost|charge) of|pay|costs?|collect|must receive',
+    'betrag|in hohe von|somme de|montant de|importe|importo|valor|bedrag van',
+  ),
+];
+
+/** Labels that directly follow an amount: "a $15 late fee". */
+export const TRAILING_AMOUNT_RULES = [
+  ['Late fee', 'late( payment)? (fee|charge)'],
+  [DEPOSIT_LABEL, '(as )?(an? |the )?(security |damage )?deposit|(en concepto )?de fianza'],
+  [RENT_LABEL, '(as|in|for) (monthly )?rent'],
+  ['Deductible', 'deductible|excess|selbstbeteiligung'],
+  ['Insurance cover', '(per|each) occurrence'],
+  [FEE_LABEL, '([a-z-]+\\s)?fee'],
+].map(([label, source]) => ({ label, cue: compileLeadingCue(source) }));
+
+export const MONTHLY_CUE = compileLeadingCue(
+  '(per|a|each|every)( calendar)? month|month(ly)?|mo|pcm',
+  '(pro|im) monat|monatlich|par mois|al mes|mensual*|al mese|por mes|per maand',
 );
 
-/** Makes a statement about payment hypothetical, negative, partial or about an earlier bill. */
-export const PAID_EXCEPTION_CUE = compileCue(
-  'if|unless|until|once|when|should|not(?! pay)|deposit|part*|previous|last',
-  'falls|wenn|sollte*|sofern|bis|nicht|anzahlung|si|pas|acompte|caso|se|non|nao|acconto|indien|als|mocht|niet|heeft u al',
-);
-
-export const DIRECT_DEBIT_CUE = compileCue(
-  "will( automatically)? be( automatically)? (debited|collected|taken|withdrawn|charged to)|we( will|'ll) (collect|take|debit)|enrolled in auto pay",
-  '(wird|werden)~(abgebucht|eingezogen)|(buchen|ziehen) wir|wir (buchen|ziehen)|(sera|serez) preleve*|se cargara|sera cargad[oa]|(sara|verra) addebitat[oa]|sera debitad[oa]|wordt~(afgeschreven|geincasseerd)',
-);
+/** Stands between the old and the new amount: "from $10 to $12". */
+export const CHANGE_SEPARATOR_PATTERN = /^ (?:(?:per|a) [a-z]{4,5} )?(?:to|auf|a|para|naar) $/;

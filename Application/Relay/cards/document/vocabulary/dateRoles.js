@@ -1,161 +1,208 @@
-import { compileCue } from '../text/cues.js';
+import { compileCue, compileLeadingCue, compileTrailingCue } from '../text/cues.js';
 
-export const PAYMENT_CUE = compileCue(
-  'pay|pay(able|ments?)|paid|amount|balance|remit*|rent|net|terms',
-  '*zahl(en|ung*|bar)|uberweis*|*betrag|begleich*|netto|pay(er|ez)|paiement|regle(r|ment)|pag(o|ar|ue|are|amento)|abon(ar|e)|versa(re|mento)|betal*|betaal*|voldoen|over te maken',
-);
-
-export const REPLY_CUE = compileCue(
-  'reply|respond|response|return*|submit*|dispute|appeal|object|confirm|rsvp|contact us|write to|let us know|apply|register',
-  'antwort*|zuruck*|widerspr*|einspruch|einreich*|repon*|retourn*|renvoy*|contest*|respond*|respuesta|disput*|escrib*|devolv*|devuelv*|recurso|rispo*|restitu*|ricorso|resposta|reage*|reactie|bezwaar|terug*',
-);
-
-export const CANCELLATION_CUE = compileCue(
-  'cancel|cancellation|give*~notice|notice~given|*kundig*|resili*|preavis|preaviso|cancelar|disdett*|recesso|denunci*|opzeg*',
-);
-
-export const DISCOUNT_CUE = compileCue(
-  '(?<!(no|without|ohne|sans|sin|senza|sem|zonder) )(discount|reduced|skonto|escompte|descuento|sconto|desconto|korting)',
-);
-
-/** Display order and label of each role. */
-export const DATE_LABELS = {
+/** Roles that point to the future, with their labels, in display order. */
+export const FUTURE_DATE_LABELS = {
   due: 'Payment due',
   reply: 'Reply by',
+  objection: 'Last day to object',
   notice: 'Last day to give notice',
+  withdrawal: 'Last day to return or withdraw',
   deadline: 'Deadline',
+  lateFee: 'Paying costs extra after',
   discount: 'Early payment discount ends',
   debit: 'Payment is collected',
   appointment: 'Appointment',
   priceChange: 'Price changes',
   renewal: 'Renews',
   end: 'Ends',
+};
+
+/** The label of each role, in display order. */
+export const DATE_LABELS = {
+  ...FUTURE_DATE_LABELS,
   start: 'Starts',
+  overdue: 'Payment was due',
   renewedEnd: 'Ends if renewed',
+  arrival: 'Arrival',
+  departure: 'Departure',
   meterReading: 'Next meter reading',
   nextBill: 'Next bill',
-  delivery: 'Delivery',
+  delivery: 'Delivery or service',
   issued: 'Dated',
   paid: 'Paid',
+  ordered: 'Ordered',
   periodStart: 'Period starts',
   periodEnd: 'Period ends',
   other: 'Also mentioned',
 };
 
-/** Labels that identify the role of the date after them. A null role is not displayed. */
+export const PAYMENT_ROLES = ['due', 'debit', 'overdue'];
+
+const createRule = (role, ...sources) => ({ role, cue: compileCue(...sources) });
+
+/**
+ * Labels that identify the role of the date after them. A null role is not displayed. `dated` is
+ * the date of some document, which can be this one or one that it refers to.
+ */
 export const DATE_ROLE_RULES = [
-  {
-    role: 'due',
-    cue: compileCue(
-      'due( date)?|date due|pay (by|before)|payable|payment (deadline|terms?)',
-      '*fallig*|zahlbar|zahlungs(ziel|termin|frist)',
-      "(date d')?echeance|date limite de (paiement|reglement)|a (payer|regler)",
-      '(fecha de |data de )?vencimi?ento|vence|(fecha|data) limite de paga?(o|mento)|pagar (antes|ate)|(data (di )?)?scadenza|da pagare',
-      'verval(datum|dag)|uiterste betaaldatum|te betalen',
-    ),
-  },
-  {
-    role: 'debit',
-    cue: compileCue(
-      'direct debit|auto pay|(will|to) be (debited|collected|charged|taken|deducted|withdrawn)|abgebucht|abbuchung|buchen|eingezogen|lastschrift|prelev*|fecha de cargo|cargara|addebit*|debito|debitado|afgeschreven|incasso*',
-    ),
-  },
-  {
-    role: 'deadline',
-    cue: compileCue('deadline|closing date|last day|frist|date limite|(fecha|data) limite'),
-  },
+  createRule(
+    'due',
+    'due(?! to)( date)?|date due|pay (by|before)|payable(?! to)|payment (deadline|terms?)|last date (of|for) payment',
+    '*fallig*|zahlbar|zahlungs(ziel|termin|frist)',
+    "(date d')?echeance|date limite de (paiement|reglement)|a (payer|regler)",
+    '(fecha de |data de )?vencimi?ento|vence|(fecha|data) limite de paga?(o|mento)|pagar (antes|ate)',
+    '(data (di )?)?scadenza|da pagare|entro quando',
+    'verval(datum|dag)|uiterste betaaldatum|te betalen|betalen voor',
+  ),
+  createRule('lateFee', 'if~(paid|received|postmarked) after'),
+  createRule(
+    'overdue',
+    '(was|were|fell|became) due|(overdue|past due) since|fallig seit|arrivee? a echeance|echue?',
+  ),
+  createRule(
+    'debit',
+    'direct debit|auto pay|draft date|(will|to) be (debited|collected|charged|taken|deducted|withdrawn|drafted)',
+    'abgebucht|abbuchung*|buchen|eingezogen|lastschrift|prelev*|fecha de (cargo|cobro)|cargara|addebit*|debito|debitado|afgeschreven|incasso*',
+  ),
+  createRule(
+    'deadline',
+    'deadline|last day|(response|reply|answer|brief|form|application|return)s?( is| are)? due( date)?',
+    'frist|date limite|(fecha|data) limite',
+  ),
+  createRule(
+    'appointment',
+    '(appointment|hearing|trial|meeting|conference)( date)?|court date|scheduled|appear|interview|inspection|be (held|heard)|(will|a) visit|takes? place',
+    '(continued|rescheduled|adjourned|postponed|moved) (to|for)',
+    'termin|*versammlung|rendez-vous|audience|convoque*|aura lieu|cita|comparec*|appuntamento|udienza|consulta|afspraak|zitting',
+  ),
+  createRule(
+    'renewal',
+    'renewal( date)?|renew(s|ed)?( automatically)? on|due (for renewal|to renew)',
+    'verlangerung|hauptfalligkeit|renouvel*|reconduit*|renovacion|renova(ra)?|renueva|rinnovo|renovacao|verlenging',
+  ),
+  createRule('renewedEnd', 'automatically (extended|renewed) (until|through)'),
+  createRule(
+    'end',
+    'end(s|ing)?( date)?|expir*( date)?|terminat(es?|ing|ion date)|conclud*|(valid|good|continu(es?|ing)|effect|force|runs?) (until|through|to|till)',
+    'move-? out( date)?|(cancell?ed|terminated?|cancellation)( effective| date)',
+    'endet|(vertrags|miet|laufzeit|versicherungs)?ende|ablauf*|gultig bis|lauft bis',
+    "(date de )?fin|termin[ae]|(valable|engagee?) jusqu'au|finaliza*|valid[oa] (hasta|ate|fino)|scade|termo",
+    'eindigt|einddatum|geldig tot|loopt tot',
+  ),
+  createRule(
+    'start',
+    '(start*|begin*|commenc*|effective|move-? in)( date)?|takes? effect|with effect from',
+    "*beginn|gultig ab|(date d'|prend |prise d')effet|(date de )?debut*",
+    '(fecha de |data de )?inicio|comienza|comenzara|en vigor|em vigor|decorr*|inizi[oa]|ingangsdatum|gaat in|startdatum',
+  ),
+  createRule('periodEnd', '(period|year|quarter|month|cycle) end(ed|ing)?( date)?'),
+  createRule('arrival', '(arrival|check-? in)( date)?|anreise|arrivee|llegada|arrivo|aankomst'),
+  createRule('departure', '(departure|check-? out)( date)?|abreise|salida|partenza|vertrek'),
+  createRule(
+    'meterReading',
+    'next( scheduled)?( meter)? read*( date)?',
+    'nachste ablesung|prochaine? releve|proxima (lectura|leitura)|prossima lettura',
+  ),
+  createRule(
+    'nextBill',
+    'next (bill*|invoice|statement|closing)( date)?',
+    'nachste rechnung|prochaine facture|proxima fac?tura|prossima (fattura|bolletta)|volgende factuur',
+  ),
+  createRule(
+    'delivery',
+    '(delivery|ship*|service) date|date of (service|supply|delivery)|(shipped|delivered) on',
+    '(liefer|leistungs)(datum|termin)|(date de )?livraison|(fecha de |data de )?entrega|(data di )?consegna|leverdatum',
+  ),
+  createRule(
+    'ordered',
+    'order (date|placed)|(bestell|auftrags|order|bestel)datum|bestellung~vom|date de (la )?commande|fecha del? pedido|data ordine',
+  ),
+  createRule(
+    'paid',
+    'paid on|date paid|payment received|last payment',
+    'bezahlt am|(paye|regle)e? le|pagad[oa] el|pagat[oa] il|pago em|betaald op',
+  ),
+  createRule(
+    null,
+    'date of birth|birth date|born|dob|rev|revised|version|printed( on)?',
+    'geburtsdatum|geboren|(date de )?naissance|nee? le|(fecha de |data de |data di )?(nacimiento|nascita|nascimento)|nat[oa] (a~)?il|geboortedatum',
+    '(loi|decret|ley|decreto|legge|lei|gesetz*)~(du|del?|vom)',
+  ),
+  createRule(
+    'issued',
+    '(invoice|bill*|statement|issue|notice|letter|document|receipt|closing|mailing) date|date of (issue|invoice|(this )?notice)|date (issued|mailed|prepared)',
+    '(rechnungs|ausstellungs|beleg|bescheid|factuur )datum|dagtekening',
+    "date (de (la )?factur*|d'emission)|fecha (de (la )?)?(emision|factura|expedicion)",
+    'data (de emissao|da fatura|(do )?documento|fattura|(di )?emissione)',
+  ),
+  createRule(
+    'dated',
+    'issued|dated|(is|agreement|lease|contract)\\W{0,3} (made|executed|signed)|entered into|made (as of|on|this)',
+    '(*rechnung|*bescheid|gutschrift|schreiben)~vom|(facture|avoir)~du|(fattura|bolletta|prot)~del',
+  ),
+];
+
+/** Roles that German and Dutch name after the date: "ist am 1. Mai fällig". */
+export const TRAILING_DATE_ROLE_RULES = [
+  { role: 'due', cue: compileLeadingCue('(zur zahlung )?fallig') },
+  { role: 'paid', cue: compileLeadingCue('(per [a-z]+ )?(bezahlt|beglichen)\\W?$') },
   {
     role: 'appointment',
-    cue: compileCue(
-      'appointment( date)?|hearing( date)?|court date|scheduled|appear|interview|inspection|be held|will visit|takes? place|check-in|termin|rendez-vous|audience|convoque*|cita|appuntamento|udienza|consulta|afspraak|zitting',
-    ),
-  },
-  {
-    role: 'renewal',
-    cue: compileCue(
-      'renewal( date)?|renews?( automatically)? on|verlangerung|renouvellement|renovacion|rinnovo|renovacao|verlenging',
-    ),
-  },
-  { role: 'renewedEnd', cue: compileCue('automatically (extended|renewed) (until|through)') },
-  {
-    role: 'end',
-    cue: compileCue(
-      'end(s|ing)?( date)?|expir*( date)?|terminat(es?|ing|ion date)|(valid|good|continu*|effect|force) (until|through|to)|move-? out( date)?',
-      "endet|*ende|ablauf*|gultig bis|lauft bis|(date de )?fin|termin[ae]|valable jusqu'au|finaliza*|valid[oa] (hasta|ate|fino)|scade|termo|eindigt|einddatum|geldig tot|loopt tot",
-    ),
-  },
-  {
-    role: 'start',
-    cue: compileCue(
-      '(start*|begin*|commenc*|effective|move-? in)( date)?|takes? effect',
-      "*beginn|gultig ab|(date d'|prend |prise d')effet|(date de )?debut*|(fecha de |data de )?inicio|comienza|comenzara|en vigor|em vigor|decorr*|inizi[oa]|ingangsdatum|gaat in|startdatum",
-    ),
-  },
-  {
-    role: 'meterReading',
-    cue: compileCue(
-      'next( scheduled)?( meter)? read*( date)?|nachste ablesung|prochaine? releve|proxima (lectura|leitura)|prossima lettura',
-    ),
-  },
-  {
-    role: 'nextBill',
-    cue: compileCue(
-      'next (bill*|invoice|statement)( date)?|nachste rechnung|prochaine facture|proxima fac?tura|prossima (fattura|bolletta)|volgende factuur',
-    ),
-  },
-  {
-    role: 'delivery',
-    cue: compileCue(
-      '(delivery|ship*|service) date|date of service|(liefer|leistungs)(datum|termin)|(date de )?livraison|(fecha de |data de )?entrega|(data di )?consegna|leverdatum',
-    ),
-  },
-  {
-    role: 'paid',
-    cue: compileCue(
-      'paid on|date paid|payment received|last payment|bezahlt am|(paye|regle)e? le|pagad[oa] el|pagat[oa] il|pago em|betaald op',
-    ),
-  },
-  {
-    role: null,
-    cue: compileCue(
-      'date of birth|birth date|born|dob|order date|geburtsdatum|geboren|(bestell|auftrags|order)datum|(date de )?naissance|nee? le|date de commande|(fecha de |data de |data di )?(nacimiento|nascita|nascimento)|geboortedatum',
-    ),
-  },
-  {
-    role: 'issued',
-    cue: compileCue(
-      '(invoice|bill*|statement|issue|notice|letter) date|date of (issue|invoice|(this )?notice)|date (issued|mailed)|issued|dated|(is|agreement|lease|contract)\\W{0,3} (made|executed|signed)|entered into',
-      "(rechnungs|ausstellungs|beleg|factuur )datum|(*rechnung|*bescheid|gutschrift)~vom|date (de (la )?factur*|d'emission)|facture~du|fecha de (la )?(emision|factura|expedicion)|data (de emissao|da fatura|fattura|(di )?emissione)|fattura~del",
-    ),
+    cue: compileLeadingCue('(um|a|a las|alle ore|as|om) \\d\\d? ?([:.h]\\d\\d|uhr|uur|h)'),
   },
 ];
 
 /** Prepositions and generic labels, used when no specific label is found. */
 export const WEAK_DATE_ROLE_RULES = [
-  {
-    role: 'deadline',
-    cue: compileCue(
-      'by(?! and)|before|later than|prior to|have until|bis (zum|spatestens)|spatestens|avant|au plus tard|antes|a mas tardar|entro|uiterlijk|voor',
-    ),
-  },
-  { role: 'end', cue: compileCue("until|through|till|bis|jusqu'au|hasta|fino al|ate|tot") },
-  {
-    role: 'start',
-    cue: compileCue('from|ab|a (partir|compter)|desde|dal|vanaf|per|met ingang van'),
-  },
-  { role: 'issued', cue: compileCue('date|datum|fecha|data') },
+  createRule(
+    'deadline',
+    'by(?! and)|before|later than|prior to|have until',
+    "bis (zum|spatestens)|spatestens|avant|au plus tard|d'ici|antes|a mas tardar|entro|uiterlijk|voor",
+  ),
+  createRule('end', "until|through|till|bis|jusqu'au|hasta|fino al|ate|tot"),
+  createRule('start', 'from|ab|a (partir|compter)|desde|dal|vanaf|per|met ingang van'),
 ];
 
+export const GENERIC_DATE_LABEL_PATTERN = /^(?:date|dated|datum|fecha|data)\W*$/;
+
+/** What a letter prints before its own date: a place, a weekday or an article. */
+export const DATELINE_PREFIX_PATTERN =
+  /^(?:[a-z .'-]{2,30}, ?|[a-z]+day |fait a [a-z -]{2,30} )?(?:den|le|a|il|li|am)? ?$/;
+
+/** Marks a `dated` date as that of another document. */
+export const OTHER_DOCUMENT_CUE = compileCue(
+  'whereas|certain|original|previous*|prior|your|our|ihre?[mnr]?|unsere?[mnr]?|votre|notre|vostra|nostra',
+);
+
+export const WEEKDAY_CUE = compileTrailingCue(
+  '(mon|tues|wednes|thurs|fri|satur|sun)day( the)?',
+  '(mon|diens|donners|frei|sams|sonn)tag(, den)?|mittwoch(, den)?|(lun|mar|mercre|jeu|vendre|same)di',
+  'lunes|martes|miercoles|jueves|viernes|(lune|marte|mercole|giove|vener)di|(maan|dins|woens|donder|vrij|zater)dag',
+);
+
 export const RANGE_SEPARATOR_PATTERN =
-  /^[ ,]*(?:[-–—]|to|through|thru|until|bis(?: zum)?|au?|al|hasta(?: el)?|ate|t\/m|tot(?: en met)?) ?$/;
+  /^[ ,]*(?:(?:at )?\d\d?:\d\d ?(?:[ap]\.?m\.?|uhr)?,? )?(?:[-–—]|to|through|thru|until|till|bis(?: zum)?|au?|al|hasta(?: el)?|ate|t\/m|tot(?: en met)?) ?$/;
+
+export const LIST_SEPARATOR_PATTERN = /^(?:[,;] ?|,? (?:and|und|et|y|e|en) )$/;
 
 /** In "two months before 1 May" the date is the anchor of a deadline, not the deadline. */
-export const PERIOD_BEFORE_PATTERN =
-  /(?:days?|weeks?|months?|jours|mois|dias|meses|dagen|maand(?:en)?) (?:before|prior to|avant|antes|voor)\b[a-z ]{0,8}$/;
+export const PERIOD_BEFORE_CUE = compileTrailingCue(
+  '(days?|weeks?|months?|jours|mois|dias|meses|dagen|maand(en)?) (before|prior to|avant|antes|voor)( [a-z]{1,3})?',
+);
 
-export const RECURRENCE_PATTERN =
-  /^\W*(?:(?:of|in) )?(?:each|every|any|annually|jede|eines jeden|de chaque|de cada|di ogni|van (?:elk|ieder))/;
+/** Follows a date that no longer applies. */
+export const SUPERSEDED_CUE = compileLeadingCue(
+  '(at [^,]{3,12})?(is|was|has been)( hereby)? (continued|rescheduled|adjourned|postponed|moved|vacated)',
+);
+
+export const RECURRENCE_CUE = compileLeadingCue(
+  '((of|in) )?(each|every|any|annually)|jede*|eines jeden|de chaque|de cada|di ogni|van (elk|ieder)*',
+);
 
 /** A defined term after a date: `1 May 2027 (the "Effective Date")`. */
 export const DEFINED_DATE_PATTERN =
   /^[ ,]*\([^)]{0,40}?((?:effective|commencement|start|expiration|expiry|end|termination) date)/;
+
+/** Precedes a numeric day and month. Without it, 15/02 can be a fraction or a clause number. */
+export const YEARLESS_DATE_PREFIX =
+  'due|due date|by|before|until|bis|zum|am|spatestens|avant le|antes del|hasta el|entro il|ate|uiterlijk';

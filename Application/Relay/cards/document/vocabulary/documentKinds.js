@@ -12,7 +12,7 @@ export const DOCUMENT_KINDS = [
   {
     name: 'Notice',
     cue: compileCue(
-      'notice|summons|*bescheid|mitteilung|kundigung|avis|aviso|notificacion|avviso|notificacao|beschikking',
+      'notice|summons|subpoena|order to show cause|scheduling order|*bescheid|mitteilung|kundigung|avis|aviso|notificacion|avviso|notificacao|beschikking',
     ),
   },
   {
@@ -26,12 +26,12 @@ export const DOCUMENT_KINDS = [
     name: 'Contract',
     isContract: true,
     cue: compileCue(
-      'agreement|contract|*vertrag|vereinbarung|contrat|contrato|contratto|*overeenkomst',
+      '*(?<!dis)agreement|contract|*vertrag|vereinbarung|contrat|contrato|contratto|*overeenkomst',
     ),
   },
   {
     name: 'Credit note',
-    cue: compileCue('credit (note|memo)|gutschrift|avoir|nota d[ei] credito|creditnota'),
+    cue: compileCue('credit (note|memo)|gutschrift|avoir(?! [a-z])|nota d[ei] credito|creditnota'),
   },
   {
     name: 'Quote',
@@ -44,19 +44,36 @@ export const DOCUMENT_KINDS = [
     isBill: true,
     cue: compileCue('invoice|*rechnung|facture|fac?tura|fattura|factuur'),
   },
-  { name: 'Bill', isBill: true, cue: compileCue('bill(?! to)|bolletta') },
-  { name: 'Receipt', cue: compileCue('receipt|quittung|recu|recibo|ricevuta|kwitantie') },
+  {
+    name: 'Bill',
+    isBill: true,
+    cue: compileCue('(?<!not a )bill(?! to)|folio|bolletta|boleto|recibo do pagador|aanslag'),
+  },
+  {
+    name: 'Receipt',
+    cue: compileCue('(?<!(upon|on|of) )receipt(?! of)|quittung|recu|recibo|ricevuta|kwitantie'),
+  },
   {
     name: 'Statement',
     cue: compileCue(
-      'statement|kontoauszug|releve de compte|extracto|estratto conto|extrato|*afschrift',
+      'statement|explanation of benefits|kontoauszug|releve de compte|extracto|estratto conto|extrato|*afschrift',
     ),
   },
   {
     name: 'Insurance policy',
-    isContract: true,
     cue: compileCue(
-      'insurance policy|policy schedule|versicherungsschein|poliza|polizza|apolice|polis',
+      'insurance policy|policy (schedule|declarations)|versicherungsschein|poliza|polizza|apolice|polis',
     ),
   },
 ];
+
+export const SALUTATION_PATTERN =
+  /^(?:dear|sehr geehrte|guten tag|madame,|monsieur,|estimad|gentile|egregio|exm[oa]|prezad|geachte|beste )/im;
+
+export const SUBJECT_PREFIX_PATTERN =
+  /^(?:re|subject|betreff|betreft|objet|asunto|oggetto|assunto|onderwerp) ?: ?/i;
+
+/** How a contract refers to itself. */
+export const SELF_REFERENCE_CUE = compileCue(
+  'this(\\s[a-z]+){0,3}? (agreement|lease|contract)|diese[sr] (miet)?vertrag*|presente? (contrat|contrato|contratto|bail)|deze (huur)?overeenkomst',
+);

@@ -1,5 +1,3 @@
-import { compileCue } from '../text/cues.js';
-
 export const NUMBER_WORDS = {
   1: 'one ein eine einem einen einer eines un une uno una um uma een',
   2: 'two zwei zweier deux dos due dois duas twee',
@@ -23,7 +21,9 @@ export const NUMBER_WORDS = {
   30: 'thirty dreißig dreissig trente treinta trenta trinta dertig',
   36: 'thirty-six trente-six',
   45: 'forty-five quarante-cinq',
+  48: 'forty-eight',
   60: 'sixty sechzig soixante sesenta sessanta sessenta zestig',
+  75: 'seventy-five',
   90: 'ninety neunzig quatre-vingt-dix noventa novanta negentig',
   120: 'one-hundred-twenty one-hundred-and-twenty',
   180: 'one-hundred-eighty one-hundred-and-eighty',
@@ -38,59 +38,3 @@ export const DURATION_UNITS = {
 
 export const BUSINESS_DAY_WORDS =
   'business|working|werk|arbeits|ouvres|ouvrables|habiles|laborables|lavorativi|uteis';
-
-/** Text that ends directly before a period counted forwards. */
-export const WITHIN_PATTERN =
-  /(?:within|(?:no|not) later than|due(?: in)?|you have|net|terms?|innerhalb(?: von)?|binnen|zahlungsziel|zahlbar(?: in)?|sous|dans (?:les|un delai d[e'])|(?:paiement|payable|reglement|echeance|pago|pagamento)(?: a)?|plazo(?: maximo)? de|dentro de(?: los)?|entro|prazo(?: maximo)? de|betalingstermijn)\W{0,3}$/;
-
-export const BEFORE_PATTERN =
-  /^[^.;]{0,45}?\b(?:before|prior to|in advance of|preceding|vor|zum|avant|antes|antelacion|antecedencia|prima|voor)\b/;
-
-export const NOTICE_PERIOD_PATTERN = /^\W{0,2}s? ?(?:prior |advance |written )*notice/;
-
-export const AFTER_PATTERN =
-  /^\W{0,3}(?:net(?:to)? )?(?:of|after|from|following|beginning|nach|ab|a compter|suivant|apres|a partir|desde|siguientes|contados|dalla|dal|apos|a contar|na|vanaf)\b/;
-
-/** Events that a period is counted from. `role` is null when the document cannot date the event. */
-export const ANCHOR_RULES = [
-  {
-    role: null,
-    cue: compileCue(
-      'receipt|receiv*|service of|delivery|erhalt|zugang|zustellung|bekanntgabe|reception|recepcion|notificacion|ricevimento|ricezione|rece[bcp]*|ontvangst',
-      'end of ~(month|quarter|calendar year|fiscal year)|(monats|quartals)ende',
-    ),
-  },
-  {
-    role: 'end',
-    cue: compileCue(
-      'expir*|end date|(end|termination|conclusion) of~(term|period|lease|tenancy|contract|agreement)|renewal|anniversary',
-      'ablauf*|vertragsende|laufzeitende|ende der|echeance|terme|fin du contrat|vencimiento|finalizacion|scadenza|termo|termino|einde|einddatum|afloop',
-    ),
-  },
-  { role: 'due', cue: compileCue('due date|falligkeit|vervaldatum') },
-  { role: 'start', cue: compileCue('(effective|commencement|start) date|vertragsbeginn') },
-  {
-    role: 'issued',
-    cue: compileCue(
-      'date (of (this|the) (letter|notice|invoice|bill|statement|decision)|of (invoice|issue)|above|shown|on this)|(invoice|issue|bill|statement|notice|above) date|this (letter|notice)',
-      "*datum|rechnungsstellung|date (de|du|d'emission)|fecha|data|dagtekening",
-    ),
-  },
-];
-
-export const TERM_CUE = compileCue(
-  '(initial|minimum|fixed|original|lease|contract) (term|period)|term of (this|the)|(for|have) an? (term|period)|duration|term(?= ?(:|is|of|shall be|will be))|(continue|remain|in effect|in force|effective|valid)~for|(continue|run|last)s? for',
-  '*laufzeit|vertragsdauer|dauer von|duree|duracion|vigencia|permanencia|durata|duracao|fidelizacao|looptijd|duur van',
-);
-
-export const AGREEMENT_CUE = compileCue(
-  'term|agreement|contract|lease|tenancy|membership|subscription|*vertrag*|*laufzeit|contrat*|bail|duree|duracion|durata|duracao|*overeenkomst|looptijd',
-);
-
-export const RENEWAL_CUE = compileCue(
-  'renew*|extend*|successive|additional|verlanger*|reconduc*|reconduit*|renouvel*|prorrog*|renov*|renuev*|rinnov*|verleng*',
-);
-
-export const NOTICE_CUE = compileCue(
-  'notice|notif*|cancel*|terminat*|*kundig*|preavis|resili*|denonc*|preaviso|comuni*|disdett*|recesso|preavviso|denunci*|opzeg*|opgezegd|opzegt',
-);

@@ -1,23 +1,41 @@
+import { capitalize } from 'es-toolkit';
 import { compileCue } from '../text/cues.js';
 
-/** Case-sensitive, for printed text. */
-export const LEGAL_FORM = String.raw`(?:Inc|INC|Corp|CORP|Ltd|LTD|Ltda|Lda)\b\.?|(?:Corporation|CORPORATION|Limited|LIMITED|LLC|LLP|PLC|plc|GmbH(?: & Co\.? KG)?|AG|KG|SE|SARL|SAS|EURL|SA|BV|NV|LP|Srl|SpA)\b|(?:L\.L\.C|L\.P|N\.A|[BN]\.V|S\.[AL](?:\.[US])?|S\.[rR]\.[lL]|S\.[pP]\.A|e\.V|a\.G)\b\.?`;
-
 export const ORGANIZATION_CUE = compileCue(
-  'bank|group|company|council|court|department|office of|agency|authority|university|school|hospital|clinic|insurance|utilities|energy|water|services?|association|(city|county) of',
-  '*versicherung*|stadtwerke|finanzamt|*kasse|*gericht|*verwaltung|banque|mutuelle|assurances?|mairie|caisse|banco|seguros|ayuntamiento|agencia|banca|comune|agenzia|camara|gemeente|belastingdienst',
+  'bank|group|company|council|court|department|office of|agency|authority|administration|commission|district|(city|county|state|borough|town) of',
+  'university|college|school|hospital|health|medical|mortgage|management|clinic|hotel|insurance|mutual|utilities|energy|water|telecom|services?|association|revenue',
+  '*versicherung*|stadtwerke|*amt|*kasse|*gericht|*verwaltung|stadt|bundes*',
+  'banque|mutuelle|assurances?|mairie|caisse|tribunal|direction|prefecture',
+  'banco|seguros|ayuntamiento|agencia|ministerio|juzgado|banca|comune|agenzia|camara|autoridade',
+  'gemeente|belastingdienst|*verzekering*|rechtbank|waterschap',
 );
 
+/** Labels of the recipient's name. */
 export const RECIPIENT_CUE = compileCue(
-  '(bill(ed)?|ship|sold|invoice|service|deliver) to|^to|attn|attention|^(customer|client)(?! service)|dear|^mrs?|^ms',
-  'herrn?|frau|*empfanger|*anschrift|kaufer|adresse de|factur(e|er|ar) a|destinat*|^cliente|^para|spett|(factuur|aflever)adres|t\\.a\\.v',
+  '(bill(ed)?|ship(ped)?|sold|invoiced?|service|deliver|issued) to|^to(?=\\W{0,2}$|:)|(billing|shipping|delivery) address|attn|attention',
+  '^(customer|client|buyer|guest|patient|insured)(?! service| support| care)|prepared for',
+  '(rechnungs|leistungs|waren)empfanger|^empfanger|*anschrift|(rechnungs|liefer)adresse|kaufer',
+  'adresse de|factur(e|er|ar) a|destinat*|^cliente|^para(?=:)|pagador|spett|cessionario|(factuur|aflever)adres|t\\.a\\.v',
 );
 
+/** Printed below the name of a company that receives a letter. */
+export const ADDRESSEE_DEPARTMENT_CUE = compileCue(
+  "^(attn|attention|fao|accounts payable|z\\. ?hd?|buchhaltung|(service )?comptabilite|a l'attention|t\\.a\\.v)",
+);
+
+/** Labels of the sender's name. */
 export const SENDER_CUE = compileCue(
-  "payable to|remit to|sold by|issued by|^from|provider|supplier|seller|vendor|verkaufer|lieferant|absender|emetteur|a l'ordre de|a nombre de|emisor|fornitore|t\\.n\\.v",
+  'payable to|remit to|sold by|issued by|^from|provider|supplier|seller|vendor|registered (in|office)',
+  "verkaufer|lieferant|absender|rechnungssteller|emetteur|a l'ordre de|au capital|a nombre de|emisor|fornitore|beneficiari[oa]|t\\.n\\.v",
 );
 
-/** Each word for "between", with the conjunction that separates the parties in its languages. */
+/** Capitalized lines at the top of a page that are not names. */
+export const GENERIC_HEADING_CUE = compileCue(
+  'summary|overview|information*|details?|description|original|copy|duplicate|sample|specimen|page|important|confidential|questions|dear|exhibit',
+  'ubersicht|seite|kopie|resumen|datos',
+);
+
+/** Each word that introduces the parties, with the word that separates them in its languages. */
 export const PARTY_CONJUNCTIONS = {
   between: 'and',
   among: 'and',
@@ -25,40 +43,34 @@ export const PARTY_CONJUNCTIONS = {
   entre: 'et|y|e',
   tra: 'e',
   tussen: 'en',
+  'de una parte': 'de otra(?: parte)?',
 };
 
-export const PREAMBLE_CUE = compileCue('by and (between|among)|(made|entered into)~between');
+/** The opening sentence of a contract. */
+export const PREAMBLE_CUE = compileCue(
+  'by and (between|among)|(made|entered into)~between',
+  '^this~(agreement|contract|lease|amendment)~(made|dated|entered|executed)',
+);
+
+const TRANSLATED_ROLES = {
+  Landlord: 'landlord|lessor|vermieter*|bailleur|arrendador*|locatore|senhorio|locador|verhuurder',
+  Tenant:
+    'tenants?|lessee|residents?(?! of)|mieter*|locataire|arrendatari[oa]|conduttore|inquilin[oa]|locatari[oa]|huurder',
+  Employer: 'employer|arbeitgeber*|employeur|empleador|werkgever',
+  Employee: 'employee|executive(?! offices?)|arbeitnehmer*|salariee?|trabajadora?|werknemer',
+  Seller: 'seller|vendor|verkaufer*|vendeur|vendedora?|venditore|verkoper',
+  Buyer: 'buyer|purchaser|kaufer*|acheteur|compradora?|acquirente|koper',
+  Provider: 'provider|auftragnehmer*|prestataire|proveedor|fornitore|opdrachtnemer',
+  Customer: 'customer|cliente?|kunde|auftraggeber*|opdrachtgever',
+  Creditor: 'creditor|glaubiger*|creancier|acreedor|creditore|credor|schuldeiser',
+};
+
+const ENGLISH_ROLES = [
+  'supplier contractor organizer consultant distributor manufacturer reseller licensor licensee franchisor',
+  'franchisee sponsor agent developer owner lender borrower carrier shipper adviser member',
+].flatMap((line) => line.split(' '));
 
 export const PARTY_ROLE_RULES = [
-  {
-    label: 'Landlord',
-    cue: compileCue('landlord|lessor|vermieter*|bailleur|arrendador*|locatore|senhorio|verhuurder'),
-  },
-  {
-    label: 'Tenant',
-    cue: compileCue(
-      'tenants?|lessee|residents?|mieter*|locataire|arrendatari[oa]|conduttore|inquilino|huurder',
-    ),
-  },
-  { label: 'Employer', cue: compileCue('employer|arbeitgeber|employeur|empleador|werkgever') },
-  {
-    label: 'Employee',
-    cue: compileCue('employee|executive|arbeitnehmer*|salarie|trabajador|werknemer'),
-  },
-  {
-    label: 'Seller',
-    cue: compileCue('seller|vendor|verkaufer|vendeur|vendedor|venditore|verkoper'),
-  },
-  { label: 'Buyer', cue: compileCue('buyer|purchaser|kaufer|acheteur|comprador|acquirente|koper') },
-  {
-    label: 'Provider',
-    cue: compileCue(
-      'provider|supplier|contractor|consultant|auftragnehmer|prestataire|proveedor|fornitore',
-    ),
-  },
-  { label: 'Customer', cue: compileCue('customer|cliente?|kunde|auftraggeber') },
-  {
-    label: 'Creditor',
-    cue: compileCue('creditor|lender|glaubiger|creancier|acreedor|creditore|credor|schuldeiser'),
-  },
-];
+  ...Object.entries(TRANSLATED_ROLES),
+  ...ENGLISH_ROLES.map((role) => [capitalize(role), role]),
+].map(([label, source]) => ({ label, cue: compileCue(source) }));
