@@ -134,6 +134,20 @@ test('takes owners from speaker labels', () => {
   );
 });
 
+test('takes a dictated list of imperatives', () => {
+  assert.deepEqual(extractTexts('Call the dentist. Book the hotel.'), [
+    'Call the dentist',
+    'Book the hotel',
+  ]);
+});
+
+test('mends stray stops in a short recording without "I" or "we"', () => {
+  const [{ text, dueDate }] = buildMeetingCard(
+    createTextInput('Sofia will send the. Budget to finance.', 'By Friday.'),
+  ).actionItems;
+  assert.deepEqual([text, dueDate], ['Send the budget to finance', '2027-03-05']);
+});
+
 test('splits two coordinated tasks', () => {
   assert.deepEqual(extractTexts("I'll call the florist and then book a taxi."), [
     'Call the florist',

@@ -6,6 +6,9 @@ const MIN_GLOSSARY_LINE_SHARE = 0.6;
 const MIN_CONVERSATIONAL_WORD_SHARE = 0.012;
 const CONVERSATIONAL_WORD_PATTERN =
   /\b(I(?=['’ ][a-z])|[Ww]e|[Yy]ou|[Ll]et['’]s|[Uu][mh]|[Oo]kay|[Yy]eah)\b/g;
+// Only a recognizer ends a sentence on an article, or a line of prose on a comma before a capital.
+const RECOGNIZER_PUNCTUATION_PATTERN =
+  / (the|an|of|and|your|our|will)\.\s|\.\sBy \S+\.|,(?<=.{60})\n[A-Z][a-z]/;
 const LABEL_PATTERN = /^([\p{L} '-]{2,40}?)(?::| [-–—]) (?!I\b|We\b|Can\b)/u;
 
 // Speaker labels repeat; the terms of a glossary do not.
@@ -24,6 +27,7 @@ export const isSpokenText = (text) => {
     .filter(Boolean);
   const structuredCount = lines.filter(isStructuredLine).length;
   if (structuredCount > MAX_STRUCTURED_LINE_SHARE * lines.length || isGlossary(lines)) return false;
+  if (RECOGNIZER_PUNCTUATION_PATTERN.test(text) && !text.includes('\n\n')) return true;
 
   const conversationalCount = text.match(CONVERSATIONAL_WORD_PATTERN)?.length ?? 0;
   return conversationalCount >= MIN_CONVERSATIONAL_WORD_SHARE * text.split(/\s+/).length;

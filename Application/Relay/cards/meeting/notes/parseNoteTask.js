@@ -2,7 +2,7 @@ import { convertFromUpperCase } from '../../common/english/convertFromUpperCase.
 import { isFiniteVerb, tagText } from '../../common/english/tagTokens.js';
 import { foldText } from '../../common/foldText.js';
 import { createBlockSource } from '../../common/outline/blocks.js';
-import { capitalizeText, countWords, splitSentences } from '../../common/phrases.js';
+import { capitalizeText, countWords } from '../../common/phrases.js';
 import { classifyVerb, startsWithTaskVerb } from '../classifyVerb.js';
 import { createActionItem, trimTaskText } from '../createActionItem.js';
 import { findDueDate } from '../findDueDate.js';

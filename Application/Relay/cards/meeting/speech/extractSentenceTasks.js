@@ -1,4 +1,5 @@
 import { joinTokens, joinWords } from '../../common/english/tokenize.js';
+import { startsWithTaskVerb } from '../classifyVerb.js';
 import { createActionItem } from '../createActionItem.js';
 import { findDueDate } from '../findDueDate.js';
 import { ASSIGNMENT_CONTEXT_PATTERN } from '../vocabulary/cues.js';
@@ -17,6 +18,12 @@ const MAX_FRONTED_DEADLINE_TOKEN_COUNT = 7;
 const listPrecedingTokens = (sentences, index, sentenceCount) =>
   sentences.slice(Math.max(0, index - sentenceCount), index).flatMap(({ tokens }) => tokens);
 
+/** True within a run of imperatives: "Call the dentist. Book the hotel." */
+const isDictatedList = (sentences, index) => {
+  const isImperative = (position) => startsWithTaskVerb(sentences[position]?.tokens ?? []);
+  return isImperative(index) && (isImperative(index - 1) || isImperative(index + 1));
+};
+
 const createPassage = (sentences, index) => {
   const recentWords = joinWords(
     listPrecedingTokens(sentences, index + 1, ASSIGNMENT_SENTENCE_COUNT),
@@ -28,7 +35,8 @@ const createPassage = (sentences, index) => {
     precedingTokens: listPrecedingTokens(sentences, index, ANTECEDENT_SENTENCE_COUNT),
     isOpening: index < OPENING_SHARE * sentences.length,
     isClosing: index >= (1 - CLOSING_SHARE) * sentences.length,
-    isAssigningTasks: ASSIGNMENT_CONTEXT_PATTERN.test(recentWords),
+    isAssigningTasks:
+      ASSIGNMENT_CONTEXT_PATTERN.test(recentWords) || isDictatedList(sentences, index),
   };
 };
 
