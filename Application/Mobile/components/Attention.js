@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import {
@@ -26,6 +28,8 @@ const Attention = () => {
   const quizzesQuery = useReadyQuizzes();
   const datesQuery = useUpcomingDates();
   const { taskCount, quizCount, dateCount, dueFlashcardCount } = countsQuery.data ?? {};
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const taskElements = useGroupElements({
     label: 'Open tasks',
@@ -72,6 +76,7 @@ const Attention = () => {
     <Screen scrollable={false} edges={['top']}>
       <TabHeading title="Needs Attention" />
       <ElementList
+        ref={listRef}
         elements={isLoaded ? [reviewElement, taskElements, quizElements, dateElements] : []}
         contentContainerStyle={styles.list}
         ListEmptyComponent={renderPlaceholder()}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useIsOnline } from '../tools/queries/connectivity';
@@ -21,6 +22,8 @@ const Library = ({ navigation }) => {
   const isOnline = useIsOnline();
   const libraryQuery = useLibrary({ filter, searchText });
   const { data: entries, hasNextPage, fetchNextPage } = libraryQuery;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const handleEndReached = () => {
     if (hasNextPage) fetchNextPage();
@@ -40,6 +43,7 @@ const Library = ({ navigation }) => {
         }
       />
       <ScreenList
+        ref={listRef}
         data={entries}
         renderItem={renderRow}
         keyboardDismissMode="on-drag"

@@ -4,6 +4,7 @@ import { RESULTS } from '../data/support/results';
 import { device } from '../support/device';
 import { press, typeText } from '../support/user';
 import { openCard } from './support/launch';
+import { scrollToRow } from './support/scrolling';
 
 const findItem = (name) => screen.findByRole('button', { name });
 
@@ -103,6 +104,27 @@ test('going back with an invalid edit leaves for "Discard edit"', async () => {
 
   await screen.findByRole('heading', { name: 'Library' });
   expect(await readAmountDue(context)).toBe('£48.20');
+});
+
+test('an edit whose row was unmounted by scrolling is saved from the header', async () => {
+  const keyFacts = Array.from({ length: 120 }, (_, index) => ({
+    label: `Fact ${index}`,
+    value: 'Unchanged',
+  }));
+  const { services, captureId } = await openCard({
+    type: 'document',
+    result: { title: 'Lease', keyFacts },
+  });
+  await scrollToRow(0, 'Fact 25');
+  await press('Fact 25');
+  await typeText('Value', 'Edited');
+  await scrollToRow(119, 'Fact 119');
+  expect(screen.queryByLabelText('Value')).not.toBeOnTheScreen();
+
+  await press('Finish editing');
+
+  await screen.findByLabelText('More actions');
+  expect((await getCard(services, captureId)).keyFacts[25].value).toBe('Edited');
 });
 
 test('an edit renders no other item again', async () => {

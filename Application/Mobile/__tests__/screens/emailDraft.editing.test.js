@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getCard } from '../../tools/db/cardStore';
 import { RESULTS } from '../data/support/results';
 import { device } from '../support/device';
+import { createStructureResponse, createUsage } from '../support/relayStubs';
+import { testRelay } from '../support/testRelay';
 import { press, typeText } from '../support/user';
 import {
   createRecordedMeeting,
@@ -80,6 +82,26 @@ test('the draft is copied when no mail app is installed', async () => {
 
   await screen.findByText(/^No mail app is set up/);
   expect(device.clipboardText).toContain(RESULTS.email.body);
+});
+
+test('a draft rejected at the quota is requested again once the user subscribes', async () => {
+  const usage = createUsage({ advancedUsed: 5 });
+  testRelay.stub('POST /structure', {
+    status: 429,
+    body: { status: 'error', code: 'quota_exceeded', message: 'Limit reached', usage },
+  });
+  await openCard(createRecordedMeeting());
+  await press('Email draft');
+  await press('Close');
+  await screen.findByRole('heading', { name: 'The email was not written' });
+
+  testRelay.clearStubs();
+  testRelay.stub('GET /usage', { body: { ...usage, unlimited: true } });
+  testRelay.stub('POST /structure', createStructureResponse(RESULTS.email));
+  await device.setAppState('background');
+  await device.setAppState('active');
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue(RESULTS.email.subject);
 });
 
 test('a draft requested offline can be retried online', async () => {

@@ -7,7 +7,7 @@ import SelectionIcon from './SelectionIcon';
 import Touchable from './Touchable';
 
 /** A radio button when `selected` is a boolean, otherwise a button. */
-const ChoiceCard = ({ icon, title, description, selected, disabled, trailing, onPress }) => {
+const ChoiceCard = ({ icon, title, description, selected, disabled, onPress }) => {
   const isRadio = selected !== undefined;
   const indicator = isRadio ? (
     <SelectionIcon selected={selected} />
@@ -30,7 +30,7 @@ const ChoiceCard = ({ icon, title, description, selected, disabled, trailing, on
         <AppText variant="title">{title}</AppText>
         {Boolean(description) && <AppText variant="detail">{description}</AppText>}
       </View>
-      {trailing ?? indicator}
+      {indicator}
     </Touchable>
   );
 };

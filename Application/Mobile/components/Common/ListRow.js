@@ -5,7 +5,7 @@ import Avatar from './Avatar';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const ListRow = ({ icon, imageUri, leading, title, subtitle, trailing, children, onPress }) => (
+const ListRow = ({ icon, imageUri, leading, title, subtitle, children, onPress }) => (
   <Touchable onPress={onPress} style={styles.row}>
     {leading ?? <Avatar icon={icon} imageUri={imageUri} />}
     <View style={styles.content}>
@@ -19,7 +19,7 @@ const ListRow = ({ icon, imageUri, leading, title, subtitle, trailing, children,
       )}
       {children}
     </View>
-    {trailing ?? <Icon name="chevron-forward-outline" size={18} tone="muted" />}
+    <Icon name="chevron-forward-outline" size={18} tone="muted" />
   </Touchable>
 );
 

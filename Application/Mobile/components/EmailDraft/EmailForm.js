@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { buildMailtoUrl } from '../../tools/format/mailtoUrl';
@@ -22,12 +23,7 @@ const EmailForm = ({ captureId, draft }) => {
     showToast('No mail app is set up, so the draft was copied.', { tone: 'warning' });
   };
 
-  const handleCopy = async () => {
-    await copyDraft();
-    showToast('Copied', { tone: 'success' });
-  };
-
-  const handleOpenInMail = async () => {
+  const composeEmail = async () => {
     const url = buildMailtoUrl(inputs);
     if (url) {
       await openMailApp(url);
@@ -42,16 +38,28 @@ const EmailForm = ({ captureId, draft }) => {
     if (isConfirmed) await openMailApp('mailto:');
   };
 
+  // As mutations, so that the query client reports a failure.
+  const copyMutation = useMutation({
+    mutationFn: copyDraft,
+    onSuccess: () => showToast('Copied', { tone: 'success' }),
+  });
+  const composeMutation = useMutation({ mutationFn: composeEmail });
+
   return (
     <Screen
       footer={
         <WrapRow style={styles.actions}>
-          <Button label="Copy" icon="copy-outline" onPress={handleCopy} style={styles.action} />
+          <Button
+            label="Copy"
+            icon="copy-outline"
+            onPress={() => copyMutation.mutate()}
+            style={styles.action}
+          />
           <Button
             label="Open in mail"
             variant="primary"
             icon="mail-outline"
-            onPress={handleOpenInMail}
+            onPress={() => composeMutation.mutate()}
             style={styles.action}
           />
         </WrapRow>

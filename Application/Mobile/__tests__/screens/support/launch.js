@@ -7,6 +7,7 @@ import { TRANSCRIPTION } from '../../data/support/results';
 import { seedCapture } from '../../data/support/seedCapture';
 import { createTestServices, launchApp } from '../../support/app';
 import { device } from '../../support/device';
+import { createStructureResponse, createUsage, listRequests } from '../../support/relayStubs';
 import { getSamplePath } from '../../support/samples';
 import { testRelay } from '../../support/testRelay';
 import { press } from '../../support/user';
@@ -58,13 +59,9 @@ export const getDateFromToday = (days) =>
   DateTime.now().setZone(device.locale.timeZone).plus({ days }).toISODate();
 
 export const stubStructureResult = (result) => {
-  const periodMonth = getDateFromToday(0).slice(0, 7);
-  const usage = { periodMonth, advancedUsed: 1, limit: 5, unlimited: false };
-  testRelay.stub('GET /usage', { body: usage });
-  testRelay.stub('POST /structure', { body: { resultJson: JSON.stringify(result), usage } });
+  testRelay.stub('GET /usage', { body: createUsage() });
+  testRelay.stub('POST /structure', createStructureResponse(result));
 };
 
 export const listStructureRequests = () =>
-  testRelay.requests
-    .filter(({ route }) => route === 'POST /structure')
-    .map(({ body }) => JSON.parse(body));
+  listRequests('POST /structure').map(({ body }) => JSON.parse(body));

@@ -49,6 +49,21 @@ test('once the reminder hour has passed, it offers one hour from now', async () 
   expect(((await findReminderTime(context)) - requestedAt) / HOUR_MS).toBeCloseTo(1, 1);
 });
 
+test('dates are listed soonest first, with past dates last', async () => {
+  const keyDates = [-5, 40, 3].map((days) => ({
+    label: `Day ${days}`,
+    date: getDateFromToday(days),
+  }));
+
+  await openCard({ type: 'document', result: { title: 'Policy', keyDates } });
+
+  expect(screen.getAllByText(/^Day /).map(({ props }) => props.children)).toEqual([
+    'Day 3',
+    'Day 40',
+    'Day -5',
+  ]);
+});
+
 test('a past date is labelled and offers no reminder', async () => {
   await openPolicy(-1);
 
