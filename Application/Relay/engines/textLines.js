@@ -6,6 +6,7 @@ const LEADER_GLYPH = '[.·•‥…⋯・_–—─-]';
 // The detector often ends a line inside a leader, which leaves a shorter run at the line's edge.
 const LEADER_PATTERN = new RegExp(
   [
+    '_{3,}',
     `${LEADER_GLYPH}(?: ?${LEADER_GLYPH}){2,}`,
     `^${LEADER_GLYPH}{2}|(${LEADER_GLYPH})\\1$`,
     '[.·]?[‥…⋯]+[.·]?|——',

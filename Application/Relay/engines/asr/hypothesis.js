@@ -12,6 +12,7 @@ export const createHypothesis = (seconds) => ({
   tokens: [],
   logProbabilities: [],
   maxTokenCount: Math.ceil(seconds * MAX_TOKENS_PER_SECOND) + TOKEN_COUNT_MARGIN,
+  bannedTokens: [],
   hasLooped: false,
   isFinished: false,
 });
@@ -46,9 +47,13 @@ const countLoopTokens = (tokens) => {
   return 0;
 };
 
-/** Extends `hypothesis` with the most probable token, and finishes it at its end or in a loop. */
+/**
+ * Extends `hypothesis` with the most probable token. A loop is cut back to one repetition, and
+ * decoding continues with another token, so that the words after a stutter are not lost.
+ */
 export const appendToken = (hypothesis, logits) => {
-  const { tokens, logProbabilities, maxTokenCount } = hypothesis;
+  const { tokens, logProbabilities, maxTokenCount, bannedTokens } = hypothesis;
+  for (const bannedToken of bannedTokens) logits[bannedToken] = -Infinity;
   const { token, logProbability } = selectToken(logits);
   if (token === END_TOKEN) {
     hypothesis.isFinished = true;
@@ -57,9 +62,9 @@ export const appendToken = (hypothesis, logits) => {
   tokens.push(token);
   logProbabilities.push(logProbability);
 
-  const loopTokenCount = countLoopTokens(tokens);
-  hypothesis.hasLooped = loopTokenCount > 0 || tokens.length >= maxTokenCount;
-  hypothesis.isFinished = hypothesis.hasLooped;
-  tokens.length -= loopTokenCount;
-  logProbabilities.length -= loopTokenCount;
+  hypothesis.bannedTokens = tokens.splice(tokens.length - countLoopTokens(tokens));
+  logProbabilities.length = tokens.length;
+  const isLooping = hypothesis.bannedTokens.length > 0;
+  hypothesis.isFinished = (isLooping && hypothesis.hasLooped) || tokens.length >= maxTokenCount;
+  hypothesis.hasLooped ||= isLooping || hypothesis.isFinished;
 };

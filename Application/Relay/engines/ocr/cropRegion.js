@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { getAspectRatio, getRegionPoint, rotatePoint } from './regions.js';
+import { getAspectRatio, getBend, getRegionPoint, rotatePoint } from './regions.js';
 
 const LINE_HEIGHT_PX = 48;
 const WIDTH_MULTIPLE_PX = 8;
@@ -12,6 +12,7 @@ export const cropRegion = (bitmap, region, { width, height }) => {
   const rowLength = 3 * bitmap.width;
   const data = new Uint8ClampedArray(3 * width * height);
   const step = rotatePoint({ x: region.width / width, y: 0 }, region.angle);
+  const bend = rotatePoint({ x: 0, y: getBend(region) }, region.angle);
   let outputIndex = 0;
   for (let row = 0; row < height; row += 1) {
     const start = getRegionPoint(region, {
@@ -19,8 +20,9 @@ export const cropRegion = (bitmap, region, { width, height }) => {
       y: ((row + 0.5) / height - 0.5) * region.height,
     });
     for (let column = 0; column < width; column += 1) {
-      const x = clamp(start.x + column * step.x - 0.5, 0, bitmap.width - 1.001);
-      const y = clamp(start.y + column * step.y - 0.5, 0, bitmap.height - 1.001);
+      const curve = ((2 * column + 1) / width - 1) ** 2;
+      const x = clamp(start.x + column * step.x + curve * bend.x - 0.5, 0, bitmap.width - 1.001);
+      const y = clamp(start.y + column * step.y + curve * bend.y - 0.5, 0, bitmap.height - 1.001);
       const left = Math.floor(x);
       const top = Math.floor(y);
       const pixelIndex = top * rowLength + 3 * left;

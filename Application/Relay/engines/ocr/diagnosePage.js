@@ -3,14 +3,17 @@ import { countMatches } from '../../cards/common/countMatches.js';
 import { computeMedian } from '../statistics.js';
 import { cropLine, cropRegion } from './cropRegion.js';
 import { measureEdges } from './ink.js';
-import { getText, holdsWords, isLegible } from './recognitions.js';
+import { getConfidence, getText, holdsWords, isLegible } from './recognitions.js';
 import { getAspectRatio, getImageRegion } from './regions.js';
 
 const MIN_LETTER_COUNT = 3;
 const MIN_LEGIBLE_SHARE = 0.35;
 const MIN_LINE_COUNT = 2;
+const MAX_HEADING_COUNT = 4;
+const MIN_CONFIDENCE = 0.55;
+const MAX_STRAY_ILLEGIBLE_SHARE = 0.25;
 const MIN_LINE_SHARPNESS = 0.25;
-const MIN_IMAGE_SHARPNESS = 0.15;
+const MIN_IMAGE_SHARPNESS = 0.18;
 const LINE_EDGE_SHARE = 0.005;
 const IMAGE_EDGE_SHARE = 0.0005;
 const MIN_IMAGE_CONTRAST = 0.1;
@@ -52,7 +55,7 @@ export const diagnosePage = (recognitions, bitmap) => {
   // On a badly blurred page the detector finds nothing but a large heading.
   const hasSharpLine = () =>
     getSharpness(lines, bitmap) >= MIN_LINE_SHARPNESS && lines.some(isLegible);
-  if (lines.length < MIN_LINE_COUNT && !hasSharpLine() && isImageBlurred(bitmap))
+  if (lines.length <= MAX_HEADING_COUNT && !hasSharpLine() && isImageBlurred(bitmap))
     return 'blurred_image';
 
   const legibleText = recognitions.filter(isLegible).map(getText).join(' ');
@@ -67,4 +70,17 @@ export const diagnosePage = (recognitions, bitmap) => {
   return getSharpness(illegibleLines, bitmap) < MIN_LINE_SHARPNESS
     ? 'blurred_image'
     : 'unsupported_language';
+};
+
+/**
+ * Drops what is probably not text. Many illegible lines on a usable page are its half in an
+ * unsupported script, and are dropped too; a few are kept, since most of their words are right.
+ */
+export const removeNoise = (recognitions) => {
+  const lines = recognitions.filter(holdsWords);
+  const illegibleLines = lines.filter((line) => !isLegible(line));
+  const isBilingual =
+    getTotalLength(illegibleLines) > MAX_STRAY_ILLEGIBLE_SHARE * getTotalLength(lines);
+  const noise = new Set(isBilingual ? illegibleLines : []);
+  return recognitions.filter((line) => !noise.has(line) && getConfidence(line) >= MIN_CONFIDENCE);
 };

@@ -1,7 +1,15 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
-import { computeMedian } from '../statistics.js';
+import { sumBy } from 'es-toolkit';
+import { computeMean, computeMedian } from '../statistics.js';
 import { findComponents } from './findComponents.js';
-import { alignRegion, encloseInRegion, getAspectRatio } from './regions.js';
+import {
+  alignRegion,
+  encloseInRegion,
+  getAspectRatio,
+  getRegionOffset,
+  getRegionPoint,
+  rotatePoint,
+} from './regions.js';
 
 const PIXEL_THRESHOLD = 0.3;
 const MIN_MEAN_PROBABILITY = 0.5;
@@ -10,6 +18,8 @@ const MAX_REGION_COUNT = 2000;
 const UNCLIP_RATIO = 1.6;
 // The principal axis of a shorter shape says little about the direction of its text.
 const MIN_DIRECTED_ASPECT_RATIO = 4;
+const MIN_CURVED_ASPECT_RATIO = 8;
+const MAX_CURVED_HEIGHT_RATIO = 0.8;
 
 const isText = (runs, { data, width }) => {
   let pixelCount = 0;
@@ -41,7 +51,37 @@ const createShape = (runs, convertToImagePoint) => {
     for (let x = left; x < right; x += 1) points.push(convertToImagePoint(x + 0.5, y + 0.5));
   }
   const region = encloseInRegion(points, computePrincipalAngle(points));
-  return { points, region, isDirected: getAspectRatio(region) >= MIN_DIRECTED_ASPECT_RATIO };
+  const isLong = getAspectRatio(region) >= MIN_CURVED_ASPECT_RATIO;
+  return {
+    points,
+    region: isLong ? fitCurvedRegion(points, region) : region,
+    isDirected: getAspectRatio(region) >= MIN_DIRECTED_ASPECT_RATIO,
+  };
+};
+
+/** Fits a parabola to the points of a long line, and returns the region that follows it. */
+const fitCurvedRegion = (points, region) => {
+  const offsets = points.map((point) => getRegionOffset(region, point));
+  const getCurve = ({ x }) => ((2 * x) / region.width) ** 2;
+  const meanCurve = computeMean(offsets, getCurve);
+  const bend =
+    sumBy(offsets, (offset) => (getCurve(offset) - meanCurve) * offset.y) /
+    sumBy(offsets, (offset) => (getCurve(offset) - meanCurve) ** 2);
+
+  const straightened = offsets.map((offset) => ({
+    x: offset.x,
+    y: offset.y - bend * getCurve(offset),
+  }));
+  const { width, height, ...centre } = encloseInRegion(straightened, 0);
+  if (height > MAX_CURVED_HEIGHT_RATIO * region.height) return region;
+  const { angle } = region;
+  return {
+    ...getRegionPoint(region, centre),
+    width,
+    height,
+    angle,
+    bend: rotatePoint({ x: 0, y: bend }, angle),
+  };
 };
 
 /** The detector marks only the core of a line; this grows it back to the line's full size. */

@@ -3,16 +3,14 @@ import { detectLanguage } from '../../cards/common/detectLanguage.js';
 import { mapInSequence } from '../mapInSequence.js';
 import { buildLines } from './buildLines.js';
 import { restoreDotlessI } from './correctCharacters.js';
-import { diagnosePage } from './diagnosePage.js';
+import { diagnosePage, removeNoise } from './diagnosePage.js';
 import { findOrientation } from './findOrientation.js';
 import { joinSpacedGlyphs } from './joinSpacedGlyphs.js';
-import { getConfidence, getText } from './recognitions.js';
+import { getText } from './recognitions.js';
 import { identifyScript, recognizeScript } from './recognizeScript.js';
 import { QUARTER_TURN, turnRegion } from './regions.js';
 import { recognizeRowOrColumn, resolveColumns } from './resolveColumns.js';
 import { TESSERACT_SCRIPTS } from './scripts.js';
-
-const MIN_CONFIDENCE = 0.55;
 
 const recognizeInOrientation = async (detection, quarterTurnCount, models, sourceLanguage) => {
   const angle = detection.angle + quarterTurnCount * QUARTER_TURN;
@@ -30,9 +28,7 @@ const recognizeInOrientation = async (detection, quarterTurnCount, models, sourc
 };
 
 const buildPage = ({ angle, recognitions }, bitmap, { pageNumber, sourceLanguage }) => {
-  const confident = recognitions.filter(
-    (recognition) => getConfidence(recognition) >= MIN_CONFIDENCE,
-  );
+  const confident = removeNoise(recognitions);
   const language = sourceLanguage ?? detectLanguage(confident.map(getText).join('\n'));
   const corrected =
     language === 'tr'

@@ -1,5 +1,6 @@
 // A region is a rotated rectangle `{x, y, width, height, angle}`: (x, y) is its centre, and its
 // width runs along the reading direction, `angle` radians clockwise from the image's x axis.
+// A line on a curled page also has a `bend`: the vector from its middle to the middle of its chord.
 
 export const QUARTER_TURN = Math.PI / 2;
 
@@ -14,10 +15,16 @@ export const getRegionPoint = (region, offset) => {
   return { x: region.x + x, y: region.y + y };
 };
 
+/** Returns how far the ends of a curved line lie below the axis through its middle. */
+export const getBend = ({ bend, angle }) => (bend ? rotatePoint(bend, -angle).y : 0);
+
 export const getCorners = (region) =>
   [-0.5, 0.5].flatMap((along) =>
     [-0.5, 0.5].map((across) =>
-      getRegionPoint(region, { x: along * region.width, y: across * region.height }),
+      getRegionPoint(region, {
+        x: along * region.width,
+        y: across * region.height + (across * getBend(region) > 0 ? getBend(region) : 0),
+      }),
     ),
   );
 
@@ -44,11 +51,17 @@ export const alignRegion = (region, angle) =>
   turnRegion(region, Math.round((angle - region.angle) / QUARTER_TURN));
 
 /** Returns the part of `region` between two fractions of its width. */
-export const sliceRegion = (region, start, end) => ({
-  ...region,
-  ...getRegionPoint(region, { x: ((start + end - 1) / 2) * region.width, y: 0 }),
-  width: (end - start) * region.width,
-});
+export const sliceRegion = (region, start, end) => {
+  const middle = start + end - 1;
+  const bend = getBend(region);
+  return {
+    ...getRegionPoint(region, { x: (middle * region.width) / 2, y: bend * middle ** 2 }),
+    width: (end - start) * region.width,
+    height: region.height,
+    angle: region.angle + Math.atan((4 * bend * middle) / region.width),
+    bend: rotatePoint({ x: 0, y: bend * (end - start) ** 2 }, region.angle),
+  };
+};
 
 /** Returns the smallest region at `angle` that contains `points`. */
 export const encloseInRegion = (points, angle) => {

@@ -2,6 +2,7 @@ import { getBoundingBox } from '../ocr/regions.js';
 import { getSourceBox, joinCharacters, sortLines, splitIntoCells } from '../textLines.js';
 
 // In line heights.
+const MIN_WORD_GAP = 0.08;
 const MAX_WORD_GAP = 1.2;
 const MAX_BACKWARD_STEP = 0.15;
 const MAX_BASELINE_SHIFT = 0.6;
@@ -22,15 +23,27 @@ const continuesLine = (previous, next) => {
   );
 };
 
+/** PDFium infers spaces from gaps, and misses one that kerning has narrowed. */
+const followsNarrowSpace = (characters, index) => {
+  const getGap = (position) => {
+    const [before, after] = [characters[position - 1]?.box, characters[position]?.box];
+    return before && after ? after.x - before.x - before.width : 0;
+  };
+  const { text, box } = characters[index];
+  const letterSpacing = Math.max(0, getGap(index - 1), getGap(index + 1));
+  return /\p{Lu}/u.test(text) && getGap(index) - letterSpacing > MIN_WORD_GAP * box.height;
+};
+
 /** Marks line and cell ends by position, since the content stream's order says little about them. */
 const insertSeparators = (characters, page) => {
   let previous;
-  return characters.flatMap((character) => {
+  return characters.flatMap((character, index) => {
     if (/[\s\p{Cc}]/u.test(character.text)) return [WORD_SEPARATOR];
     if (!isOnPage(character.box, page)) return [];
     const startsCell = previous && !continuesLine(previous.box, character.box);
     previous = character;
-    return startsCell ? [CELL_SEPARATOR, character] : [character];
+    if (startsCell) return [CELL_SEPARATOR, character];
+    return followsNarrowSpace(characters, index) ? [WORD_SEPARATOR, character] : [character];
   });
 };
 

@@ -70,6 +70,7 @@ for (const [text, expected] of [
   ['Tea ..... 2.50', ['Tea', '2.50']],
   ['Tea - - - - 2.50', ['Tea', '2.50']],
   ['绿茶……8元', ['绿茶', '8元']],
+  ['Signed on ___. Then', ['Signed on', '. Then']],
   ['.12.50', ['12.50']],
   ['Refund -7.25', ['Refund -7.25']],
   ['Extra sauce .50', ['Extra sauce .50']],

@@ -48,6 +48,14 @@ test('levels the rows of a page in perspective', async () => {
   }
 });
 
+test('follows the lines of a curled page', async () => {
+  assert.deepEqual(getTexts(await recognizeFixture('curled.png')), [
+    'The tenant shall pay the monthly rent on the first working day of each month',
+    'and shall keep the garden, the stairs and the cellar clean during the whole term',
+    'unless the landlord agrees in writing to another arrangement before that day',
+  ]);
+});
+
 test('gives sourceBox in the frame of the uploaded image', async () => {
   const page = await recognizeFixture('english.png', (image) => image.rotate(180));
   assert.ok(findLine(page, 'Harbour Kitchen').sourceBox.y > 0.8);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { difference } from 'es-toolkit';
 import sharp from 'sharp';
 import { createOcrEngine } from '../../engines/ocr/createOcrEngine.js';
-import { getTexts, readFixture, startEngine } from './support.js';
+import { ENGLISH_MENU_ROWS, getTexts, readFixture, startEngine } from './support.js';
 
 const engine = await startEngine(createOcrEngine);
 
@@ -43,6 +43,19 @@ test('keeps Latin text when sourceLanguage names another script', async () => {
     sourceLanguage: 'th',
   });
   assert.ok(getTexts(page).includes('Grilled sea bass with fennel'));
+});
+
+test('keeps only the English of a page that is half in an unsupported script', async () => {
+  const halves = [readFixture('hindi.png'), readFixture('english.png')];
+  const [page] = await engine.recognizePages([
+    await sharp(halves, { join: { across: 1 } })
+      .png()
+      .toBuffer(),
+  ]);
+  assert.deepEqual(
+    getTexts(page).filter((text) => /\p{L}/u.test(text)),
+    ENGLISH_MENU_ROWS.map(([name]) => name),
+  );
 });
 
 for (const name of ['russian', 'russian-capitals', 'arabic', 'hebrew', 'hindi']) {

@@ -30,6 +30,13 @@ test('gives sourceBox in fractions of the page', async () => {
   assert.ok(y < 0.5 && y + height > 0.5);
 });
 
+test('keeps a space that kerning has narrowed', async () => {
+  const [page] = await readPages(
+    createPdf(['BT /F1 14 Tf 70 500 Td [(ANNUAL) -120 (ACCOUNTS)] TJ ET']),
+  );
+  assert.deepEqual(getTexts(page), ['ANNUAL ACCOUNTS']);
+});
+
 test('recognizes a scanned page among pages of text', async () => {
   const pages = await readPages(createPdf([BILL, DRAW_SCAN], { scan }));
   assert.deepEqual(pages.map(getTexts), [BILL_TEXTS, ENGLISH_MENU_ROWS.flat()]);
