@@ -19,10 +19,19 @@ const CONTRACT_KINDS = DOCUMENT_KINDS.filter(({ isContract }) => isContract);
 const HEADING_SUFFIX_PATTERN = /(?: (?:du|vom|del|for|für|N[or]\.?|[nN]\.?[°º]?|[#–-]))* ?\S*\d.*$/;
 // A field label such as "Invoice date" or "Contract no." is not a heading.
 const FIELD_LABEL_PATTERN =
-  /[:#]|\b(?:date|datum|fecha|data|number|acct|period|summary|total|to|no\.?|nr\.?)$|^(?:date|fecha|data|total|periodo|n\W?[o°])(?![a-z])/;
+  /[:#]|\b(?:date|datum|fecha|data|number|acct|period|summary|total|to|no\.?|nr\.?|n\.?[o°])$|^(?:date|fecha|data|total|periodo|n\W?[o°])(?![a-z])/;
 const RUNNING_TEXT_PATTERN = /^\P{Lu}|[.,]$|(?: \p{Ll}+){5}/u;
+// "Datos de la factura" identifies the kind of document but is no title.
+const SECTION_HEADING_PATTERN =
+  /^(?:datos|resumen|détail|details|gesamt\S+|angaben|summary) | (?:details|information)$/i;
+const TRAILING_CONJUNCTION_PATTERN = / (?:and|of|for|und|et|de)$/i;
 const AMENDMENT_PATTERN = /^(?:amendment|addendum) no\.? ?\d/i;
 const SELF_NAME_PATTERN = /(?<=[Tt]his )(?:[A-Z][a-z]{1,20} ){1,4}(?:Agreement|Contract)/;
+
+const getDisplayHeading = (heading) =>
+  SECTION_HEADING_PATTERN.test(heading)
+    ? undefined
+    : heading.replace(TRAILING_CONJUNCTION_PATTERN, '');
 
 const parseHeading = (line, index) => {
   const text = upperFirst(line.text.replace(SUBJECT_PREFIX_PATTERN, ''));
@@ -39,7 +48,7 @@ const parseHeading = (line, index) => {
     !FIELD_LABEL_PATTERN.test(foldText(heading));
   // Among headings of similar size, the first is the document's own.
   const prominence = line.box.height * (2 - index / MAX_HEADING_INDEX);
-  return isHeading ? [{ kind, heading, prominence }] : [];
+  return isHeading ? [{ kind, heading: getDisplayHeading(heading), prominence }] : [];
 };
 
 const findHeading = (lines, kinds) =>

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildFromPages, buildFromRows, findKeyDate, getFactValue } from './support.js';
+import {
+  buildFromPages,
+  buildFromRows,
+  findKeyDate,
+  getFactValue,
+  listSummaries,
+} from './support.js';
 
 const START_CLAUSE = 'This Agreement is effective as of 10 March 2027.';
 
@@ -46,6 +52,9 @@ for (const clause of TWO_YEAR_TERMS) {
 
 const OTHER_PERIODS = [
   'During the term of this Agreement and for two years thereafter, neither party shall compete.',
+  'The term is two years from the Launch Date.',
+  'Prices under this Agreement remain fixed for a period of two years.',
+  'If a strike continues for two months, either party may end this Agreement.',
   'The duties in this Agreement continue for two years after termination.',
   'Under this Agreement the goods are warranted for a period of two years.',
 ];
@@ -59,6 +68,19 @@ for (const clause of OTHER_PERIODS) {
 test('the end of an earlier agreement is not the end of this one', () => {
   const card = buildContract(START_CLAUSE, 'The earlier agreement expired on 31 December 2025.');
   assert.equal(findKeyDate(card, 'Ends'), undefined);
+});
+
+test('the lower bound of a notice window is the deadline', () => {
+  const card = buildContract(
+    'This Agreement expires on 30 June 2027.',
+    'Give notice not less than 30 days nor more than 90 days before expiry.',
+  );
+  assert.equal(findKeyDate(card, 'Last day to give notice').date, '2027-05-31');
+});
+
+test('a limit on total liability is not a total', () => {
+  const card = buildContract('Our total liability shall not exceed $900.');
+  assert.equal(getFactValue(card, 'Liability limit'), '$900');
 });
 
 const LAW_CLAUSES = [
@@ -98,6 +120,11 @@ test('reads a date that is typed into form blanks', () => {
 test('takes the label of an amount from its section heading', () => {
   const card = buildContract('4. SECURITY DEPOSIT. The customer shall pay $300 on signing.');
   assert.equal(getFactValue(card, 'Deposit'), '$300');
+});
+
+test('finds a late fee that only its section heading names', () => {
+  const card = buildContract('5. LATE CHARGE.', 'After the fifth day the customer also pays $20.');
+  assert.deepEqual(listSummaries(card), ['Paying late costs extra']);
 });
 
 test('a recurring due day is a fact', () => {

@@ -180,6 +180,10 @@ test('a period "beginning with" a day counts that day', () => {
   assert.equal(findDueDate(rows).date, '2027-03-14');
 });
 
+test('the end of a month is its last day', () => {
+  assert.equal(findDueDate(['Please pay by the end of February 2028.']).date, '2028-02-29');
+});
+
 test('omits a column of transaction dates', () => {
   const card = buildFromRows(['Total     $9.00', 'Date\n13/12/2026\n14/12/2026\n15/12/2026']);
   assert.deepEqual(card.keyDates, []);

@@ -1,13 +1,13 @@
 import { foldPreservingIndexes } from '../foldText.js';
 import { formatIsoDate } from './calendar.js';
-import { MONTH_NUMBERS } from './monthNames.js';
+import { MONTH_NUMBERS, MONTH_PATTERN_SOURCE } from './monthNames.js';
 import { ORDINAL_PATTERN_SOURCE, parseOrdinalWord } from './ordinals.js';
 
 const LEAP_YEAR = 2000;
 const MONTH_COUNT = 12;
 const TWO_DIGIT_YEAR_PIVOT = 60;
 
-const MONTH_NAME = `(?<monthName>${[...MONTH_NUMBERS.keys()].join('|')})(?![a-z])\\.?`;
+const MONTH_NAME = `(?<monthName>${MONTH_PATTERN_SOURCE})(?![a-z])\\.?`;
 const DAY = String.raw`(?<day>\d{1,2})(?!\d)(?: ?(?:st|nd|rd|th|er)(?![a-z])|\.?[o°](?![a-z]))?`;
 const FULL_YEAR = String.raw`(?:19|20)\d\d`;
 const YEAR = `(?<year>${FULL_YEAR})`;
@@ -24,6 +24,8 @@ const DATE_PATTERNS = Object.values({
   '21.3.2027': String.raw`${NUMBER_START}(?<first>\d\d?) ?(?<separator>[/.]) ?(?<second>\d\d?) ?\k<separator> ?${YEAR}${NUMBER_END}`,
   '21/3/27': String.raw`${NUMBER_START}(?<first>\d\d?)/(?<second>\d\d?)/(?<year>\d\d)${NUMBER_END}`,
   '21.03.27': String.raw`${NUMBER_START}(?<first>\d\d)\.(?<second>\d\d)\.(?<year>\d\d)${NUMBER_END}`,
+  'zum 21.3.27': String.raw`(?<=\b(?:am|bis|vom|zum|datum:?) )(?<first>\d\d?)\.(?<second>\d\d?)\.(?<year>\d\d)${NUMBER_END}`,
+  'Date 20270321': String.raw`(?<=(?:date|datum):? )${YEAR}(?<month>\d\d)(?<day>\d\d)${NUMBER_END}`,
   '21-3-2027': String.raw`(?<!\d|\w-)(?<first>\d\d?)-(?<second>\d\d?)-${YEAR}(?!-?\d)`,
   '21-03-27': String.raw`(?<!\d|\w-|sort ?code\W{0,3})(?<first>\d\d)-(?<second>\d\d)-(?<year>\d\d)(?!-?\d)`,
   '21-Mar-27': String.raw`${NUMBER_START}${DAY}[-/]${MONTH_NAME}[-/](?<year>${FULL_YEAR}|\d\d)(?!\d)`,
@@ -36,6 +38,9 @@ const DATE_PATTERNS = Object.values({
   'twenty-first of March': String.raw`(?<![a-z-])(?<ordinal>${ORDINAL_PATTERN_SOURCE}) (?:\(\w{3,4}\) )?(?:day )?of ${MONTH_NAME}${OPTIONAL_YEAR}`,
   'March the 21st': String.raw`${WORD_START}${MONTH_NAME} (?:the )?${DAY}(?![.,:/]\d|[%a-z])${OPTIONAL_YEAR}`,
 }).map((source) => new RegExp(source, 'g'));
+
+// OCR and typists confuse the letter O with zero.
+const MISREAD_ZERO_PATTERN = /(?<=\d)o(?=[/.-]?\d)|(?<=^|[ /.-])o(?=\d[/.-]\d)/g;
 
 // Without a year these are usually ordinary words: "clause 5 may apply", "2 out of 3".
 const HOMOGRAPH_PATTERN = /\b(may|march|[Ss]et|SET|[Oo]ut|OUT|ago|[Gg]en|[Mm]ag)\b/;
@@ -72,7 +77,7 @@ const isValidDate = ({ year, month, day, text }) =>
  */
 export const findDates = (text) => {
   const dates = [];
-  let unclaimedText = foldPreservingIndexes(text);
+  let unclaimedText = foldPreservingIndexes(text).replace(MISREAD_ZERO_PATTERN, '0');
   for (const pattern of DATE_PATTERNS) {
     if (unclaimedText.search(pattern) === -1) continue;
     for (const { 0: matchedText, index, groups } of unclaimedText.matchAll(pattern)) {

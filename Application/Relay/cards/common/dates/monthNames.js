@@ -18,3 +18,5 @@ export const MONTH_NUMBERS = new Map([
   ...LOCALES.flatMap(listMonthEntries),
   ...Object.entries(ALTERNATIVE_NAMES),
 ]);
+
+export const MONTH_PATTERN_SOURCE = [...MONTH_NUMBERS.keys()].join('|');

@@ -6,6 +6,7 @@ import { findCue, hasCue } from '../text/cues.js';
 import { findDurations, formatDuration } from '../text/durations.js';
 import { findMentions } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
+import { isProse } from '../text/paragraphs.js';
 import { CONTRACT_CLAUSE_RULES } from '../vocabulary/contractClauses.js';
 import { GENERAL_CLAUSE_RULES, INFO_CLAUSE_RULES } from '../vocabulary/infoClauses.js';
 import {
@@ -66,8 +67,17 @@ const findRuleCue = ({ foldedText }, { cue, exception, isNegatable }) => {
   return isNegatable && isNegated(foldedText, range) ? undefined : range;
 };
 
+// "LATE CHARGE. The tenant pays $25."
+const findCueWithHeading = ({ sectionHeading, foldedText, text }, { cue, usesHeading }) =>
+  usesHeading &&
+  isProse(text) &&
+  /\p{Sc}|%/u.test(text) &&
+  hasCue(`${sectionHeading} ${foldedText}`, cue)
+    ? { start: 0, end: 0 }
+    : undefined;
+
 const matchCue = (sentence, rule) => {
-  const range = findRuleCue(sentence, rule);
+  const range = findRuleCue(sentence, rule) ?? findCueWithHeading(sentence, rule);
   if (!range) return [];
   const { timeLimits, figures } = findFigures(sentence.text);
   if (rule.needsTimeLimit && timeLimits.length === 0) return [];

@@ -2,6 +2,7 @@ import { createMentionSource } from '../text/mentions.js';
 
 const MAX_ITEM_LENGTH = 300;
 const PUNCTUATION_LENGTH = ': “……”'.length;
+const LIST_MARKER_PATTERN = /^(?:[•▪■●*] ?|\d\d?\.[\d.]{0,5} (?=(?:The|This|Either|Each|If|Any) ))/;
 
 /** Returns whole words of `text`, at most `maxLength` long, centered on `centerIndex`. */
 const selectExcerpt = (text, centerIndex, maxLength) => {
@@ -21,7 +22,7 @@ export const createQuotedItem = ({ summary, severity, sentence, centerIndex = 0 
   const prefix = excerpt.index > 0 ? '…' : '';
   const suffix = excerpt.index + excerpt.text.length < sentence.text.length ? '…' : '';
   return {
-    text: `${summary}: “${prefix}${excerpt.text.replace(/^[•▪■●*] ?/, '')}${suffix}”`,
+    text: `${summary}: “${prefix}${excerpt.text.replace(LIST_MARKER_PATTERN, '')}${suffix}”`,
     severity,
     source: createMentionSource({ sentence, ...excerpt }),
   };

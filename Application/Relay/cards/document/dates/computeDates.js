@@ -10,6 +10,7 @@ import {
   MONTH_END_CUE,
   NET_CUE,
   RENEWAL_CUE,
+  UNDATED_START_CUE,
   WITHIN_CUE,
 } from '../vocabulary/periods.js';
 import { classifyDeadline } from './classifyDeadline.js';
@@ -19,7 +20,9 @@ const MAX_ANCHOR_LENGTH = 70;
 const MAX_PRINTED_ANCHOR_DISTANCE = 8;
 // Each period is compared with each date, so the bound keeps the cost linear.
 const MAX_PERIOD_COUNT = 500;
-const NET_TERM_PATTERN = /\bnet[- ]?(\d{1,3})\b(?![.,]\d| ?(?:days|%))/gi;
+// Business days are counted one at a time.
+const MAX_BUSINESS_DAY_COUNT = 120;
+const NET_TERM_PATTERN = /\b(?:net[- ]?|n\/)(\d{1,3})\b(?![.,]\d| ?(?:days|%))/gi;
 
 const findNetTerms = (text) =>
   [...text.matchAll(NET_TERM_PATTERN)].map(({ 0: matchedText, 1: count, index }) => ({
@@ -60,6 +63,7 @@ const includeFirstDay = (computedDate) => ({
 });
 
 const computeEndDate = (term, dates) => {
+  if (hasCue(getTextAfter(term), UNDATED_START_CUE)) return null;
   const termDates = dates.filter(({ sentence }) => sentence === term.sentence);
   const anchor = findByRole(termDates, 'start') ?? findByRole(dates, 'start', 'issued');
   if (!anchor || dates.some(({ role, date }) => role === 'end' && date > anchor.date)) return null;
@@ -148,6 +152,7 @@ export const computeDates = (printedDates, document) => {
   const endDates = [document.term && computeEndDate(document.term, printedDates)].filter(Boolean);
   const dates = [...endDates, ...printedDates];
   const deadlines = [...findMentions(document.sentences, findNetTerms), ...document.durations]
+    .filter(({ count, isBusinessDays }) => !isBusinessDays || count <= MAX_BUSINESS_DAY_COUNT)
     .slice(0, MAX_PERIOD_COUNT)
     .map(
       (duration) =>

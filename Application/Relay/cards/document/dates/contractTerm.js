@@ -1,9 +1,11 @@
 import { ORDINAL_PATTERN_SOURCE, parseOrdinalWord } from '../../common/dates/ordinals.js';
 import { hasCue } from '../text/cues.js';
+import { findDurations } from '../text/durations.js';
 import { findMentions, getTextAfter, getTextBefore } from '../text/mentions.js';
 import {
-  AGREEMENT_CUE,
+  AGREEMENT_SUBJECT_CUE,
   BEFORE_CUE,
+  LENGTH_CUE,
   NOTICE_CUE,
   NOTICE_PREFIX_CUE,
   NOTICE_SUFFIX_CUE,
@@ -11,11 +13,14 @@ import {
   OTHER_SUBJECT_CUE,
   RENEWAL_CUE,
   TERM_CUE,
+  TERM_HEADING_CUE,
+  TERM_OF_CUE,
   TERM_SUFFIX_CUE,
+  UPPER_BOUND_CUE,
 } from '../vocabulary/periods.js';
-import { findDurations } from '../text/durations.js';
 
 const MAX_RENEWAL_CUE_DISTANCE = 50;
+const MAX_UPPER_BOUND_DISTANCE = 20;
 const ENDING_VERB = String.raw`until|through|(?:end|expir|terminat)\w{0,3}(?: automatically)? (?:up)?on|earlier (?:to occur )?of:? \(\w\)`;
 const ANNIVERSARY_PATTERN = new RegExp(
   String.raw`(?<=(?:${ENDING_VERB}) the )(?:(?<digits>\d\d?)\w\w|(?<ordinal>${ORDINAL_PATTERN_SOURCE})(?: ?\(\w{3,4}\))?) anniversary`,
@@ -33,9 +38,12 @@ const findAnniversaries = (text) =>
 
 /** Returns the text from `duration` through its "before" or "prior to", or undefined. */
 export const findBackwardPreposition = (duration) => {
+  // "Not less than 60 days nor more than 90 days before": the lower bound is the deadline.
+  if (hasCue(getTextBefore(duration, MAX_UPPER_BOUND_DISTANCE), UPPER_BOUND_CUE)) return undefined;
   const preposition = getTextAfter(duration).match(BEFORE_CUE)?.[0];
+  if (!preposition || hasCue(preposition, UPPER_BOUND_CUE)) return preposition;
   // A preposition after a second period belongs to that period.
-  return preposition && findDurations(preposition).length === 0 ? preposition : undefined;
+  return findDurations(preposition).length === 0 ? preposition : undefined;
 };
 
 export const isNoticePeriod = (duration) =>
@@ -49,24 +57,33 @@ export const isRenewalTerm = (duration) =>
   hasCue(getTextBefore(duration, MAX_RENEWAL_CUE_DISTANCE), RENEWAL_CUE) &&
   !isNoticePeriod(duration);
 
-const isInitialTerm = (duration) => {
-  const { foldedText, sectionHeading } = duration.sentence;
-  // In a form, the label is a cell of its own.
-  const textBefore = getTextBefore(duration) || sectionHeading;
-  const textAfter = getTextAfter(duration);
-  return (
-    duration.unit !== 'days' &&
-    (hasCue(textBefore, TERM_CUE) || hasCue(textAfter, TERM_SUFFIX_CUE)) &&
-    hasCue(`${sectionHeading} ${foldedText}`, AGREEMENT_CUE) &&
-    !hasCue(textBefore, OTHER_SUBJECT_CUE) &&
-    !hasCue(textAfter, OTHER_PERIOD_CUE) &&
-    !isRenewalTerm(duration) &&
-    !isNoticePeriod(duration)
-  );
-};
+const isOtherPeriod = (duration) =>
+  hasCue(getTextBefore(duration), OTHER_SUBJECT_CUE) ||
+  hasCue(getTextAfter(duration), OTHER_PERIOD_CUE) ||
+  isRenewalTerm(duration) ||
+  isNoticePeriod(duration);
+
+// "The initial term is two years", "a two-year term", or a cell beside the label "Term".
+const isNamedTerm = (duration) =>
+  hasCue(getTextBefore(duration) || duration.sentence.sectionHeading, TERM_CUE) ||
+  hasCue(getTextAfter(duration), TERM_SUFFIX_CUE);
+
+// "This agreement continues for two years"
+const isImpliedTerm = (duration) =>
+  hasCue(getTextBefore(duration), LENGTH_CUE) &&
+  !/^(?:if|in the event)\b/.test(duration.sentence.foldedText) &&
+  (hasCue(getTextBefore(duration, duration.index), AGREEMENT_SUBJECT_CUE) ||
+    hasCue(duration.sentence.foldedText, TERM_CUE) ||
+    hasCue(duration.sentence.sectionHeading, TERM_HEADING_CUE));
 
 /** Returns the duration mention that states how long a contract initially runs, if any. */
-export const findContractTerm = ({ sentences, durations }) =>
-  findMentions(sentences, findAnniversaries).find(
-    (anniversary) => !hasCue(getTextBefore(anniversary), OTHER_SUBJECT_CUE),
-  ) ?? durations.find(isInitialTerm);
+export const findContractTerm = ({ sentences, durations }) => {
+  const terms = durations.filter(
+    (duration) =>
+      (duration.unit !== 'days' || hasCue(getTextBefore(duration), TERM_OF_CUE)) &&
+      (isNamedTerm(duration) || isImpliedTerm(duration)),
+  );
+  return [...findMentions(sentences, findAnniversaries), ...terms].find(
+    (duration) => !isOtherPeriod(duration),
+  );
+};

@@ -2,8 +2,9 @@ const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'GU', 'AS', 'VI', 'MP', 'FM', 'MH
 
 const US_STATE = String.raw`,? ?(?<!\p{L})[A-Z]{2}|, [A-Z][a-z]{1,14}(?: [A-Z][a-z]{1,14})?`;
 const US_ZIP_CODE = String.raw`\d{5}(?:-\d{4})?(?! ?[\p{L}\d])`;
+const US_PHONE_NUMBER = String.raw`\([2-9]\d\d\) ?\d{3}-\d{4}`;
 const US_EVIDENCE_PATTERN = new RegExp(
-  String.raw`\p{L}(?:${US_STATE})(?<!NO|ID|PO),? ${US_ZIP_CODE}|United States`,
+  String.raw`\p{L}(?:${US_STATE})(?<!NO|ID|PO),? ${US_ZIP_CODE}|${US_PHONE_NUMBER}|United States`,
   'u',
 );
 

@@ -1,4 +1,6 @@
+import { DateTime } from 'luxon';
 import { findDates, parseNumericDayAndMonth } from '../../common/dates/findDates.js';
+import { MONTH_NUMBERS, MONTH_PATTERN_SOURCE } from '../../common/dates/monthNames.js';
 import { foldPreservingIndexes } from '../../common/foldText.js';
 import { findMentions } from '../text/mentions.js';
 import { YEARLESS_DATE_PREFIX } from '../vocabulary/dateRoles.js';
@@ -6,6 +8,11 @@ import { YEARLESS_DATE_PREFIX } from '../vocabulary/dateRoles.js';
 // 15/02 or 15.02.
 const YEARLESS_DATE_PATTERN = new RegExp(
   String.raw`(?<=\b(?:${YEARLESS_DATE_PREFIX}):? )(?:\d\d?/\d\d(?![\d/%])|\d\d?\.\d\d?\.(?! ?\d))`,
+  'g',
+);
+
+const MONTH_END_PATTERN = new RegExp(
+  String.raw`\b(?:end of|ende|fin|fine|eind) (?<monthName>${MONTH_PATTERN_SOURCE}),? (?<year>20\d\d)\b`,
   'g',
 );
 
@@ -17,9 +24,18 @@ const findYearlessNumericDates = (text) =>
     },
   );
 
+const findMonthEnds = (text) =>
+  [...foldPreservingIndexes(text).matchAll(MONTH_END_PATTERN)].map(
+    ({ 0: matchedText, index, groups }) => {
+      const [year, month] = [Number(groups.year), MONTH_NUMBERS.get(groups.monthName)];
+      return { index, text: matchedText, year, month, day: DateTime.utc(year, month).daysInMonth };
+    },
+  );
+
+/** Returns the printed dates, including the short forms that only paperwork uses. */
 export const findDateMentions = (sentences) =>
   findMentions(sentences, (text) =>
-    [...findDates(text), ...findYearlessNumericDates(text)].sort(
+    [...findDates(text), ...findYearlessNumericDates(text), ...findMonthEnds(text)].sort(
       (first, second) => first.index - second.index,
     ),
   );

@@ -9,10 +9,12 @@ import {
   BILL_ONLY_LABELS,
   DEPOSIT_LABEL,
   GENERIC_AMOUNT_LABEL,
+  LATE_FEE_LABEL,
   MONTHLY_CUE,
   PAID_LABEL,
   REGULAR_PAYMENT_LABEL,
   RENT_LABEL,
+  SHARE_CAPITAL_CUE,
   TOTAL_LABEL,
   TRAILING_AMOUNT_RULES,
 } from '../vocabulary/amounts.js';
@@ -21,7 +23,7 @@ const MAX_LABEL_DISTANCE = 60;
 const CONTRACT_RULES = AMOUNT_RULES.filter(({ label }) => !BILL_ONLY_LABELS.includes(label));
 const VAGUE_LABELS = [undefined, GENERIC_AMOUNT_LABEL, REGULAR_PAYMENT_LABEL];
 const SECTION_RULES = AMOUNT_RULES.filter(({ label }) =>
-  ['Late fee', DEPOSIT_LABEL, RENT_LABEL, 'Salary', 'Purchase price'].includes(label),
+  [LATE_FEE_LABEL, DEPOSIT_LABEL, RENT_LABEL, 'Salary', 'Purchase price'].includes(label),
 );
 const SUMMARY_LABELS = [AMOUNT_DUE_LABEL, BALANCE_LABEL, TOTAL_LABEL, PAID_LABEL];
 const LEADING_DATE_PATTERN = /^(?:\d\d?[./-]\d\d[./ -]|\d\d\/\d\d$|\d\d? [A-Z][a-z]{2}\b)/;
@@ -59,6 +61,7 @@ const refineVagueLabel = (label, mention, inlineLabel, { isContract, kind }) => 
   const isConditional = /\b(?:if|in the event)\b/.test(foldedText);
   const subject = !isConditional && findLabel([inlineLabel, sectionHeading], SECTION_RULES);
   if (subject) return subject;
+  if (findLabel([sectionHeading], SECTION_RULES) === LATE_FEE_LABEL) return LATE_FEE_LABEL;
   if (isMonthly && kind.name === 'Lease' && !isConditional) return RENT_LABEL;
   return mention.hasCurrency ? fallbackLabel : label;
 };
@@ -70,6 +73,7 @@ export const findAmountLabel = (mention, previousMention, document) => {
   if (trailingLabel) return trailingLabel;
 
   const inlineLabel = getInlineLabel(mention, previousMention);
+  if (hasCue(inlineLabel, SHARE_CAPITAL_CUE)) return undefined;
   const rules = document.isContract ? CONTRACT_RULES : AMOUNT_RULES;
   const label = findPrecedingLabel(mention, inlineLabel, rules);
   return VAGUE_LABELS.includes(label)

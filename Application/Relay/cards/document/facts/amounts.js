@@ -1,4 +1,4 @@
-import { countBy, groupBy, maxBy, uniqBy } from 'es-toolkit';
+import { countBy, groupBy, maxBy, orderBy, uniqBy } from 'es-toolkit';
 import { getInlineLabel } from '../text/labels.js';
 import { findMentions, findPatternMentions } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
@@ -73,7 +73,7 @@ const selectForLabel = (label, amountsByLabel, { kind }) => {
       // The totals of a statement are those of its sections.
       return amountsByLabel[BALANCE_LABEL]?.some(({ isPositive }) => isPositive)
         ? []
-        : [maxBy(amounts, ({ cents, hasCurrency }) => cents + (hasCurrency ? 0.5 : 0))];
+        : orderBy(amounts, ['cents', 'hasCurrency'], ['desc', 'desc']).slice(0, 1);
     case TAX_LABEL:
       // With several tax rates or a tax base on the page, no single figure is "the tax".
       return distinctAmounts.length === 1 ? distinctAmounts : [];

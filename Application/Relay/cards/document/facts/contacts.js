@@ -16,10 +16,12 @@ const isPhoneNumber = (mention) =>
   findDates(mention.text).length === 0 &&
   (mention.text.startsWith('+') || hasCue(getInlineLabel(mention).split(/\d/).at(-1), PHONE_CUE));
 
+const countDomainOccurrences = (email, text) => text.split(email.split('@')[1]).length - 1;
+
 export const findContactFacts = ({ sentences, text }) => {
   const phone = findPatternMentions(sentences, PHONE_PATTERN).find(isPhoneNumber);
   // The recipient's address can be printed too, but the sender's domain is the most frequent.
   const emails = findPatternMentions(sentences, EMAIL_PATTERN).slice(0, MAX_EMAIL_COUNT);
-  const email = maxBy(emails, (mention) => text.split(mention.text.split('@')[1]).length);
+  const email = maxBy(emails, (mention) => countDomainOccurrences(mention.text, text));
   return [phone && createFact('Phone', phone), email && createFact('Email', email)].filter(Boolean);
 };

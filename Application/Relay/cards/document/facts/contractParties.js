@@ -24,13 +24,17 @@ const INTRODUCTION_PATTERN = new RegExp(
   'i',
 );
 const NON_NAME_WORDS =
-  'The|THE|This|THIS|AND|And|WHEREAS|Name|Date|Herrn?|Frau|Monsieur|Madame|Dña|Don|La|Le|Il';
+  'The|THE|This|THIS|AGREEMENT|Agreement|AND|And|WHEREAS|Name|Date|Landlord|Tenant|Herrn?|Frau|Monsieur|Madame|Dña|Don|La|Le|Il';
 const NAME = String.raw`(?!(?:${NON_NAME_WORDS})(?!\p{L})|\p{Lu}\)|D\. )${PROPER_NAME}`;
 const NAME_PATTERN = new RegExp(NAME, 'gu');
-const FIELD_VALUE_PATTERN = new RegExp(String.raw`(?<=^|: )${NAME}(?![\p{L}(]*\)?:)`, 'gu');
+const FIELD_VALUE_PATTERN = new RegExp(
+  String.raw`(?<=^|: |^(?:Landlord|Tenant) )${NAME}(?![\p{L}(]*\)?:)`,
+  'gu',
+);
+const ENTITY_PATTERN = /, an? [^,]{0,40}(?:corporation|company|partnership|trust|individual)\b/;
 const FIELD_LABEL_PATTERN = /([a-z]+)(?:\(s\))?(?:'s)?(?: name)? ?:? ?$/;
 const DEFINED_TERM_PATTERN = /\([^()"“]{0,40}["“][^"“”]{2,40}["”][^()]{0,40}\)/g;
-const DESCRIPTION_END_PATTERN = /(?<=["”]\)|[.,]["”]\s|\.\n)/;
+const DESCRIPTION_END_PATTERN = /(?<=["”]\)|[.,]["”]\s(?!["“])|\.\n)/;
 
 const findRoleLabel = (text) => findFirstRule(foldText(text), PARTY_ROLE_RULES)?.label;
 
@@ -80,7 +84,8 @@ const findDefinedParties = (sentence) => {
   const descriptions = sentence.text.split(DEFINED_TERM_PATTERN);
   return (sentence.text.match(DEFINED_TERM_PATTERN) ?? []).flatMap((definedTerm, index) => {
     const names = descriptions[index].match(NAME_PATTERN) ?? [];
-    const name = names.find(hasLegalForm) ?? (findRoleLabel(definedTerm) && names[0]);
+    const isParty = findRoleLabel(definedTerm) || ENTITY_PATTERN.test(descriptions[index]);
+    const name = names.find(hasLegalForm) ?? (isParty && names.find((text) => text.includes(' ')));
     return name ? [createPartyFact(name, definedTerm, [sentence])] : [];
   });
 };

@@ -25,7 +25,7 @@ const SENTENCE_CASE_COMPANY_PATTERN = new RegExp(
   'u',
 );
 const SENTENCE_CASE_NAME_PATTERN = /^\p{Lu}\p{L}+(?: [\p{L}'’-]+){1,6}$/u;
-const ADDRESS_SEPARATOR_PATTERN = / [-–] | ?[·•|] ?|, /;
+const ADDRESS_SEPARATOR_PATTERN = / [-–] | ?[·•|] ?|, | #/;
 const US_CITY_PATTERN = /^[^,]+, [A-Z]{2} \d/;
 
 const HEADING_RULES = [

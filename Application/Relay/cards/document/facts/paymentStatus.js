@@ -1,7 +1,13 @@
 import { hasCue } from '../text/cues.js';
 import { createMention } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
-import { AMOUNT_DUE_LABEL, BALANCE_LABEL, PAID_LABEL, TOTAL_LABEL } from '../vocabulary/amounts.js';
+import {
+  AMOUNT_DUE_LABEL,
+  BALANCE_LABEL,
+  PAID_LABEL,
+  PREVIOUS_BALANCE_LABEL,
+  TOTAL_LABEL,
+} from '../vocabulary/amounts.js';
 import { PAID_CUE, PAID_EXCEPTION_CUE } from '../vocabulary/paymentStatus.js';
 
 const findByLabel = (amounts, label) => amounts.find((amount) => amount.label === label);
@@ -19,7 +25,7 @@ const findSettlingAmount = ({ amounts, labelledAmounts }) => {
     [AMOUNT_DUE_LABEL, BALANCE_LABEL].includes(label),
   );
   // On a recurring bill, a payment of the same amount settled the previous one.
-  if (findByLabel(amounts, 'Previous balance') || finalBalance?.isPositive) return undefined;
+  if (findByLabel(amounts, PREVIOUS_BALANCE_LABEL) || finalBalance?.isPositive) return undefined;
   return amountDue ? payment && finalBalance : (payment ?? (billedAmount && finalBalance));
 };
 

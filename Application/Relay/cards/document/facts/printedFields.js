@@ -16,8 +16,9 @@ const FIELD_PATTERN = new RegExp(`^(?<label>${LABEL}) ?: ?(?<value>${VALUE})$`, 
 const NUMBER_FIELD_PATTERN = /^(?<label>\p{Lu}\p{Ll}{3,20}nummer) (?<value>\d[\d/ -]{3,30})$/u;
 const LABEL_CELL_PATTERN = new RegExp(`^(?<label>${LABEL}) ?(?<colon>:)?$`, 'u');
 
-const getRowLabel = ({ left, box, text }) => {
-  const isAdjacent = left && box.x - left.box.x - left.box.width < MAX_GAP_IN_HEIGHTS * box.height;
+const getRowLabel = ({ left, box, text, isNextToLabel }) => {
+  const isAdjacent =
+    left && isNextToLabel && box.x - left.box.x - left.box.width < MAX_GAP_IN_HEIGHTS * box.height;
   const { label, colon } = (isAdjacent && left.text.match(LABEL_CELL_PATTERN)?.groups) || {};
   if (!label || colon) return label;
   const isHeaderRow = left.left && !/\d/.test(text);

@@ -10,7 +10,7 @@ const WORD = [...NUMBERS_BY_WORD.keys()].map((word) => word.replaceAll('-', '[- 
 // The lookbehind rejects the tail of a compound number that NUMBER_WORDS does not list.
 const COUNT_IN_WORDS = String.raw`(?<![a-z]|(?:ty|hundred|hundred and)[- ])(?<word>${WORD})(?![a-z])(?: ?\(\d{1,3}\))?`;
 const COUNT_IN_DIGITS = String.raw`\(?(?<!\d[.,/]?)(?<digits>\d{1,3})\)?(?: \([a-z -]{3,30}\))?`;
-const LEADING_QUALIFIER = `(?:calendar|kalender|full|consecutive|clear|contract|${BUSINESS_DAY_WORDS}) ?`;
+const LEADING_QUALIFIER = `(?:or more|calendar|kalender|full|consecutive|clear|contract|${BUSINESS_DAY_WORDS}) ?`;
 const TRAILING_QUALIFIER = ` (?:${BUSINESS_DAY_WORDS})(?![a-z])`;
 const UNIT = Object.entries(DURATION_UNITS)
   .map(([unit, words]) => `(?<${unit}>${words})`)

@@ -4,6 +4,7 @@ import { getEndIndex, getMentionLines, getTextBefore } from './mentions.js';
 const MAX_LABEL_LENGTH = 110;
 // A cell can hold a weekday, a time or a currency beside its value.
 const MAX_CELL_EXTRA_LENGTH = 18;
+const MAX_SINGLE_HEADER_LENGTH = 22;
 const MERGED_HEADER_WIDTH_RATIO = 3;
 
 const foldLabels = (labels) =>
@@ -21,7 +22,10 @@ export const getCell = (mention) => {
 
 // OCR can merge neighboring column headers into one line.
 const getTextAbove = ({ above, box }) => {
-  if (!above?.words || above.box.width < MERGED_HEADER_WIDTH_RATIO * box.width) return above?.text;
+  const isMerged =
+    above?.text.length > MAX_SINGLE_HEADER_LENGTH &&
+    above.box.width >= MERGED_HEADER_WIDTH_RATIO * box.width;
+  if (!isMerged || !above.words) return above?.text;
   return above.words
     .filter(({ x, width }) => x + width > box.x - box.height && x < box.x + box.width + box.height)
     .map(({ text }) => text)

@@ -39,7 +39,7 @@ const findRowLabel = (line, cellsOnLeft) => {
 
 /**
  * Adds to each of the `lines` of one page references to the line `above`, the label on the `left`
- * and the first cell of the row, `rowStart`. Returns `lines`.
+ * (`isNextToLabel` when no cell is between them) and the row's first cell, `rowStart`.
  */
 export const linkNeighbors = (lines) => {
   for (const [index, line] of lines.entries()) {
@@ -52,6 +52,7 @@ export const linkNeighbors = (lines) => {
     );
     line.above = findLineAbove(line, candidates);
     line.left = findRowLabel(line, cellsOnLeft);
+    line.isNextToLabel = line.left === maxBy(cellsOnLeft, getRight);
     line.rowStart = minBy(cellsOnLeft, ({ box }) => box.x) ?? line;
   }
   return lines;

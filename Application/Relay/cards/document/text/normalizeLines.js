@@ -5,7 +5,7 @@ import { isProse } from './paragraphs.js';
 const MAX_FRAGMENT_COUNT = 12;
 const MAX_ADJACENT_ROW_DISTANCE_IN_HEIGHTS = 2.2;
 const FORM_BLANK_PATTERN = / ?_{2,} ?/g;
-const INVISIBLE_PATTERN = /\p{Cf}/gu;
+const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}]/gu;
 // A form prints the century and leaves the rest of the year blank.
 const SPLIT_YEAR_PATTERN = /, 20 (\d\d)\b(?![.,]\d)/g;
 const UNFINISHED_END_PATTERN = /(?:(?:^| )\p{Ll}+|[$£€(,]|, 20)$/u;
@@ -43,8 +43,9 @@ const isContinuation = (line, fragment, adjacentLines) => {
   if (/ [$£€]$/.test(line.text) || /^[,.]/.test(fragment.text)) return true;
   const startsInMidSentence = CONTINUATION_START_PATTERN.test(fragment.text);
   if (line.endsInBlank && startsInMidSentence) return true;
+  const followsBlank = !isProse(line.text) && isProse(fragment.text);
   return (
-    (startsInMidSentence || UNFINISHED_END_PATTERN.test(line.text)) &&
+    (startsInMidSentence || followsBlank || UNFINISHED_END_PATTERN.test(line.text)) &&
     isCrossedGap(line, fragment, adjacentLines)
   );
 };

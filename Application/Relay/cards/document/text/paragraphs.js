@@ -6,7 +6,7 @@ const MIN_WRAPPED_WIDTH_RATIO = 0.75;
 const MAX_SINGLE_SPACED_GAP = 1.1;
 const MAX_PAGE_HEADER_PARAGRAPH_COUNT = 6;
 
-const BULLET_PATTERN = /^[•▪■●*–-]/;
+const BULLET_PATTERN = /^[•▪■●*–-]|^§ \d+ \p{Lu}\p{Ll}+$/u;
 const FIELD_LABEL_PATTERN = /^\p{Lu}[^:.,]{1,30}:/u;
 const ROW_LABEL_PATTERN = /^\p{Lu}\D{1,30}$/u;
 const LEADING_AMOUNT_PATTERN = /^\p{Sc}.* \p{Ll}/u;

@@ -7,7 +7,7 @@ const MAX_SENTENCE_LENGTH = 1200;
 const MAX_ABBREVIATION_LENGTH = 12;
 const SECTION_SENTENCE_COUNT = 3;
 const SENTENCE_BOUNDARY_PATTERN =
-  /[.!?]["”)]? (?=["“(¿]?\p{Lu}|(?:\d\d?\.[\d.]{0,8}|\([a-z]\)) \p{Lu})/gu;
+  /[.!?]["”)]? (?=["“(¿]?\p{Lu}|§|(?:\d\d?\.[\d.]{0,8}|\([a-z]\)) \p{Lu})/gu;
 
 const SECTION_NUMBER = String.raw`(?:(?:Section|SECTION|Article|ARTICLE|§) ?)?(?:[\dIVX][\d.IVX]{0,6} )?`;
 const SECTION_TITLE = String.raw`\p{Lu}[\p{L}()]{2,24}(?:[ ;,/&-]{1,3}[\p{L}()]{1,24}){0,3}`;

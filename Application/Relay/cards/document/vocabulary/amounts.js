@@ -6,10 +6,12 @@ export const DEPOSIT_LABEL = 'Deposit';
 export const FEE_LABEL = 'Fee';
 export const FINE_LABEL = 'Fine';
 export const GENERIC_AMOUNT_LABEL = 'Amount';
+export const LATE_FEE_LABEL = 'Late fee';
 export const MINIMUM_PAYMENT_LABEL = 'Minimum payment';
 export const OVERDUE_LABEL = 'Overdue';
 export const PAID_LABEL = 'Paid';
 export const PREMIUM_LABEL = 'Premium';
+export const PREVIOUS_BALANCE_LABEL = 'Previous balance';
 export const REFUND_LABEL = 'Refund';
 export const REGULAR_PAYMENT_LABEL = 'Regular payment';
 export const RENT_LABEL = 'Rent';
@@ -36,7 +38,7 @@ export const PRIMARY_AMOUNT_LABELS = [
 
 /** Displayed after the references, in this order. */
 export const SECONDARY_AMOUNT_LABELS = [
-  'Late fee',
+  LATE_FEE_LABEL,
   'If paid late',
   'Minimum commitment',
   'Price',
@@ -48,7 +50,7 @@ export const SECONDARY_AMOUNT_LABELS = [
   'Liability limit',
   'Insurance cover',
   TAX_LABEL,
-  'Previous balance',
+  PREVIOUS_BALANCE_LABEL,
 ];
 
 /** In a contract, these words describe future invoices or are ordinary prose. */
@@ -58,7 +60,7 @@ export const BILL_ONLY_LABELS = [
   OVERDUE_LABEL,
   PAID_LABEL,
   TAX_LABEL,
-  'Previous balance',
+  PREVIOUS_BALANCE_LABEL,
   null,
 ];
 
@@ -71,12 +73,12 @@ export const AMOUNT_RULES = [
     'min(imum|\\.)? (payment|amount due|due)|mindestbetrag|paiement minimum|pag(o|amento) minimo',
   ),
   createRule(
-    'Previous balance',
+    PREVIOUS_BALANCE_LABEL,
     '(previous|last|prior|opening|beginning) (balance|bill|statement|amount|dues?|total)|(brought|balance) forward',
     'alter (saldo|kontostand)|solde precedent|ancien solde|saldo (anterior|precedente)|vorig saldo',
   ),
   createRule(
-    'Late fee',
+    LATE_FEE_LABEL,
     'late( payment)? (fee|charge|penalty)s?',
     'mahn(gebuhr*|kosten)|saumniszuschlag|frais de (retard|recouvrement)|indemnite forfaitaire|recargo|aanmaningskosten',
   ),
@@ -110,6 +112,15 @@ export const AMOUNT_RULES = [
     'neuer (saldo|kontostand)|nouveau solde|(nuevo|nuovo|novo|nieuw) saldo|saldo finale?|eindsaldo',
   ),
   createRule('Credit limit', 'credit (limit|line)|kreditlimit|verfugungsrahmen|limite de credito?'),
+  createRule(
+    'Insurance cover',
+    'insurance~(least|less than|amount|limits?)|coverage (of|amount|limit)|sum insured',
+  ),
+  createRule('Liability limit', 'liab*~(exceed|limited to|in excess of)'),
+  createRule(
+    'Minimum commitment',
+    'minimum( annual)? (purchase|order|sales|commitment|spend)*|(purchase|order|spend)~(not less than|at least|a minimum)',
+  ),
   createRule('Loan principal', 'principal (balance|amount|sum)|outstanding principal|loan amount'),
   createRule(
     PAID_LABEL,
@@ -124,7 +135,7 @@ export const AMOUNT_RULES = [
   ),
   createRule(
     null,
-    'sub-? tota*|net|excl*|(before|without) tax*|untaxed|discount|savings|estimated|escrow|par value|capital*',
+    'sub-? tota*|net|excl*|(before|without) tax*|untaxed|discount|savings|estimated|escrow',
     'total (payments|credits|deposits|withdrawals|fees|interest|weight|quantity|usage)',
     '*netto*|ohne (ust|mwst|umsatzsteuer)|zwischensumme|ht|hors|base|imponib*|grondslag',
   ),
@@ -147,12 +158,6 @@ export const AMOUNT_RULES = [
     FINE_LABEL,
     'fine of|penalty (charge|of)|(buß|verwarnungs)geld|geldbuße|amende|multa|sanzione|coima|boete',
   ),
-  createRule('Insurance cover', 'insurance~(least|less than|amount|limits?)|coverage|sum insured'),
-  createRule('Liability limit', 'liab*~(exceed|limited to|in excess of)'),
-  createRule(
-    'Minimum commitment',
-    'minimum( annual)? (purchase|order|sales|commitment|spend)*|(purchase|order|spend)~(not less than|at least|a minimum)',
-  ),
   createRule(
     REGULAR_PAYMENT_LABEL,
     '(monthly|quarterly|annual)( [a-z]+)? (payment|amount|benefit|charge|price|cost|dues)s?|install?ments?',
@@ -169,13 +174,16 @@ export const AMOUNT_RULES = [
 
 /** Labels that directly follow an amount: "a $15 late fee". */
 export const TRAILING_AMOUNT_RULES = [
-  ['Late fee', 'late( payment)? (fee|charge)'],
+  [LATE_FEE_LABEL, 'late( payment)? (fee|charge)'],
   [DEPOSIT_LABEL, '(as )?(an? |the )?(security |damage )?deposit|(en concepto )?de fianza'],
   [RENT_LABEL, '(as|in|for) (monthly )?rent'],
   ['Deductible', 'deductible|excess|selbstbeteiligung'],
   ['Insurance cover', '(per|each) occurrence'],
   [FEE_LABEL, '([a-z-]+\\s)?fee'],
 ].map(([label, source]) => ({ label, cue: compileLeadingCue(source) }));
+
+/** A company's share capital is printed with its name, and is nothing to pay. */
+export const SHARE_CAPITAL_CUE = compileCue('par value|au capital|capitale? sociale?|stammkapital');
 
 export const MONTHLY_CUE = compileLeadingCue(
   '(per|a|each|every)( calendar)? month|month(ly)?|mo|pcm',

@@ -159,7 +159,7 @@ export const WEAK_DATE_ROLE_RULES = [
     'by(?! and)|before|later than|prior to|have until',
     "bis (zum|spatestens)|spatestens|avant|au plus tard|d'ici|antes|a mas tardar|entro|uiterlijk|voor",
   ),
-  createRule('end', "until|through|till|bis|jusqu'au|hasta|fino al|ate|tot"),
+  createRule('end', "until|through|till|date to|bis|jusqu'au|hasta|fino al|ate|tot"),
   createRule('start', 'from|ab|a (partir|compter)|desde|dal|vanaf|per|met ingang van'),
 ];
 

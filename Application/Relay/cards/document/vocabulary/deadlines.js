@@ -8,7 +8,7 @@ export const PAYMENT_CUE = compileCue(
   '(re)?pay|overpayment|pay(able|ments?)|paid|amount|balance|remit*|rent|net|terms',
   '*zahl(en|ung*|bar)|uberweis*|*betrag|begleich*|netto',
   'pay(er|ez)|paiement|regle(r|z|ment)',
-  'pag(o|a|ar|ue|are|amento)|abon(ar|e)|ingres(ar|o)|versa(re|mento)',
+  'vencimi?ento|pag(o|a|ar|ue|are|amento)|abon(ar|e)|ingres(ar|o)|versa(re|mento)',
   'betal*|betaal*|voldoen|over te maken|bedrag',
 );
 
@@ -49,5 +49,6 @@ export const DEADLINE_RULES = [
       'reage*|reactie|terug*|stuur',
     ),
   },
+  { role: 'end', cue: compileCue('(offer|quote|quotation|estimate)~valid for') },
   { role: 'due', cue: PAYMENT_CUE },
 ];

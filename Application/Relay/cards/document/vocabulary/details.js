@@ -1,4 +1,4 @@
-import { MONTH_NUMBERS } from '../../common/dates/monthNames.js';
+import { MONTH_PATTERN_SOURCE } from '../../common/dates/monthNames.js';
 import { ORDINAL_PATTERN_SOURCE } from '../../common/dates/ordinals.js';
 import { PROPER_NAME, STREET_ADDRESS } from './names.js';
 
@@ -68,7 +68,7 @@ export const CONTRACT_DETAIL_PATTERNS = {
   ],
 };
 
-const MONTH_AND_YEAR = String.raw`(?:(?:${[...MONTH_NUMBERS.keys()].join('|')})\.? (?:de )?|[01]\d/)20\d\d`;
+const MONTH_AND_YEAR = String.raw`(?:(?:${MONTH_PATTERN_SOURCE})\.? (?:de )?|[01]\d/)20\d\d`;
 
 /** Patterns over printed text for each label of a bill or letter, in display order. */
 export const LETTER_DETAIL_PATTERNS = {
@@ -106,7 +106,7 @@ export const LETTER_DETAIL_PATTERNS = {
 export const MONTH_DETAIL_PATTERNS = {
   Ends: [
     compileValueAfter(
-      String.raw`\b(?:expires?|expiry(?: date)?|ends|valid until|endet|gültig bis|scade|eindigt):? (?:in |im |at the end of )?`,
+      String.raw`\b(?:expires?|expiry(?: date)?|ends|valid until|endet|gültig bis|scade|eindigt):? (?:in |im )?`,
       MONTH_AND_YEAR,
       'i',
     ),

@@ -40,6 +40,7 @@ export const INFO_CLAUSE_RULES = [
   },
   {
     summary: 'Conditions apply to the deposit',
+    usesHeading: true,
     cue: compileCue(
       'deposit~(return*|refund*|forfeit*|withh*|protected)|(return|refund)~deposit|refunded within~(tenant|move-? out|vacat*)',
       '*kaution~zuruck*|depot de garantie~restitu*|(fianza|caucao|cauzionale)~(devol*|devuel*|restitu*)|*borg*~terug*',

@@ -1,6 +1,6 @@
 const ABBREVIATED_LEGAL_FORMS = String.raw`Inc|INC|Corp|CORP|(?:Pvt\.? |Pty\.? |Pte\.? )?Ltd|LTD|Ltda|LTDA|Lda`;
 const PLAIN_LEGAL_FORMS = [
-  'Corporation|CORPORATION|Incorporated|INCORPORATED|Limited|LIMITED|LLC|LLP|LP|PLC|plc',
+  'Corporation|CORPORATION|Incorporated|INCORPORATED|Limited|LIMITED|LLC|LLP|LP|National Association|NATIONAL ASSOCIATION|PLC|plc',
   String.raw`g?GmbH(?: & Co\.? KG)?|mbH|AG|KG|OHG|GbR|UG|eG|SE`,
   'SARL|SASU?|EURL|SA|BV|NV|BVBA|Srl|SRL|SpA',
 ].join('|');

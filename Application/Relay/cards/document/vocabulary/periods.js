@@ -2,10 +2,10 @@ import { compileCue, compileLeadingCue, compileTrailingCue } from '../text/cues.
 
 /** Precedes a period that is counted forwards. */
 export const WITHIN_CUE = compileTrailingCue(
-  'within( the next)?|(no|not) later than|due( in)?|you have|(day|end) of the period of|net|terms?( of payment)?',
-  'innerhalb( von| der nachsten)?|binnen|zahlungs(ziel|frist|bedingung*)|zahlbar( in)?',
+  'within( the next)?|in the next|payment|valid for|(no|not) later than|due( in)?|you have|(day|end) of the period of|net|terms?( of payment)?',
+  'innerhalb( von| der nachsten)?|binnen|zahlungs(ziel|frist|bedingung*)|zahlung|zahlbar( in)?',
   "sous|dans (les|un delai d[e'])|disposez d'un delai de|(paiement|payable|reglement|echeance)( a)?",
-  '(pago|pagamento)( a)?|(plazo|prazo)( maximo)? de|dentro de( los)?|dispone de|entro|betalingstermijn',
+  '(pago|pagamento|vencimi?ento|bonifico|ri\\.?ba)( a)?|(plazo|prazo)( maximo)? de|dentro de( los)?|dispone de|entro|betalingstermijn',
 );
 
 /** Follows a period that is counted forwards. */
@@ -16,11 +16,14 @@ export const AFTER_CUE = compileLeadingCue(
 
 /** Follows a period that is counted backwards, possibly after words such as "written notice". */
 export const BEFORE_CUE = compileCue(
-  '^[^.;]{0,45}?\\b(before|prior (there)?to|in advance of|preceding|vor|zum|avant|antes|antelacion|antecedencia|prima|voor)',
+  '^([^.;]{0,45}?|[^.;]{0,12}more than[^.;]{0,45}?)\\b(before|prior (there)?to|in advance of|preceding|vor|zum|avant|antes|antelacion|antecedencia|prima|voor)',
 );
 
+export const UPPER_BOUND_CUE = compileCue('(nor|not?) more than');
 export const NET_CUE = compileLeadingCue('(rein )?net(to|s)?|ohne abzug');
-export const MONTH_END_CUE = compileLeadingCue('end of month|eom|fin de mois|fine mese|fin de mes');
+export const MONTH_END_CUE = compileLeadingCue(
+  'end of month|eom|fin de mois|(data fattura )?fine mese|(d\\.?f\\.? )?f\\.?m|fin de mes',
+);
 
 /** Follows a notice period. */
 export const NOTICE_SUFFIX_CUE = compileLeadingCue(
@@ -60,7 +63,7 @@ export const ANCHOR_RULES = [
     role: 'issued',
     cue: compileCue(
       'date (of (this|the) (letter|notice|invoice|bill|statement|decision|order)|of (invoice|issue|purchase)|above|shown|on this|at the top)',
-      '(invoice|issue|bill|billing|statement|notice|mailing|above) date|this (letter|notice|order)|invoice|purchase',
+      '(invoice|issue|bill|billing|statement|notice|mailing|above) date|this (letter|notice|order)|today|date hereof|invoice|purchase',
       "*datum|rechnungsstellung|date (de|du|d'emission)|envoi|fecha|data|dagtekening",
     ),
   },
@@ -68,10 +71,28 @@ export const ANCHOR_RULES = [
 
 /** Precedes the length of a contract. */
 export const TERM_CUE = compileCue(
-  '(initial|minimum|fixed|original|primary|lease|contract|rental) (term|period)|term (of (this|the)|hereof)|(for|have|has) an? (term|period)|duration',
-  'term\\W{0,2} ?(:|is|of|means|shall|will)|^term|(continue*|remain*|in effect|in force|effective|valid)~for|(run|last|extend)s? for',
-  '(expire|end|terminate)s?( on the date)?( that is| which is)?(?=\\W{0,3}$)',
+  '(initial|minimum|fixed|original|primary|lease|contract|rental) (term|period)|term (of (this|the)|hereof)|(for|have|has) an? term|duration',
+  'term\\W{0,3}(:|is|of|means|shall|will)|^term',
   '*laufzeit|vertragsdauer|dauer von|duree|duracion|vigencia|permanencia|durata|duracao|fidelizacao|pelo prazo|looptijd|duur van',
+);
+
+/** Precedes the length of anything, which is the contract only after AGREEMENT_SUBJECT_CUE. */
+export const LENGTH_CUE = compileCue(
+  '(for|have|has) a period|(continue*|remain*|in effect|in force|effective|valid)~(for|until the date)|(run|last|extend)s? for',
+  '(expire|end|terminat)(e|e?s|ing)?( on the date)?( that is| which is)?(?=\\W{0,3}$)',
+);
+
+export const AGREEMENT_SUBJECT_CUE = compileCue(
+  '(?<!(under|in|of|with|by) (this|the) )(agreement|contract|lease|tenancy|engagement|employment|appointment|licen[cs]e)',
+  '^\\W{0,3}(it|term)',
+);
+
+export const TERM_OF_CUE = compileTrailingCue('an?( initial)? term of');
+export const TERM_HEADING_CUE = compileCue('term|duration|period');
+
+/** Follows a term that is counted from an event which the contract does not date. */
+export const UNDATED_START_CUE = compileLeadingCue(
+  '(from|after|following|(commencing|beginning|starting) (on|upon|with))~(launch|closing|first (commercial|sale|deliver*|shipment)|approval|completion|go-? live|opening)',
 );
 
 /** Follows the length of a contract: "a twelve-month period". */
@@ -92,11 +113,11 @@ export const OTHER_PERIOD_CUE = compileLeadingCue(
 
 /** Precedes a period that is not the length of the contract. */
 export const OTHER_SUBJECT_CUE = compileCue(
-  'during the term|throughout|surviv*|warrant*|confidential*|records|(after|following) (the )?(terminat*|expir*)|probation*',
+  'during the term|throughout|surviv*|warrant*|confidential*|records|(after|following) (the )?(terminat*|expir*)|probation*|(contract|fiscal|calendar) year\\W{1,3}(shall )?means?',
 );
 
 export const AGREEMENT_CUE = compileCue(
-  'term|agreement|contract|lease|tenancy|engagement|engagee?|employment|membership|subscription|policy|cover(age)?',
+  'term|duration|(minimum|initial) period|agreement|contract|lease|tenancy|engagement|engagee?|employment|membership|subscription|policy|cover(age)?',
   '*vertrag*|*laufzeit|mietverhaltnis|contrat*|bail|duree|duracion|durata|duracao|*overeenkomst|looptijd',
 );
 

@@ -76,7 +76,7 @@ export const PHONE_CUE = compileCue(
 /** Printed fields that repeat the title or that no reader looks up. */
 export const IGNORED_FIELD_CUE = compileCue(
   'iban|bic|swift|fax|telefax|web(site)?|internet|attention|attn|page|note|example|by|title|its|signature|cc|source|whereas|registered office|thank*',
-  're|subject|betreff|betreft|objet|asunto|oggetto|assunto|onderwerp|seite|pagina',
+  '^(name|street|city|straße|ort|plz)$|re|subject|betreff|betreft|objet|asunto|oggetto|assunto|onderwerp|seite|pagina',
 );
 
 /** Labels of table rows that are worth displaying although no colon marks them as fields. */

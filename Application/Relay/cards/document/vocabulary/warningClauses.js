@@ -25,6 +25,7 @@ export const NEGATION_CUE = compileCue(
  *
  * - `isNegatable`: does not apply when the cue is negated.
  * - `exception`: does not apply to a sentence that has this cue.
+ * - `usesHeading`: for a sentence with an amount, the cue can begin in the section heading.
  * - `needsTimeLimit`: applies only to a sentence with a period or a date.
  * - `isPaymentRequest`: does not apply to a paid bill.
  * - `scope`: applies only to a 'contract', or only to a 'letter' (any other document).
@@ -38,7 +39,7 @@ export const WARNING_CLAUSE_RULES = [
     noticeSummary: 'Renews automatically, with a notice period of',
     isNegatable: true,
     cue: compileCue(
-      'automatic*( be)? (renew*|exten*|continu*|convert*)|(renew*|extend*|continues?)~automatically|auto-?renew*|evergreen',
+      'automatic*( be)? (renew*|exten*|continu*|convert*)|(renew*|extend*|continues?)~automatically|automatic~(extensions?|renewals?)|auto-?renew*|evergreen',
       '(shall|will)( be)? renew(ed)? (for|annually|on an?)(?!.{1,120}mutual)',
       '(shall|will)( thereafter)?( be)?( deemed)? (renew(ed)?|extend(ed)?|continue|roll over)~(successive|additional|further|consecutive)',
       '(continues|renews|becomes|(shall|will|and|thereafter) (continue|renew|become)|continuing)~(year-? to-? year|month-? to-? month)',
@@ -50,6 +51,7 @@ export const WARNING_CLAUSE_RULES = [
   },
   {
     summary: 'Paying late costs extra',
+    usesHeading: true,
     isPaymentRequest: true,
     isNegatable: true,
     cue: compileCue(
@@ -102,7 +104,7 @@ export const WARNING_CLAUSE_RULES = [
     needsTimeLimit: true,
     maxCount: 2,
     cue: compileCue(
-      '(must|please|need to|required to|have to|should|you have)~(reply|respond|answer|return(ed)?|submit(ted)?|sign(ed)?|complete(d)?|confirm|send|provide|filed?|contact|appear|attend|vacate)',
+      '(must|please(?! take notice| note| be advised)|need to|required to|have to|should|you have)~(reply|respond|answer|return(ed)?|submit(ted)?|sign(ed)?|complete(d)?|confirm|send|provide|filed?|contact|appear|attend|vacate)',
       '^(reply|respond|return|submit|send|call or write)|rsvp',
       '(bitte*|mussen)~(zuruck*|antwort*|senden|einreichen|reichen|mitteilen|teilen|bestatig*)',
       '(veuillez|merci de|devez|prions)~(retourn*|renvoy*|repond*|transmett*|confirm*|envoy*)',
