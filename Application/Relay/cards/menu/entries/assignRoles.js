@@ -58,7 +58,7 @@ const isPlausibleName = ({ name }) =>
 const isListPeer = ({ nameCells: [otherHead], foodShare }, head) =>
   foodShare > 0.4 && !isMoreProminent(head, otherHead) && !isMoreProminent(otherHead, head);
 
-const isUnpricedDish = (entry, { getNameShare, pricedShare }) => {
+const isUnpricedDish = (entry, { getNameShare, pricedShare, language }) => {
   const [head] = entry.nameCells;
   if (head.isNotice || MENU_TITLE.test(entry.name) || LEADING_CONNECTOR.test(entry.name)) {
     return false;
@@ -66,13 +66,15 @@ const isUnpricedDish = (entry, { getNameShare, pricedShare }) => {
   const peers = [entry.entryAbove, entry.entryBelow].filter(
     (other) => other && isListPeer(other, head),
   );
+  const description = entry.detailCells.map(({ text }) => text).join(' ');
+  const describedShare = getNameShare(head) * measureFoodShare(description, language);
   const score =
-    2 * Math.min(entry.foodShare, 0.7) +
+    2 * Math.min(Math.max(entry.foodShare, describedShare), 0.7) +
     Math.min(1, 3 * getNameShare(head)) +
     0.5 * peers.length -
-    0.3 * head.proseScore -
+    (0.3 + pricedShare / 2) * head.proseScore -
     (peers.some((peer) => !hasPrice(peer)) ? 0.5 : 1) * pricedShare;
-  return score > 1.5;
+  return score >= 1.5;
 };
 
 const isDish = (entry, page) => {
@@ -110,6 +112,7 @@ export const assignRoles = (groupedEntries, language) => {
   linkEntries(entries);
 
   const page = {
+    language,
     getNameShare: learnNameStyle(entries),
     pricedShare: computeShare(entries, hasPrice),
   };

@@ -137,6 +137,7 @@ const startsList = (cell, head, following) => {
       (other) => isPeer(other) && other.proseScore < 0.5,
     );
   }
+  if (cell.proseScore >= 1.2 && !hasSameStyle(cell, following[0] ?? cell)) return false;
   const nextPricedIndex = following.findIndex(isPriced);
   return (
     isPeer(following[nextPricedIndex]) &&
