@@ -2,12 +2,14 @@ const CHARACTER_WIDTH = 10;
 const TEXT_HEIGHT = 20;
 const LINE_PITCH = 24;
 
+// Each separator is one character long, which keeps offsets valid.
+const ROW_SEPARATOR_PATTERN = /[\n\u2028\u2029]|\r(?!\n)/;
 // Like the OCR detector, a tab or a run of three spaces separates two lines on one row.
 const CELL_PATTERN = /\S+(?:[^\S\t]{1,2}\S+)*/g;
 
 /** Lays `text` out as one monospaced page, so that layout analysis also accepts plain text. */
 export const convertTextToPage = (text, language) => {
-  const rows = text.split('\n');
+  const rows = text.split(ROW_SEPARATOR_PATTERN);
   const lines = [];
   let rowOffset = 0;
   let width = 0;
