@@ -8,6 +8,7 @@ import { findTitle } from './findTitle.js';
 import { isMenu } from './isMenu.js';
 import { buildOrderPhrase } from './lexicon/buildOrderPhrase.js';
 import { describeDish } from './lexicon/describeDish.js';
+import { findAllergenNames } from './lexicon/findAllergenNames.js';
 import { getDietConflicts } from './lexicon/inferContents.js';
 import { pairTranslations } from './pairTranslations.js';
 import { rankDishes } from './ranking/rankDishes.js';
@@ -32,6 +33,7 @@ const removeDuplicates = (items) => {
 const createDish = (item, language, targetLanguage) => {
   const { name, description, heading, legendAllergens, printedTranslation } = item;
   const facts = describeDish({ name, description, heading, language, targetLanguage });
+  const sectionAllergens = findAllergenNames(item.sectionNote, language);
   return {
     ...facts,
     ...buildOrderPhrase({ name, language, category: facts.category }),
@@ -40,7 +42,7 @@ const createDish = (item, language, targetLanguage) => {
     description: description === printedTranslation ? null : description,
     price: item.price,
     currency: item.currency,
-    allergens: union(facts.allergens, legendAllergens),
+    allergens: union(facts.allergens, [...legendAllergens, ...sectionAllergens]),
     printedAllergens: union(facts.printedAllergens, legendAllergens),
     dietConflicts: union(facts.dietConflicts, getDietConflicts(legendAllergens)),
     lowConfidence: item.lowConfidence,

@@ -15,7 +15,7 @@ const CONNECTORS = `with, w/, w\\., and, or, of, in, on, over, mit, und, oder, a
 export const CONNECTOR = compileWhole(`${CONNECTORS}, the, a, la, le, los, las, for, to, n`);
 export const LEADING_CONNECTOR = compilePrefix(CONNECTORS);
 export const DESCRIPTION_OPENING =
-  compilePrefix(`served, serves, topped, choose, your choice, comes,
+  compilePrefix(`(?:all (?:\\p{L}+ ){0,3})?(?:served|come), serves, topped, choose, your choice, comes,
   includes?, contains?, made, ask, dazu, serviert, servie?s?, servid[oa]s?, acompa\\p{L}+,
   accompagn\\p{L}+, servit[oaie], geserveerd, disajikan, 含, 附, 内含`);
 export const TRAILING_CONNECTOR = new RegExp(`(?:[,&+、，]| ${joinWords(CONNECTORS)})$`, 'iu');
@@ -107,5 +107,7 @@ export const NOTICE_PATTERNS = [
 /** Opening hours such as "12.00 - 21.30", which also parse as two prices. */
 export const TIME_RANGE =
   /(?<![\d\p{Sc}])[012]?\d[.:][03]0 ?(?:[-–]|to|bis|tot) ?[012]\d[.:][03]0(?! ?\p{Sc})/u;
+
+export const ALLERGEN_LABEL = /^\(?(?:all?[eé]r[gj][eéèê]n\p{L}*|αλλεργιογόνα) ?:/iu;
 
 export const DIET_CODE = compileWhole('v, ve, vg, vgn, veg, gf, gfo, df, nf, vegan, vegetarian');

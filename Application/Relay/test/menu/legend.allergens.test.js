@@ -64,3 +64,32 @@ test('a legend allergen rules out a diet', () => {
   const [dish] = buildFromText(['Verdure grigliate (7)   8,00', ...NUMBER_LEGEND]).dishes;
   assert.deepEqual(dish.dietConflicts, ['vegan']);
 });
+
+test('reads an allergen list below a dish', () => {
+  const card = buildFromText(['Lamb Stew   16.50', 'Allergens: celery, mustard']);
+  assert.deepEqual(getPrintedAllergens(card), { 'Lamb Stew': ['celery', 'mustard'] });
+});
+
+test('resolves a labelled list of codes below a dish', () => {
+  const card = buildFromText(['Rindergulasch   14,50', 'Allergene: L, M', ...LETTER_LEGEND]);
+  assert.deepEqual(getPrintedAllergens(card), { Rindergulasch: ['celery', 'mustard'] });
+});
+
+test('does not attribute the legend itself to the dish above it', () => {
+  const card = buildFromText(['Rindergulasch   14,50', 'Allergene: A = Gluten, L = Sellerie']);
+  assert.deepEqual(getPrintedAllergens(card), { Rindergulasch: [] });
+});
+
+test("applies a section's note to each of its dishes", () => {
+  const { dishes } = buildFromText([
+    'MAINS',
+    'All served with sesame rice',
+    '',
+    'Lamb Stew   16.50',
+    'Roast Duck   18.00',
+  ]);
+  assert.deepEqual(
+    dishes.map(({ allergens }) => allergens.includes('sesame')),
+    [true, true],
+  );
+});

@@ -37,6 +37,7 @@ const createItem = (entry, pageWideEntry) => {
     name: entry.name,
     subtitle: entry.details[0] ?? entry.detailCells[0]?.text ?? null,
     description: buildDescription(entry),
+    sectionNote: entry.section?.detailCells.map(({ text }) => text).join(' ') ?? '',
     heading: entry.section?.name ?? null,
     price,
     currency,

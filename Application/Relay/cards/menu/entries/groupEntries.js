@@ -5,7 +5,6 @@ import { classifyLine } from './classifyLine.js';
 const NEIGHBOR_RADIUS = 8;
 const MAX_DETAIL_LINE_COUNT = 8;
 const MIN_LINE_SCORE = -1.5;
-const MAX_LINE_SCORE = 2.5;
 const STYLE_SAMPLE_SIZE = 60;
 
 export const getEntryCells = (entry) => [...entry.nameCells, ...entry.detailCells];
@@ -33,7 +32,7 @@ function* growEntry({ cells, parent }, startIndex, pageStyle) {
     if (line.score < MIN_LINE_SCORE) return;
     const listName = line.isName ? 'nameCells' : 'detailCells';
     entry = { ...entry, [listName]: [...entry[listName], cell] };
-    score += Math.min(line.score, MAX_LINE_SCORE);
+    score += line.score;
   }
 }
 

@@ -6,7 +6,7 @@ const MAX_ROW_DISTANCE = 70;
 
 const CODE_LIST = new RegExp(
   String.raw`[([](?<enclosed>${CODE}(?:[,./ -]{1,2}${CODE}){0,13})[)\]]` +
-    String.raw`|(?<=^|[\p{L})] |\p{L}(?=\d))(?<bare>${CODE}(?:(?:, ?|/)${CODE}){0,13})(?=$|\t| [\d\s\p{Sc}])`,
+    String.raw`|(?<=^|[\p{L}):] |\p{L}(?=\d))(?<bare>${CODE}(?:(?:, ?|/)${CODE}){0,13})(?=$|\t| [\d\s\p{Sc}])`,
   'gu',
 );
 
