@@ -18,6 +18,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 dialog {
   box-sizing: border-box;
   width: min(340px, 90vw);

@@ -44,6 +44,12 @@ export const createFakeRelay = () => {
       unlimited = true;
       return { active: true, productId: receipt, expiresAt: null };
     },
+    getHealth: async () => ({
+      status: 'ok',
+      models: [],
+      spokenLanguages: ['en'],
+      targetLanguages: ['en'],
+    }),
     cancelJob: async () => null,
     releaseJob: async () => {},
     deleteJobs: async () => {},
