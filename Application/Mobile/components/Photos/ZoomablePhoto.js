@@ -9,6 +9,7 @@ import { getFocusTransform } from './getFocusTransform';
 
 // The whole page shows first, so that the zoom tells the user where on it the box is.
 const ZOOM_DELAY_MS = 400;
+const MAX_SCALE = 4;
 const MARKER_MARGIN = 4;
 
 const getMarkerFrame = (boundingBox, photoSize) => ({
@@ -46,7 +47,7 @@ const ZoomablePhoto = ({ imagePath, label, boundingBox, onSwipe }) => {
       onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
       style={styles.viewport}
     >
-      <ResumableZoom ref={zoomRef} extendGestures onSwipe={onSwipe}>
+      <ResumableZoom ref={zoomRef} extendGestures maxScale={MAX_SCALE} onSwipe={onSwipe}>
         <View
           accessible
           role="img"
