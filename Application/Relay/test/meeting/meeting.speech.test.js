@@ -62,6 +62,11 @@ const TASKS = {
     "I'll send the minutes. To the trustees.",
     'Send the minutes to the trustees',
   ],
+  'a missing full stop': ["I'll call the printer The old posters faded badly.", 'Call the printer'],
+  'a name that starts with an article': [
+    "I'll book a hotel in The Hague.",
+    'Book a hotel in The Hague',
+  ],
   'a listener who interrupts': [
     "I'll write up\nMm-hmm.\nYeah.\nthe test plan.",
     'Write up the test plan',

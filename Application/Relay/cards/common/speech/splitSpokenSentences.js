@@ -13,8 +13,21 @@ import { splitUtterances } from './splitUtterances.js';
 const MAX_SENTENCE_TOKEN_COUNT = 90;
 const RUN_ON_TOKEN_COUNT = 50;
 const ABBREVIATIONS = createWordSet('mr mrs ms dr prof st vs e.g i.e approx');
+const SENTENCE_OPENERS = createWordSet(`
+  the this that these those there it we you he she they our my your can could please let so but`);
 const RUN_ON_BREAK_WORDS = createWordSet('so but okay');
 const BACKCHANNEL_WORDS = createWordSet('yeah yes yep okay ok kay right alright sure oh good well');
+
+/** Recognizers also omit full stops: "call them today The posters were dark", but not "The Hague". */
+const restoreFullStop = (token, index, tokens) => {
+  const [next, afterNext] = [tokens[index + 1], tokens[index + 2]];
+  const precedesSentence =
+    afterNext &&
+    /^[A-Z][a-z]/.test(next.text) &&
+    SENTENCE_OPENERS.has(next.word) &&
+    (next.word !== 'the' || /^\p{Ll}/u.test(afterNext.text));
+  return precedesSentence && !token.suffix ? { ...token, suffix: '.' } : token;
+};
 
 const endsSentence = (token, nextToken, tokenCount) => {
   if (!nextToken || tokenCount >= MAX_SENTENCE_TOKEN_COUNT) return true;
@@ -23,7 +36,7 @@ const endsSentence = (token, nextToken, tokenCount) => {
 };
 
 const splitFragments = ({ text, offset, speaker }) => {
-  const tokens = removeDisfluencies(tokenize(text, offset));
+  const tokens = removeDisfluencies(tokenize(text, offset)).map(restoreFullStop);
   const fragments = [];
   let start = 0;
   for (const [index, token] of tokens.entries()) {
