@@ -60,3 +60,8 @@ dialog :is(button, input) {
   color: inherit;
   font: inherit;
 }
+
+/* Unlike CSS, native layout breaks a word that is wider than its row. */
+body [dir] {
+  overflow-wrap: anywhere;
+}
