@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit/math';
 import wavefile from 'wavefile';
 import { SAMPLE_RATE } from '../asr/decodeAudio.js';
-import { clamp } from '../statistics.js';
 
 const MAX_INT16 = 2 ** 15 - 1;
 
