@@ -30,6 +30,8 @@ const CLAUSES = {
   'You can object until 3 March 2027': ['Write to us by 3 March 2027, to dispute this decision.'],
   'You need to respond by 3 March 2027': ['Let us know your choice before 3 March 2027.'],
   'The price changes on 1 May 2027': ['Vanaf 1 mei 2027 stijgt uw huur met 3%.'],
+  'A time limit applies': ['Keys are to be collected within 5 days.'],
+  'A charge can apply': ['A fee of $8 applies to paper copies.'],
   'What you are asked to do': ['Please bring your passport with you.'],
   'You need to respond': ['Please return the signed form within 10 days.'],
 };

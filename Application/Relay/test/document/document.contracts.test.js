@@ -35,6 +35,11 @@ test('a name does not absorb the line after it', () => {
   assert.equal(card.keyFacts[1].value, 'Jo Park');
 });
 
+test('the address of an unnamed party is not its name', () => {
+  const card = buildContract('Made between Alder Mills Ltd and the tenant of 4 Mill Lane, York.');
+  assert.equal(getFactValue(card, 'Tenant'), undefined);
+});
+
 const TWO_YEAR_TERMS = [
   'This Agreement shall continue for two (2) years thereafter.',
   'This Agreement expires two years after the Effective Date.',

@@ -184,6 +184,15 @@ test('the end of a month is its last day', () => {
   assert.equal(findDueDate(['Please pay by the end of February 2028.']).date, '2028-02-29');
 });
 
+test('a date with an unknown label keeps that label', () => {
+  assert.deepEqual(listDates(buildFromRows(['Fitting:     4 May 2027'])), ['Fitting 2027-05-04']);
+});
+
+test('the date of a refund is not a payment deadline', () => {
+  const card = buildFromRows(['We will refund the balance by 4 May 2027.']);
+  assert.deepEqual(listDates(card), ['Refund expected by 2027-05-04']);
+});
+
 test('omits a column of transaction dates', () => {
   const card = buildFromRows(['Total     $9.00', 'Date\n13/12/2026\n14/12/2026\n15/12/2026']);
   assert.deepEqual(card.keyDates, []);

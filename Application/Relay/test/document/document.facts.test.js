@@ -114,6 +114,16 @@ test('a total without currency or decimals has low confidence', () => {
   assert.deepEqual({ value, lowConfidence }, { value: '1450', lowConfidence: true });
 });
 
+test('a sum of net and tax is the total, whatever its label', () => {
+  const card = buildFromRows(['Netto     100,00\nMwSt.     19,00\nEinzug    119,00']);
+  assert.equal(getFactValue(card, 'Total'), '119,00');
+});
+
+test('a year after the heading is not the invoice number', () => {
+  const card = buildFromRows(['Jahresrechnung 2026', 'Summe     9,00 €']);
+  assert.equal(getFactValue(card, 'Invoice number'), undefined);
+});
+
 test('a postcode beside the heading is not the invoice number', () => {
   const card = buildFromRows(['Factuur     5611 AB Eindhoven', 'Totaal     € 9,00']);
   assert.equal(getFactValue(card, 'Invoice number'), undefined);

@@ -7,8 +7,9 @@ import { findDurations, formatDuration } from '../text/durations.js';
 import { findMentions } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
 import { isProse } from '../text/paragraphs.js';
-import { CONTRACT_CLAUSE_RULES } from '../vocabulary/contractClauses.js';
-import { GENERAL_CLAUSE_RULES, INFO_CLAUSE_RULES } from '../vocabulary/infoClauses.js';
+import { BOILERPLATE_CLAUSE_RULES, CONTRACT_CLAUSE_RULES } from '../vocabulary/contractClauses.js';
+import { GENERAL_CLAUSE_RULES } from '../vocabulary/generalClauses.js';
+import { INFO_CLAUSE_RULES } from '../vocabulary/infoClauses.js';
 import {
   NEGATED_VERB_CUE,
   NEGATION_CUE,
@@ -30,6 +31,7 @@ const CLAUSE_RULES = [
   ...INFO_CLAUSE_RULES,
   ...CONTRACT_CLAUSE_RULES,
   ...GENERAL_CLAUSE_RULES,
+  ...BOILERPLATE_CLAUSE_RULES,
 ];
 
 /** False for headings, table cells and entries of a table of contents. */
@@ -55,11 +57,12 @@ const isNegated = (foldedText, { start, end }) => {
   );
 };
 
-const findFigures = (text) => {
-  const timeLimits = [...findDurations(text), ...findDates(text)];
-  const amounts = findMoney(text).filter(({ hasCurrency }) => hasCurrency);
-  return { timeLimits, figures: [...timeLimits, ...amounts, ...text.matchAll(/\d ?%/g)] };
-};
+const findTimeLimits = (text) => [...findDurations(text), ...findDates(text)];
+
+const findAmounts = (text) => [
+  ...findMoney(text).filter(({ hasCurrency }) => hasCurrency),
+  ...text.matchAll(/\d ?%/g),
+];
 
 const findRuleCue = ({ foldedText }, { cue, exception, isNegatable }) => {
   const range = cue && findCue(foldedText, cue);
@@ -71,17 +74,19 @@ const findRuleCue = ({ foldedText }, { cue, exception, isNegatable }) => {
 const findCueWithHeading = ({ sectionHeading, foldedText, text }, { cue, usesHeading }) =>
   usesHeading &&
   isProse(text) &&
-  /\p{Sc}|%/u.test(text) &&
-  hasCue(`${sectionHeading} ${foldedText}`, cue)
+  hasCue(`${sectionHeading} ${foldedText}`, cue) &&
+  findAmounts(text).length > 0
     ? { start: 0, end: 0 }
     : undefined;
 
 const matchCue = (sentence, rule) => {
   const range = findRuleCue(sentence, rule) ?? findCueWithHeading(sentence, rule);
   if (!range) return [];
-  const { timeLimits, figures } = findFigures(sentence.text);
+  const [timeLimits, amounts] = [findTimeLimits(sentence.text), findAmounts(sentence.text)];
   if (rule.needsTimeLimit && timeLimits.length === 0) return [];
+  if (rule.needsAmount && amounts.length === 0) return [];
 
+  const figures = [...timeLimits, ...amounts];
   const figureIndex = minBy(figures, ({ index }) => Math.abs(index - range.start))?.index;
   const midpoint = Math.round((range.end + (figureIndex ?? range.start)) / 2);
   return [

@@ -1,5 +1,5 @@
 import { hasCue } from '../text/cues.js';
-import { getCellLabels } from '../text/labels.js';
+import { getCellLabels, getPrintedLabel } from '../text/labels.js';
 import { getTextAfter, getTextBefore } from '../text/mentions.js';
 import { isProse } from '../text/paragraphs.js';
 import {
@@ -29,7 +29,9 @@ const isInHeading = (date) =>
 
 // "Lyon, le 1er mai 2027"
 const isDateline = (date) =>
-  DATELINE_PREFIX_PATTERN.test(getTextBefore(date)) && !/^\W*[a-z]{3}/.test(getTextAfter(date));
+  !getPrintedLabel(date) &&
+  DATELINE_PREFIX_PATTERN.test(getTextBefore(date)) &&
+  !/^\W*[a-z]{3}/.test(getTextAfter(date));
 
 const isDatelineWithPlace = (date) => date.index > 0 && isDateline(date);
 

@@ -1,4 +1,5 @@
 import { partition, uniqBy } from 'es-toolkit';
+import { getPrintedLabel } from '../text/labels.js';
 import { createMentionSource, getTextAfter, hasLowConfidence } from '../text/mentions.js';
 import { DATE_LABELS } from '../vocabulary/dateRoles.js';
 import { classifyDates } from './classifyDates.js';
@@ -87,6 +88,7 @@ export const findKeyDateMentions = (document) => {
 
 const createLabel = (mention, { paidMention }) => {
   if (mention.role === 'due' && paidMention) return 'Due date (already paid)';
+  if (mention.role === 'other') return getPrintedLabel(mention) ?? DATE_LABELS.other;
   const time = mention.role === 'appointment' && getTextAfter(mention).match(TIME_PATTERN)?.[1];
   return time ? `${DATE_LABELS.appointment} at ${time}` : DATE_LABELS[mention.role];
 };

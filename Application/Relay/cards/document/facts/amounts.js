@@ -9,6 +9,7 @@ import {
   FEE_LABEL,
   GENERIC_AMOUNT_LABEL,
   PRIMARY_AMOUNT_LABELS,
+  REFUND_LABEL,
   SECONDARY_AMOUNT_LABELS,
   TAX_LABEL,
   TOTAL_LABEL,
@@ -33,8 +34,17 @@ const labelMoney = (mentions, document) => {
       amounts.push({ ...mention, label: findAmountLabel(mention, previous, document) });
     }
   }
-  return amounts.filter(({ label }) => label);
+  return amounts;
 };
+
+/** Labels an amount with unknown wording as the total if it is the sum of a tax and its base. */
+const labelSums = (amounts) =>
+  amounts.map((amount, index) => {
+    const [base, tax] = [amounts[index - 2], amounts[index - 1]];
+    const isSum =
+      base && tax.label === TAX_LABEL && tax.isPositive && base.cents + tax.cents === amount.cents;
+    return isSum && amount.label === undefined ? { ...amount, label: TOTAL_LABEL } : amount;
+  });
 
 // Without a currency or decimals, a "total" can also be a quantity.
 const findWholeNumberTotals = (document) =>
@@ -50,7 +60,9 @@ const findWholeNumberTotals = (document) =>
 
 /** Returns every money mention that has a `label`, in reading order. */
 export const findLabelledAmounts = (document) => {
-  const amounts = labelMoney(findMentions(document.sentences, findMoney), document);
+  const amounts = labelSums(
+    labelMoney(findMentions(document.sentences, findMoney), document),
+  ).filter(({ label }) => label);
   const lacksTotal = !amounts.some(({ label }) => TOTAL_LABELS.includes(label));
   return lacksTotal && document.kind?.isBill
     ? [...amounts, ...findWholeNumberTotals(document)]
@@ -70,8 +82,8 @@ const selectForLabel = (label, amountsByLabel, { kind }) => {
     case AMOUNT_DUE_LABEL:
       return [findMostRepeated(amounts)];
     case TOTAL_LABEL:
-      // The totals of a statement are those of its sections.
-      return amountsByLabel[BALANCE_LABEL]?.some(({ isPositive }) => isPositive)
+      // Beside a balance or a refund, a total is that of one section.
+      return [BALANCE_LABEL, REFUND_LABEL].some((other) => amountsByLabel[other]?.[0].isPositive)
         ? []
         : orderBy(amounts, ['cents', 'hasCurrency'], ['desc', 'desc']).slice(0, 1);
     case TAX_LABEL:

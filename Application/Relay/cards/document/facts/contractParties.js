@@ -25,13 +25,15 @@ const INTRODUCTION_PATTERN = new RegExp(
 );
 const NON_NAME_WORDS =
   'The|THE|This|THIS|AGREEMENT|Agreement|AND|And|WHEREAS|Name|Date|Landlord|Tenant|Herrn?|Frau|Monsieur|Madame|Dña|Don|La|Le|Il';
-const NAME = String.raw`(?!(?:${NON_NAME_WORDS})(?!\p{L})|\p{Lu}\)|D\. )${PROPER_NAME}`;
+// Capitalized words after a house number are a street.
+const NAME = String.raw`(?<!\d(?: \p{Lu}\p{L}{1,20},?){0,3} )(?!(?:${NON_NAME_WORDS})(?!\p{L})|\p{Lu}\)|D\. )${PROPER_NAME}`;
 const NAME_PATTERN = new RegExp(NAME, 'gu');
 const FIELD_VALUE_PATTERN = new RegExp(
   String.raw`(?<=^|: |^(?:Landlord|Tenant) )${NAME}(?![\p{L}(]*\)?:)`,
   'gu',
 );
 const ENTITY_PATTERN = /, an? [^,]{0,40}(?:corporation|company|partnership|trust|individual)\b/;
+const PREAMBLE_END_PATTERN = /(?<= and [^\n]{3,300}\p{Ll}{3})\.\n(?!and\b)|$/iu;
 const FIELD_LABEL_PATTERN = /([a-z]+)(?:\(s\))?(?:'s)?(?: name)? ?:? ?$/;
 const DEFINED_TERM_PATTERN = /\([^()"“]{0,40}["“][^"“”]{2,40}["”][^()]{0,40}\)/g;
 const DESCRIPTION_END_PATTERN = /(?<=["”]\)|[.,]["”]\s(?!["“])|\.\n)/;
@@ -51,8 +53,12 @@ const createPartyFact = (name, description, sentences) => {
 /** Splits the text after "between" at the conjunction that ends the first party's description. */
 const splitParties = (text, conjunction) => {
   const separators = [String.raw`[)”"–-][.,;]?\s?`, String.raw`[,;\n]\s?`, String.raw`\s`];
+  // A later sentence can have a more distinct separator than the preamble does.
+  const preamble = text.slice(0, text.search(PREAMBLE_END_PATTERN));
   const match = separators
-    .map((source) => text.match(new RegExp(String.raw`${source}(?:${conjunction})[:,]?\s`, 'i')))
+    .map((source) =>
+      preamble.match(new RegExp(String.raw`${source}(?:${conjunction})[:,]?\s`, 'i')),
+    )
     .find((candidate) => candidate?.index < MAX_DESCRIPTION_LENGTH);
   if (!match) return [];
   const secondStart = match.index + match[0].length;

@@ -15,7 +15,7 @@ import { REFERENCE_RULES } from '../vocabulary/references.js';
 
 const MIN_NAME_LENGTH = 3;
 const MAX_WRAPPED_ROW_GAP = 0.5;
-const MAX_HEIGHT_DIFFERENCE_RATIO = 0.25;
+const MAX_HEIGHT_DIFFERENCE_RATIO = 0.3;
 
 const PROPER_NAME_PATTERN = new RegExp(PROPER_NAME, 'gu');
 const LEGAL_FORM_PATTERN = new RegExp(`[ ,](?:${LEGAL_FORM})$|^(?:SARL|SAS|EURL) `, 'u');
@@ -26,6 +26,8 @@ const SENTENCE_CASE_COMPANY_PATTERN = new RegExp(
 );
 const SENTENCE_CASE_NAME_PATTERN = /^\p{Lu}\p{L}+(?: [\p{L}'’-]+){1,6}$/u;
 const ADDRESS_SEPARATOR_PATTERN = / [-–] | ?[·•|] ?|, | #/;
+const LEADING_PARTICLE_PATTERN = /^(?:\p{Ll}|(?:FOR|OF|DE) )/u;
+const LOWER_CASE_LOGO_PATTERN = /^\p{Ll}{4,20}$/u;
 const US_CITY_PATTERN = /^[^,]+, [A-Z]{2} \d/;
 
 const HEADING_RULES = [
@@ -72,7 +74,9 @@ const findContinuation = (line, lines) => {
   const isContinuation =
     isStackedInSameFont(line, nextLine) &&
     extractName(joinedText) === joinedText &&
-    (hasLegalForm(joinedText) || isOrganization(nextLine.text) || /^\p{Ll}/u.test(nextLine.text)) &&
+    (hasLegalForm(joinedText) ||
+      isOrganization(nextLine.text) ||
+      LEADING_PARTICLE_PATTERN.test(nextLine.text)) &&
     !foldText(nextLine.text).includes(foldText(line.text).split(' ')[0]);
   return isContinuation ? nextLine : undefined;
 };
@@ -80,7 +84,8 @@ const findContinuation = (line, lines) => {
 /** Returns the names in `lines` as `{name, lines, index}`; `index` is that of the first line. */
 export const findNameCandidates = (lines) =>
   lines.flatMap((line, index) => {
-    const name = extractName(line.text);
+    const isLogo = index === 0 && LOWER_CASE_LOGO_PATTERN.test(line.text) && !isLabel(line.text);
+    const name = isLogo ? line.text : extractName(line.text);
     if (!name) return [];
     const nextLine = name === line.text && findContinuation(line, lines);
     return nextLine

@@ -4,11 +4,12 @@ import { foldText } from '../../common/foldText.js';
 import { hasCue } from '../text/cues.js';
 import { createMention } from '../text/mentions.js';
 import { isProse } from '../text/paragraphs.js';
+import { GENERIC_HEADING_CUE } from '../vocabulary/parties.js';
 import { IGNORED_FIELD_CUE, ROW_FIELD_CUE } from '../vocabulary/references.js';
 import { createFact } from './createFact.js';
 import { containsIban } from './ibans.js';
 
-const MAX_GAP_IN_HEIGHTS = 18;
+const MAX_GAP_IN_HEIGHTS = 12;
 const LABEL = String.raw`\p{Lu}[\p{L} .'’/()#°-]{2,30}?`;
 const VALUE = String.raw`[\p{Lu}\p{Sc}\d][^:]{1,70}`;
 const FIELD_PATTERN = new RegExp(`^(?<label>${LABEL}) ?: ?(?<value>${VALUE})$`, 'u');
@@ -20,7 +21,8 @@ const getRowLabel = ({ left, box, text, isNextToLabel }) => {
   const isAdjacent =
     left && isNextToLabel && box.x - left.box.x - left.box.width < MAX_GAP_IN_HEIGHTS * box.height;
   const { label, colon } = (isAdjacent && left.text.match(LABEL_CELL_PATTERN)?.groups) || {};
-  if (!label || colon) return label;
+  if (!label) return undefined;
+  if (colon) return label;
   const isHeaderRow = left.left && !/\d/.test(text);
   return hasCue(foldText(label), ROW_FIELD_CUE) && !isHeaderRow ? label : undefined;
 };
@@ -35,6 +37,7 @@ const parseField = (sentence) => {
 // Dates are listed elsewhere, and an IBAN is displayed only after its checksum is verified.
 const isDisplayable = ({ label, value }) =>
   !hasCue(foldText(label), IGNORED_FIELD_CUE) &&
+  !hasCue(foldText(value), GENERIC_HEADING_CUE) &&
   !(isProse(value) && /[.,]$/.test(value)) &&
   findDates(value).length === 0 &&
   !containsIban(value);

@@ -18,6 +18,7 @@ const REFERENCE_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\p{Sc}\d,])${LETTER_PREFIX}\d(?:${CONTINUATION}){0,40}(?![\p{L}\d%]|,\d)`,
   'gu',
 );
+const YEAR_PATTERN = /^20[0-3]\d$/;
 
 // The label must end where the value begins.
 const ADJACENT_RULES = REFERENCE_RULES.map(({ label, cue }, priority) => ({
@@ -27,6 +28,7 @@ const ADJACENT_RULES = REFERENCE_RULES.map(({ label, cue }, priority) => ({
 }));
 
 const isReference = ({ text }) =>
+  !YEAR_PATTERN.test(text) &&
   !containsIban(text) &&
   ![...findDates(text), ...findMoney(text)].some((match) => match.text === text);
 

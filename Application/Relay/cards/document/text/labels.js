@@ -6,6 +6,8 @@ const MAX_LABEL_LENGTH = 110;
 const MAX_CELL_EXTRA_LENGTH = 18;
 const MAX_SINGLE_HEADER_LENGTH = 22;
 const MERGED_HEADER_WIDTH_RATIO = 3;
+// A weekday can follow the colon.
+const PRINTED_LABEL_PATTERN = /^(\p{Lu}[\p{L} .'’/-]{2,30}?) ?: ?(?:\p{L}+, )?$/u;
 
 const foldLabels = (labels) =>
   labels.filter(Boolean).map((text) => foldPreservingIndexes(text.slice(-MAX_LABEL_LENGTH)));
@@ -46,6 +48,15 @@ export const getColumnLabels = (mention) => {
 export const getRowLabels = (mention) => foldLabels([getCell(mention)?.left?.text]);
 
 export const getCellLabels = (mention) => [...getRowLabels(mention), ...getColumnLabels(mention)];
+
+/** Returns the label of a "Label: value" field as printed, or undefined. */
+export const getPrintedLabel = (mention) => {
+  const cell = getCell(mention);
+  const rowLabel = cell?.isNextToLabel ? cell.left?.text : undefined;
+  return [mention.sentence.text.slice(0, mention.index), rowLabel]
+    .map((text) => text?.match(PRINTED_LABEL_PATTERN)?.[1])
+    .find(Boolean);
+};
 
 /** Returns the folded text between `previousMention` (or the sentence start) and `mention`. */
 export const getInlineLabel = (mention, previousMention) => {

@@ -1,6 +1,7 @@
 import { mergeBoxes } from '../../common/source.js';
 import { getRight, getRowDistance, isSameRow } from './geometry.js';
 import { isProse } from './paragraphs.js';
+import { splitMergedCells } from './splitMergedCells.js';
 
 const MAX_FRAGMENT_COUNT = 12;
 const MAX_ADJACENT_ROW_DISTANCE_IN_HEIGHTS = 2.2;
@@ -75,9 +76,10 @@ const mergeFragments = (row, adjacentLines) => {
   return lines;
 };
 
-/** Returns copies of the lines of `page` without form blanks, which split sentences in pieces. */
+/** Returns copies of the lines of `page`, with merged cells split and form blanks closed. */
 export const normalizeLines = (page) =>
   groupRows(page.lines)
+    .map((row, index, rows) => row.flatMap((line) => splitMergedCells(line, rows[index - 1] ?? [])))
     .flatMap((row, index, rows) =>
       mergeFragments(row, [...(rows[index - 1] ?? []), ...(rows[index + 1] ?? [])]),
     )

@@ -28,7 +28,7 @@ const isWrappedFromAbove = (line) => {
     above.text.length >= MIN_WRAPPED_LINE_LENGTH &&
     above.box.width >= MIN_WRAPPED_WIDTH_RATIO * box.width;
   if (isAboveFull && TRAILING_FUNCTION_WORD_PATTERN.test(above.text)) return true;
-  if (FIELD_LABEL_PATTERN.test(text)) return false;
+  if (FIELD_LABEL_PATTERN.test(text) || /\p{Lu}:$/u.test(above.text)) return false;
   if (LEADING_AMOUNT_PATTERN.test(text) && TRAILING_COLON_PATTERN.test(above.text)) return true;
 
   const isSingleSpaced = getRowGap(above, line) <= MAX_SINGLE_SPACED_GAP;
@@ -46,7 +46,7 @@ const hasOwnRowLabel = ({ left, above, text }) =>
 const groupWrappedLines = (lines) => {
   const paragraphs = [];
   const paragraphsByLastLine = new Map();
-  const valueCells = lines.filter(({ text }) => !/\p{L}{4}/u.test(text));
+  const valueCells = lines.filter(({ text }) => /\d/.test(text) && !/\p{L}{4}/u.test(text));
   const rowLabels = new Set(valueCells.map(({ left }) => left));
   for (const line of lines) {
     const startsTableRow =

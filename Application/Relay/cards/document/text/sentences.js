@@ -45,12 +45,17 @@ export const selectSpans = (spans, start, end) =>
     sortedIndexBy(spans, { start: end }, (span) => span.start),
   );
 
+// "month-to-" keeps its hyphen; "agree-" loses it.
+const getTextForJoining = ({ text }) => {
+  if (!/\p{Ll}{2}-$/u.test(text)) return `${text} `;
+  return /-\p{Ll}{1,12}-$/u.test(text) ? text : text.slice(0, -1);
+};
+
 const splitParagraph = (lines) => {
   let paragraphText = '';
   const spans = lines.map((line) => {
     const start = paragraphText.length;
-    const isHyphenated = /\p{Ll}{2}-$/u.test(line.text);
-    paragraphText += isHyphenated ? line.text.slice(0, -1) : `${line.text} `;
+    paragraphText += getTextForJoining(line);
     return { line, start, end: paragraphText.length };
   });
   return findSentenceRanges(paragraphText).map(({ start, end }) => {

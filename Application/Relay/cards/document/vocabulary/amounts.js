@@ -103,7 +103,7 @@ export const AMOUNT_RULES = [
     'please (pay|remit)|pay this amount|you (still )?owe|(outstanding|unpaid) (balance|amount)|total( amount)? of the debt|(patient|your) responsibility',
     'zu (be)?zahlen*|zahl(ungs)?betrag|(offener?n?|falliger?) *betrag|restbetrag|nachzahlung*|gesamtforderung',
     'a (payer|regler)|(montant|reste|restant|solde|total) du(?! [a-z])',
-    'a pagar|a ingresar|importe pendiente|total de la deuda|(da|devo) pagare|(importo|totale)( complessivo)? dovuto|em divida',
+    '(cantidad|monto|saldo) adeudad[oa]|a pagar|a ingresar|importe pendiente|total de la deuda|(da|devo) pagare|(importo|totale)( complessivo)? dovuto|em divida',
     'te (betalen|voldoen)|openstaand*',
   ),
   createRule(
@@ -130,12 +130,12 @@ export const AMOUNT_RULES = [
   createRule(
     TOTAL_LABEL,
     'grand total|(invoice|order|bill) (total|amount|value)|total~(premium|incl*|inc|with (tax|vat))',
-    '*brutto*|(rechnungs|end)(betrag|summe)(?! ohne| netto)|gesamtbeitrag|(gesamt*|summe)~inkl|ttc',
+    '*brutto*|(rechnungs|end)(betrag|summe|total)(?! ohne| netto)|gesamtbeitrag|(gesamt*|summe)~inkl|ttc',
     'total( importe)? fac?tura|total (con|com) iva|valor do documento|totale (fattura|documento|bolletta)|factuur (totaal|bedrag)|totaal*~incl*',
   ),
   createRule(
     null,
-    'sub-? tota*|net|excl*|(before|without) tax*|untaxed|discount|savings|estimated|escrow',
+    'sub-? tota*|net|excl*|(before|without) tax*|untaxed|discount|savings|below|estimated|escrow',
     'total (payments|credits|deposits|withdrawals|fees|interest|weight|quantity|usage)',
     '*netto*|ohne (ust|mwst|umsatzsteuer)|zwischensumme|ht|hors|base|imponib*|grondslag',
   ),

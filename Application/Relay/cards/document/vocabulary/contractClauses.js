@@ -1,5 +1,4 @@
 import { compileCue } from '../text/cues.js';
-import { TERM_CUE } from './periods.js';
 
 const PROHIBITION = '(shall not|will not|may not|must not|neither|agrees? not to)';
 
@@ -63,6 +62,9 @@ const CUE_SOURCES = {
   ],
   'Alterations need consent': ['(not|no)~alterations?'],
   'Smoking is restricted': ['no smoking|smoking~(prohibited|not (allowed|permitted))'],
+};
+
+const BOILERPLATE_CUE_SOURCES = {
   'The courts for disputes are fixed': [
     '(consent*|submit*|exclusive)~jurisdiction|gerichtsstand|tribunal competent|foro competente',
   ],
@@ -70,20 +72,19 @@ const CUE_SOURCES = {
     '(amend*|modif*).{1,180}?(in writing|written (agreement|instrument))|schriftform',
   ],
   'Heirs and successors are bound too': ['binding~(heirs|successors)'],
+  'A restriction applies': [`${PROHIBITION}(?! affect| be (deemed|construed)| apply| constitute)`],
 };
 
-/** Clauses that only a contract has, in the format of WARNING_CLAUSE_RULES. */
-export const CONTRACT_CLAUSE_RULES = [
-  ...Object.entries(CUE_SOURCES).map(([summary, sources]) => ({
+const createRules = (sourcesBySummary) =>
+  Object.entries(sourcesBySummary).map(([summary, sources]) => ({
     summary,
+    severity: 'info',
+    scope: 'contract',
     cue: compileCue(...sources),
-  })),
-  { summary: 'A restriction applies', maxCount: 2, cue: compileCue(PROHIBITION) },
-  {
-    summary: 'A duty has a time limit',
-    maxCount: 3,
-    needsTimeLimit: true,
-    exception: TERM_CUE,
-    cue: compileCue('shall|must|will pay|agrees to'),
-  },
-].map((rule) => ({ ...rule, severity: 'info', scope: 'contract' }));
+  }));
+
+/** Clauses that only a contract has, in the format of WARNING_CLAUSE_RULES. */
+export const CONTRACT_CLAUSE_RULES = createRules(CUE_SOURCES);
+
+/** Clauses that nearly every contract has, displayed only where there is room. */
+export const BOILERPLATE_CLAUSE_RULES = createRules(BOILERPLATE_CUE_SOURCES);

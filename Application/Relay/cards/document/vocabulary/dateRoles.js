@@ -11,6 +11,7 @@ export const FUTURE_DATE_LABELS = {
   lateFee: 'Paying costs extra after',
   discount: 'Early payment discount ends',
   debit: 'Payment is collected',
+  refund: 'Refund expected by',
   appointment: 'Appointment',
   priceChange: 'Price changes',
   renewal: 'Renews',
@@ -50,7 +51,7 @@ export const DATE_ROLE_RULES = [
     'due(?! to)( date)?|date due|pay (by|before)|payable(?! to)|payment (deadline|terms?)|last date (of|for) payment',
     '*fallig*|zahlbar|zahlungs(ziel|termin|frist)',
     "(date d')?echeance|date limite de (paiement|reglement)|a (payer|regler)",
-    '(fecha de |data de )?vencimi?ento|vence|(fecha|data) limite de paga?(o|mento)|pagar (antes|ate)',
+    '(fecha de |data de )?vencimi?ento|vence|vto|(fecha|data) limite de paga?(o|mento)|pagar (antes|ate|para el)',
     '(data (di )?)?scadenza|da pagare|entro quando',
     'verval(datum|dag)|uiterste betaaldatum|te betalen|betalen voor',
   ),
@@ -71,7 +72,7 @@ export const DATE_ROLE_RULES = [
   ),
   createRule(
     'appointment',
-    '(appointment|hearing|trial|meeting|conference)( date)?|court date|scheduled|appear|interview|inspection|be (held|heard)|(will|a) visit|takes? place',
+    '(appointment|hearing|trial|meeting|conference)( date)?|(court|report) date|scheduled|appear|interview|inspection|be (held|heard)|(will|a) visit|takes? place',
     '(continued|rescheduled|adjourned|postponed|moved) (to|for)',
     'termin|*versammlung|rendez-vous|audience|convoque*|aura lieu|cita|comparec*|appuntamento|udienza|consulta|afspraak|zitting',
   ),
@@ -85,7 +86,7 @@ export const DATE_ROLE_RULES = [
     'end',
     'end(s|ing)?( date)?|expir*( date)?|terminat(es?|ing|ion date)|conclud*|(valid|good|continu(es?|ing)|effect|force|runs?) (until|through|to|till)',
     'move-? out( date)?|(cancell?ed|terminated?|cancellation)( effective| date)',
-    'endet|(vertrags|miet|laufzeit|versicherungs)?ende|ablauf*|gultig bis|lauft bis',
+    'endet|(vertrags|miet|laufzeit|versicherungs)?ende|*ablauf*|gultig bis|lauft bis',
     "(date de )?fin|termin[ae]|(valable|engagee?) jusqu'au|finaliza*|valid[oa] (hasta|ate|fino)|scade|termo",
     'eindigt|einddatum|geldig tot|loopt tot',
   ),
@@ -95,7 +96,11 @@ export const DATE_ROLE_RULES = [
     "*beginn|gultig ab|(date d'|prend |prise d')effet|(date de )?debut*",
     '(fecha de |data de )?inicio|comienza|comenzara|en vigor|em vigor|decorr*|inizi[oa]|ingangsdatum|gaat in|startdatum',
   ),
-  createRule('periodEnd', '(period|year|quarter|month|cycle) end(ed|ing)?( date)?'),
+  createRule('periodStart', '(beginning|starting|opening) balance'),
+  createRule(
+    'periodEnd',
+    '(ending|closing) balance|(period|year|quarter|month|cycle) end(ed|ing)?( date)?',
+  ),
   createRule('arrival', '(arrival|check-? in)( date)?|anreise|arrivee|llegada|arrivo|aankomst'),
   createRule('departure', '(departure|check-? out)( date)?|abreise|salida|partenza|vertrek'),
   createRule(
@@ -130,7 +135,7 @@ export const DATE_ROLE_RULES = [
   ),
   createRule(
     'issued',
-    '(invoice|bill*|statement|issue|notice|letter|document|receipt|closing|mailing) date|date of (issue|invoice|(this )?notice)|date (issued|mailed|prepared)',
+    '(invoice|bill*|statement|issue|notice|letter|document|receipt|closing|mailing) date|date of (issue|invoice|lease|agreement|contract|(this )?notice)|date (issued|mailed|sent|prepared|processed)',
     '(rechnungs|ausstellungs|beleg|bescheid|factuur )datum|dagtekening',
     "date (de (la )?factur*|d'emission)|fecha (de (la )?)?(emision|factura|expedicion)",
     'data (de emissao|da fatura|(do )?documento|fattura|(di )?emissione)',
@@ -144,7 +149,7 @@ export const DATE_ROLE_RULES = [
 
 /** Roles that German and Dutch name after the date: "ist am 1. Mai fällig". */
 export const TRAILING_DATE_ROLE_RULES = [
-  { role: 'due', cue: compileLeadingCue('(zur zahlung )?fallig') },
+  { role: 'due', cue: compileLeadingCue('(zur zahlung )?fallig|zu (zahlen|uberweisen)') },
   { role: 'paid', cue: compileLeadingCue('(per [a-z]+ )?(bezahlt|beglichen)\\W?$') },
   {
     role: 'appointment',
@@ -157,7 +162,7 @@ export const WEAK_DATE_ROLE_RULES = [
   createRule(
     'deadline',
     'by(?! and)|before|later than|prior to|have until',
-    "bis (zum|spatestens)|spatestens|avant|au plus tard|d'ici|antes|a mas tardar|entro|uiterlijk|voor",
+    "bis (zum|spatestens)|spatestens|avant|au plus tard|d'ici|antes|a mas tardar|para el|entro|uiterlijk|voor",
   ),
   createRule('end', "until|through|till|date to|bis|jusqu'au|hasta|fino al|ate|tot"),
   createRule('start', 'from|ab|a (partir|compter)|desde|dal|vanaf|per|met ingang van'),

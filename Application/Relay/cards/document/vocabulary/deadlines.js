@@ -4,7 +4,7 @@ export const DISCOUNT_CUE = compileCue(
   "(?<!(no|without|ohne|sans|pas d'|sin|senza|sem|zonder) )(discount|reduced|skonto|escompte|minoree?|descuento|reduccion|sconto|desconto|korting)",
 );
 
-export const PAYMENT_CUE = compileCue(
+const PAYMENT_CUE = compileCue(
   '(re)?pay|overpayment|pay(able|ments?)|paid|amount|balance|remit*|rent|net|terms',
   '*zahl(en|ung*|bar)|uberweis*|*betrag|begleich*|netto',
   'pay(er|ez)|paiement|regle(r|z|ment)',
@@ -14,6 +14,10 @@ export const PAYMENT_CUE = compileCue(
 
 /** What a deadline is for, in matching order. */
 export const DEADLINE_RULES = [
+  {
+    role: 'refund',
+    cue: compileCue('(we will|be) refund*|your refund|guthaben|erstatten wir|rembourserons'),
+  },
   {
     role: 'withdrawal',
     cue: compileCue(
@@ -42,7 +46,7 @@ export const DEADLINE_RULES = [
   {
     role: 'reply',
     cue: compileCue(
-      'reply|show cause|respond|response|answer|return*|submit*|filed?|send|confirm|rsvp|contact us|hear from you|write to|let us know|apply|register|enrol*',
+      'reply|show cause|respond|response|answer|(?<!will be )return*|submit*|filed?|send|confirm|rsvp|contact us|hear from you|write to|let us know|apply|register|enrol*',
       'antwort*|zuruck*|ruckmeldung|einreich*|einzureichen|reichen|senden|mitteilen',
       'repon*|retourn*|renvoy*|transmett*',
       'respond*|respuesta|escrib*|devolv*|devuelv*|aport*|envi[aeo]*|rispo*|restitu*|invia*|resposta',

@@ -27,7 +27,7 @@ const RECURRING_DAY_PATTERNS = [
 export const CONTRACT_DETAIL_PATTERNS = {
   Property: [
     compileValueAfter(
-      String.raw`\b(?:[Pp]remises|[Pp]roperty|apartment|dwelling|house|flat|unit|residence)\b[^.]{0,60}(?:at|address of|known as|described as|:) `,
+      String.raw`\b(?:[Pp]remises|[Pp]roperty|[Aa]partment|dwelling|house|flat|unit|residence)\b.{0,60}(?:at|address of|known as|described as|:) `,
       `(?:(?:Flat|Unit|Apt) \\w{1,4}, )?${STREET_ADDRESS}`,
     ),
   ],
@@ -79,6 +79,7 @@ export const LETTER_DETAIL_PATTERNS = {
     ),
   ],
   'Filed by': [compileValueAfter(String.raw`\bfiled by (?:the )?`, PROPER_NAME)],
+  Case: [new RegExp(String.raw`${PROPER_NAME} vs?\. ${PROPER_NAME}`, 'gu')],
   Room: [
     compileValueAfter(
       String.raw`\b(?:Courtroom|in Room) `,

@@ -118,25 +118,3 @@ export const INFO_CLAUSE_RULES = [
     ),
   },
 ].map((rule) => ({ ...rule, severity: 'info' }));
-
-/** Requests and rights in a letter that no specific rule describes. */
-export const GENERAL_CLAUSE_RULES = [
-  {
-    summary: 'What you are asked to do',
-    maxCount: 2,
-    isNegatable: true,
-    cue: compileCue(
-      "(?<!if )you (must|should|need to|will need|'ll need|are required|have to)|will need|(please|be sure to|remember to) (bring|keep|retain|quote|include|complete|sign|return|send)|^\\W{0,2}(bring|keep|retain|sign|bewaar)",
-      'sie mussen|mussen sie|bitte (bringen|bewahren|geben|senden)|(bringen|bewahren|geben) sie|vous devez|veuillez(?! agreer| trouver| recevoir)|munissez|conservez',
-      'usted debe|debera|si prega di|e necessario|devera|u moet|moet u|u dient|onder vermelding',
-    ),
-  },
-  {
-    summary: 'What you can do',
-    maxCount: 2,
-    cue: compileCue(
-      "you have the right|you (may|can)( also)? (request|ask|apply|cancel|appeal|qualify)|if you (disagree|(do not|don't) agree|(cannot|can't) pay)",
-      '*kundigungsrecht|sie haben das recht|vous (pouvez|avez le droit de) (demander|resilier)|tiene derecho|(puede|para) solicitar|ha diritto|tem direito|u (hebt|heeft) het recht',
-    ),
-  },
-].map((rule) => ({ ...rule, severity: 'info', scope: 'letter' }));

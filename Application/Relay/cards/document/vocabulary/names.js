@@ -1,12 +1,12 @@
 const ABBREVIATED_LEGAL_FORMS = String.raw`Inc|INC|Corp|CORP|(?:Pvt\.? |Pty\.? |Pte\.? )?Ltd|LTD|Ltda|LTDA|Lda`;
 const PLAIN_LEGAL_FORMS = [
   'Corporation|CORPORATION|Incorporated|INCORPORATED|Limited|LIMITED|LLC|LLP|LP|National Association|NATIONAL ASSOCIATION|PLC|plc',
-  String.raw`g?GmbH(?: & Co\.? KG)?|mbH|AG|KG|OHG|GbR|UG|eG|SE`,
+  String.raw`g?GmbH(?: & Co\.? KG)?|mbH|AG|KG|OHG|VVaG|GbR|UG|eG|SE`,
   'SARL|SASU?|EURL|SA|BV|NV|BVBA|Srl|SRL|SpA',
 ].join('|');
 const DOTTED_LEGAL_FORMS = [
   String.raw`L\.L\.[CP]|L\.P|N\.A|P\.C|e\.[KV]|a\.G|[BN]\.V|V\.O\.F`,
-  String.raw`S\.A\. (?:de|DE) C\.V|S\.A\.R\.L|S\.[AL](?:\.[US])?|S\.[rR]\.[lL]|S\.[pP]\.A|S\.n\.c|S\.a\.s`,
+  String.raw`S\.A\. (?:de|DE) C\.V|S\.A\.R\.L|S\.[AL](?:\.[US])?|S\.[rR]\.[lLI]|S\.[pP]\.A|S\.n\.c|S\.a\.s`,
 ].join('|');
 
 // The sources in this file are case-sensitive, for printed text.

@@ -6,7 +6,7 @@ export const ORGANIZATION_CUE = compileCue(
   'university|college|school|hospital|health|medical|mortgage|management|clinic|hotel|insurance|mutual|utilities|energy|water|telecom|services?|association|revenue',
   '*versicherung*|stadtwerke|*amt|*kasse|*gericht|*verwaltung|stadt|bundes*',
   'banque|mutuelle|assurances?|mairie|caisse|tribunal|direction|prefecture',
-  'banco|seguros|ayuntamiento|agencia|ministerio|juzgado|banca|comune|agenzia|camara|autoridade',
+  'banco|seguros|ayuntamiento|agencia|ministerio|departamento|impuestos|juzgado|banca|comune|agenzia|camara|autoridade',
   'gemeente|belastingdienst|*verzekering*|rechtbank|waterschap',
 );
 
@@ -31,7 +31,7 @@ export const SENDER_CUE = compileCue(
 
 /** Capitalized lines at the top of a page that are not names. */
 export const GENERIC_HEADING_CUE = compileCue(
-  'summary|overview|information*|details?|description|original|copy|duplicate|sample|specimen|page|important|confidential|questions|dear|exhibit',
+  'summary|overview|information*|details?|description|original|copy|duplicate|sample|specimen|page|important|confidential|questions|dear|hello|exhibit|(from|to|for|date|period|address)$',
   'ubersicht|seite|kopie|resumen|datos',
 );
 

@@ -3,7 +3,7 @@ import { compileCue, compileLeadingCue, compileTrailingCue } from '../text/cues.
 /** Precedes a period that is counted forwards. */
 export const WITHIN_CUE = compileTrailingCue(
   'within( the next)?|in the next|payment|valid for|(no|not) later than|due( in)?|you have|(day|end) of the period of|net|terms?( of payment)?',
-  'innerhalb( von| der nachsten)?|binnen|zahlungs(ziel|frist|bedingung*)|zahlung|zahlbar( in)?',
+  'innerhalb( von| der nachsten)?|innert|binnen|zahlungs(ziel|frist|bedingung*)|zahlung|zahlbar( in)?',
   "sous|dans (les|un delai d[e'])|disposez d'un delai de|(paiement|payable|reglement|echeance)( a)?",
   '(pago|pagamento|vencimi?ento|bonifico|ri\\.?ba)( a)?|(plazo|prazo)( maximo)? de|dentro de( los)?|dispone de|entro|betalingstermijn',
 );
@@ -56,14 +56,16 @@ export const ANCHOR_RULES = [
   { role: 'due', cue: compileCue('due date|falligkeit|vervaldatum') },
   {
     role: 'appointment',
-    cue: compileCue('hearing|trial|appointment|termin|audience|udienza|zitting|afspraak'),
+    cue: compileCue(
+      'hearing|trial|report date|appointment|termin|audience|udienza|zitting|afspraak',
+    ),
   },
   { role: 'start', cue: compileCue('(effective|commencement|start) date|vertragsbeginn') },
   {
     role: 'issued',
     cue: compileCue(
       'date (of (this|the) (letter|notice|invoice|bill|statement|decision|order)|of (invoice|issue|purchase)|above|shown|on this|at the top)',
-      '(invoice|issue|bill|billing|statement|notice|mailing|above) date|this (letter|notice|order)|today|date hereof|invoice|purchase',
+      '(invoice|issue|bill|billing|statement|notice|mailing|above) date|this (letter|notice|order)|today|this date|date hereof|invoice|purchase',
       "*datum|rechnungsstellung|date (de|du|d'emission)|envoi|fecha|data|dagtekening",
     ),
   },

@@ -47,9 +47,14 @@ export const REFERENCE_RULES = [
     '(codice|codigo( de)?|code) cliente?|klant',
   ),
   createRule(
+    'Payment reference',
+    'payment',
+    'communication( for your payment)?|verwendungszweck|causale|betalingskenmerk',
+  ),
+  createRule(
     'Reference',
-    'ref|reference|referencia|booking|confirmation|reservation|application|buchungs|vorgangs',
-    'ref|reference|referenz|verwendungszweck|(unser|mein) zeichen|referencia|riferimento|causale|*kenmerk|referentie',
+    'ref|reference|referencia|booking|confirmation|reservation|application|quote|estimate|angebots|devis|buchungs|vorgangs',
+    'ref|reference|referenz|(unser|mein) zeichen|referencia|riferimento|*kenmerk|referentie',
   ),
   createRule(
     'Order number',

@@ -27,6 +27,7 @@ export const NEGATION_CUE = compileCue(
  * - `exception`: does not apply to a sentence that has this cue.
  * - `usesHeading`: for a sentence with an amount, the cue can begin in the section heading.
  * - `needsTimeLimit`: applies only to a sentence with a period or a date.
+ * - `needsAmount`: applies only to a sentence with money or a percentage.
  * - `isPaymentRequest`: does not apply to a paid bill.
  * - `scope`: applies only to a 'contract', or only to a 'letter' (any other document).
  * - `dateRole`: also applies to the sentence of a key date with this role. The summary is then
@@ -105,7 +106,7 @@ export const WARNING_CLAUSE_RULES = [
     maxCount: 2,
     cue: compileCue(
       '(must|please(?! take notice| note| be advised)|need to|required to|have to|should|you have)~(reply|respond|answer|return(ed)?|submit(ted)?|sign(ed)?|complete(d)?|confirm|send|provide|filed?|contact|appear|attend|vacate)',
-      '^(reply|respond|return|submit|send|call or write)|rsvp',
+      '^(complete|reply|respond|return|submit|send|call or write)|rsvp',
       '(bitte*|mussen)~(zuruck*|antwort*|senden|einreichen|reichen|mitteilen|teilen|bestatig*)',
       '(veuillez|merci de|devez|prions)~(retourn*|renvoy*|repond*|transmett*|confirm*|envoy*)',
       '(deben?|deberan?|rogamos|favor)~(respond*|devolv*|envi*|present*|confirm*)',
@@ -133,11 +134,11 @@ export const WARNING_CLAUSE_RULES = [
     maxCount: 2,
     cue: compileCue(
       '(may|will|could|shall|can|avoid|subject to)~(disconnect*|shut-? off|(be|is) (suspended|cancell?ed|dismissed|terminated|stopped)|evict*|repossess*|foreclos*|lapse|lien|levy|seize|garnish*)',
-      'legal (action|proceedings)|collection agency|(default judgment|judgment by default)|bailiffs?|failure to~(result|lead)',
+      'legal (action|proceedings)|collection agency|(default judgment|judgment by default)|bailiffs?|failure to~(result|lead|punish*|subject|may|will)',
       "if (you|we) (do not|don't|fail to)~(will|we'll|may)",
-      'gerichtliche*|inkasso*|sperrung|*vollstreckung*|andernfalls|ansonsten',
+      'gerichtliche*|inkasso*|sperrung|*vollstreckung*|nicht rechtzeitig|andernfalls|ansonsten',
       'poursuites|coupure|huissier|(a defaut|sans reponse|faute de|passe ce delai)~(*(era|eront|erons)|pourr*)',
-      'acciones legales|corte del suministro|embargo|via de apremio|si no lo hace|de lo contrario',
+      'acciones legales|corte del suministro|embargo|via de apremio|gravamen|si (usted )?no (lo hace|paga|responde)|de lo contrario',
       'azioni legali|sospensione della|in mancanza|cobranca coerciva|falta de pagamento|deurwaarder|incassobureau',
     ),
   },
