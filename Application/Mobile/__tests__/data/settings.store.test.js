@@ -29,6 +29,12 @@ test('the target language follows the device until the user chooses one', async 
   expect((await getSettings(services)).targetLanguage).toBe('en');
 });
 
+test('the target language is English when the device’s is not supported', async () => {
+  device.locale.languageCode = 'is';
+
+  expect((await getSettings(services)).targetLanguage).toBe('en');
+});
+
 test('one invalid stored value does not discard the others', async () => {
   const { installId } = await getSettings(services);
   const stored = { version: 1, installId, reminderHour: 99, allergens: ['milk'] };

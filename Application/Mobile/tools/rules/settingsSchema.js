@@ -1,8 +1,10 @@
 import { ALLERGENS, DIETS } from '@pocketcue/contract/dietary.js';
 import { languageSchema } from '@pocketcue/contract/fields.js';
+import { TARGET_LANGUAGES } from '@pocketcue/contract/languages.js';
 import { z } from 'zod';
 
 const DEFAULT_REMINDER_HOUR = 9;
+const FALLBACK_TARGET_LANGUAGE = 'en';
 
 export const hourSchema = z.int().min(0).max(23);
 
@@ -33,7 +35,9 @@ export const storedSettingsSchema = z.object({
 
 export const applyDefaultSettings = (stored, deviceLanguage) => ({
   installId: stored.installId,
-  targetLanguage: stored.targetLanguage ?? deviceLanguage,
+  targetLanguage:
+    stored.targetLanguage ??
+    (TARGET_LANGUAGES.includes(deviceLanguage) ? deviceLanguage : FALLBACK_TARGET_LANGUAGE),
   reminderHour: stored.reminderHour ?? DEFAULT_REMINDER_HOUR,
   allergens: stored.allergens ?? [],
   diets: stored.diets ?? [],
