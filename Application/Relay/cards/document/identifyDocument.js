@@ -12,6 +12,7 @@ import {
 const MAX_HEADING_INDEX = 60;
 const MAX_HEADING_LINE_LENGTH = 120;
 const MAX_HEADING_WORD_COUNT = 9;
+const MAX_SUFFIX_LENGTH = 40;
 const MIN_SELF_REFERENCE_COUNT = 3;
 const CONTRACT_KINDS = DOCUMENT_KINDS.filter(({ isContract }) => isContract);
 
@@ -25,7 +26,7 @@ const RUNNING_TEXT_PATTERN = /^\P{Lu}|[.,]$|(?: \p{Ll}+){5}/u;
 const SECTION_HEADING_PATTERN =
   /^(?:datos|resumen|détail|details|gesamt\S+|angaben|summary) | (?:details|information)$/i;
 const TRAILING_CONJUNCTION_PATTERN = / (?:and|of|for|und|et|de)$/i;
-const AMENDMENT_PATTERN = /^(?:amendment|addendum) no\.? ?\d/i;
+const NUMBERED_NAME_PATTERN = /^(?:amendment|addendum) no\.? ?\d|chapter \d/i;
 const SELF_NAME_PATTERN = /(?<=[Tt]his )(?:[A-Z][a-z]{1,20} ){1,4}(?:Agreement|Contract)/;
 
 const getDisplayHeading = (heading) =>
@@ -35,7 +36,9 @@ const getDisplayHeading = (heading) =>
 
 const parseHeading = (line, index) => {
   const text = upperFirst(line.text.replace(SUBJECT_PREFIX_PATTERN, ''));
-  const heading = AMENDMENT_PATTERN.test(text) ? text : text.replace(HEADING_SUFFIX_PATTERN, '');
+  const heading = NUMBERED_NAME_PATTERN.test(text)
+    ? text
+    : text.replace(HEADING_SUFFIX_PATTERN, '');
   const wordCount = heading.split(' ').length;
   const kind = findFirstRule(foldText(heading), DOCUMENT_KINDS);
   // Letters and bills quote a contract number; that does not make them contracts.
@@ -44,6 +47,7 @@ const parseHeading = (line, index) => {
     kind &&
     !isContractNumber &&
     wordCount <= MAX_HEADING_WORD_COUNT &&
+    text.length - heading.length <= MAX_SUFFIX_LENGTH &&
     !RUNNING_TEXT_PATTERN.test(line.text) &&
     !FIELD_LABEL_PATTERN.test(foldText(heading));
   // Among headings of similar size, the first is the document's own.

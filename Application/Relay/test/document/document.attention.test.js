@@ -93,6 +93,11 @@ test('an option to stay from month to month is not an automatic renewal', () => 
   assert.deepEqual(listSummaries(card), ['There is a notice period of 20 days']);
 });
 
+test('a later date with unknown wording is pointed out', () => {
+  const card = buildFromRows(['Date: 4 January 2027', 'The lift is out of use on 9 March 2027.']);
+  assert.deepEqual(listSummaries(card), ['Note the date, 9 March 2027']);
+});
+
 test('a date that needs checking is left out of the summary', () => {
   const card = buildFromRows(['Please return the form by 03/04/2027.']);
   assert.deepEqual(listSummaries(card), ['You need to respond']);

@@ -88,6 +88,11 @@ test('a limit on total liability is not a total', () => {
   assert.equal(getFactValue(card, 'Liability limit'), '$900');
 });
 
+test('the first of a series of reports does not start the contract', () => {
+  const card = buildContract('A report is to be sent each year, beginning 31 March 2028.');
+  assert.equal(findKeyDate(card, 'Starts'), undefined);
+});
+
 const LAW_CLAUSES = [
   'This Agreement is governed by the laws of the State of Oregon.',
   'This Agreement is governed by Oregon law.',

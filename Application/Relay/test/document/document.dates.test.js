@@ -193,6 +193,16 @@ test('the date of a refund is not a payment deadline', () => {
   assert.deepEqual(listDates(card), ['Refund expected by 2027-05-04']);
 });
 
+test('keeps an unlabelled column of dates after the issue date', () => {
+  const card = buildFromRows(['Date: 4 January 2027', 'Visits\n13/02/2027\n13/03/2027']);
+  assert.equal(card.keyDates.length, 3);
+});
+
+test('computes nothing from an event that may not happen', () => {
+  const card = buildFromRows(['Date: 4 January 2027', 'Tell us within 14 days if you move.']);
+  assert.deepEqual(listDates(card), ['Dated 2027-01-04']);
+});
+
 test('omits a column of transaction dates', () => {
   const card = buildFromRows(['Total     $9.00', 'Date\n13/12/2026\n14/12/2026\n15/12/2026']);
   assert.deepEqual(card.keyDates, []);

@@ -124,6 +124,10 @@ test('a year after the heading is not the invoice number', () => {
   assert.equal(getFactValue(card, 'Invoice number'), undefined);
 });
 
+test('a number with an unknown label keeps that label', () => {
+  assert.equal(getFactValue(buildFromRows(['Permit No. 44-120']), 'Permit No.'), '44-120');
+});
+
 test('a postcode beside the heading is not the invoice number', () => {
   const card = buildFromRows(['Factuur     5611 AB Eindhoven', 'Totaal     € 9,00']);
   assert.equal(getFactValue(card, 'Invoice number'), undefined);

@@ -49,6 +49,11 @@ test('an offer of direct debit keeps the payment warning', () => {
   assert.deepEqual(listSeverities(card), ['warning']);
 });
 
+test('the amount due includes an unpaid earlier balance', () => {
+  const card = buildFromRows(['Unpaid balance     $40.00', 'Amount due     $65.00']);
+  assert.deepEqual(listSummaries(card), ['A payment of $65.00 is due.']);
+});
+
 test('a credit note is not a request to pay', () => {
   const card = buildFromRows(['Credit note', 'Total     $12.00']);
   assert.deepEqual(listSummaries(card), ['$12.00 is a credit or refund to you.']);

@@ -94,11 +94,15 @@ const matchCue = (sentence, rule) => {
   ];
 };
 
+// A table cell only repeats its key date, and an unlabelled date matters only if it is ahead.
+const isWorthQuoting = ({ role, index, isAfterIssueDate, sentence }) =>
+  role === 'other' ? isAfterIssueDate && /[.!]$/.test(sentence.text) : index > 0;
+
 /** Returns the best of `sentences` for `rule`: those with a key date, then those with a figure. */
 const findMatches = (sentences, rule, keyDates) => {
   const dateMatches = keyDates
     .filter(({ role, sentence }) => role === rule.dateRole && sentences.has(sentence))
-    .filter(({ text, sentence }) => text !== sentence.text)
+    .filter(isWorthQuoting)
     .map((keyDate) => ({ sentence: keyDate.sentence, centerIndex: keyDate.index, keyDate }));
   const cueMatches = [...sentences]
     .flatMap((sentence) => matchCue(sentence, rule))

@@ -1,21 +1,32 @@
 import { hasCue } from '../text/cues.js';
 import { getCellLabels, getColumnLabels, getInlineLabel } from '../text/labels.js';
 import { getMentionLines } from '../text/mentions.js';
+import { isProse } from '../text/paragraphs.js';
 import { LIST_SEPARATOR_PATTERN, RANGE_SEPARATOR_PATTERN } from '../vocabulary/dateRoles.js';
-import { AGREEMENT_CUE } from '../vocabulary/periods.js';
+import { AGREEMENT_CUE, TERM_HEADING_CUE } from '../vocabulary/periods.js';
 import { classifyByLabel, findLabelledRole } from './classifyByLabel.js';
 import { findIssueDate } from './issueDate.js';
 
-const MIN_TRANSACTION_COUNT = 3;
+const MIN_LIST_LENGTH = 2;
 const SCHEDULE_ROLES = ['due', 'debit', 'deadline', 'appointment'];
 
-const getRangeRoles = (rangeStart, { isContract }) => {
-  const { foldedText, sectionHeading } = rangeStart.sentence;
-  const context = [sectionHeading, foldedText, ...getCellLabels(rangeStart)].join(' ');
-  return isContract && hasCue(context, AGREEMENT_CUE)
-    ? ['start', 'end']
-    : ['periodStart', 'periodEnd'];
+const isAboutAgreement = (mention) => {
+  const { foldedText, sectionHeading } = mention.sentence;
+  return (
+    hasCue(sectionHeading, TERM_HEADING_CUE) ||
+    hasCue([foldedText, ...getCellLabels(mention)].join(' '), AGREEMENT_CUE)
+  );
 };
+
+const getRangeRoles = (rangeStart, { isContract }) =>
+  isContract && isAboutAgreement(rangeStart) ? ['start', 'end'] : ['periodStart', 'periodEnd'];
+
+// "Reports are due annually, beginning 31 March 2027" does not start the contract.
+const boundsOtherPeriod = (date, { isContract }) =>
+  isContract &&
+  ['start', 'end'].includes(date.role) &&
+  isProse(date.sentence.text) &&
+  !isAboutAgreement(date);
 
 const classifyInSequence = (mentions, document) => {
   const dates = [];
@@ -48,14 +59,15 @@ const groupColumns = (dates) => {
   return [...new Set(columnsByLine.values())];
 };
 
-/** Updates the dates of `column`: a schedule shares its header, and transactions are omitted. */
+/** Updates the dates of `column`: a schedule shares its header; other lists are flagged. */
 const applyColumnRole = (column) => {
   const unlabelledDates = column.filter(({ isInferred }) => isInferred);
+  const rowStarts = unlabelledDates.filter((date) => !getMentionLines(date)[0].left);
   const headerRole = findLabelledRole(getColumnLabels(column[0]));
   if (SCHEDULE_ROLES.includes(headerRole) && unlabelledDates.length > 0) {
     for (const date of column) Object.assign(date, { role: headerRole, isInSchedule: true });
-  } else if (unlabelledDates.length >= MIN_TRANSACTION_COUNT) {
-    for (const date of unlabelledDates) date.role = null;
+  } else if (rowStarts.length >= MIN_LIST_LENGTH) {
+    for (const date of rowStarts) date.isInList = true;
   }
 };
 
@@ -68,6 +80,8 @@ export const classifyDates = (mentions, document) => {
   return dates.map((date) => {
     if (date === issueDate) return { ...date, role: 'issued' };
     const isOfOtherDocument = date.role === 'issued' || date.role === 'dated';
-    return isOfOtherDocument ? { ...date, role: 'other' } : date;
+    return isOfOtherDocument || boundsOtherPeriod(date, document)
+      ? { ...date, role: 'other' }
+      : date;
   });
 };

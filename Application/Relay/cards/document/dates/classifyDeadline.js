@@ -15,9 +15,8 @@ export const classifyDeadline = (mention) => {
     splitClauses(getTextBefore(mention)).at(-1),
     splitClauses(textAfter)[0],
   ].join(' ');
-  if (hasCue(clause, DISCOUNT_CUE)) return 'discount';
-
   const clauseRule = findFirstRule(clause, DEADLINE_RULES);
+  if (hasCue(clause, DISCOUNT_CUE) && clauseRule?.role !== 'reply') return 'discount';
   if (clauseRule) return clauseRule.role;
   if (findMoney(clause).some(({ hasCurrency }) => hasCurrency)) return 'due';
   return findFirstRule(mention.sentence.foldedText, DEADLINE_RULES)?.role ?? 'deadline';

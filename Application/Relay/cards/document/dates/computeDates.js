@@ -6,6 +6,7 @@ import { findMentions, getEndIndex, getTextAfter, getTextBefore } from '../text/
 import {
   AFTER_CUE,
   ANCHOR_RULES,
+  CONDITIONAL_START_CUE,
   EXCLUSIVE_START_CUE,
   MONTH_END_CUE,
   NET_CUE,
@@ -126,7 +127,9 @@ const isCountedForwards = (duration) =>
   );
 
 const computeForwardDeadline = (duration, dates, document) => {
-  if (!isCountedForwards(duration)) return null;
+  if (!isCountedForwards(duration) || hasCue(getTextAfter(duration), CONDITIONAL_START_CUE)) {
+    return null;
+  }
   const role = classifyDeadline(duration);
   const isPrinted = ['due', 'discount'].includes(role) && findByRole(dates, role);
   if (isPrinted || duration === document.term) return null;

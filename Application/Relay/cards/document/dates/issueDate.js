@@ -48,7 +48,7 @@ const ISSUE_DATE_PREDICATES = [
 /** Returns the member of the classified `dates` that is the date of the document itself. */
 export const findIssueDate = (dates) => {
   const candidates = dates.filter(
-    ({ role, year }) => year && ['issued', 'dated', 'other'].includes(role),
+    ({ role, year, isInList }) => year && !isInList && ['issued', 'dated', 'other'].includes(role),
   );
   return ISSUE_DATE_PREDICATES.map((predicate) => candidates.find(predicate)).find(Boolean);
 };

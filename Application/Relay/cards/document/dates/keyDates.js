@@ -29,12 +29,18 @@ const compareByRole = (first, second) =>
   ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role) ||
   first.date.localeCompare(second.date);
 
-// A date before the issue date with no label of its own is history, such as a transaction.
+/** Drops unlabelled dates before the issue date, and lists not known to be after it. */
 const removeHistory = (dates) => {
-  const issueDate = dates.find(({ role }) => role === 'issued')?.date ?? '';
-  return dates.filter(
-    ({ role, isInferred, date }) => role === 'start' || !isInferred || date >= issueDate,
-  );
+  const issueDate = dates.find(({ role }) => role === 'issued')?.date;
+  return dates
+    .map((mention) => ({
+      ...mention,
+      isAfterIssueDate: Boolean(issueDate) && mention.date > issueDate,
+    }))
+    .filter(({ role, isInferred, isInList, isAfterIssueDate }) => {
+      if (isInList) return isAfterIssueDate;
+      return isAfterIssueDate || !issueDate || !isInferred || role === 'start' || role === 'issued';
+    });
 };
 
 /** Relabels a due date before the issue date, and an end before a contract's start. */

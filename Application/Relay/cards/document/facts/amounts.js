@@ -1,4 +1,4 @@
-import { countBy, groupBy, maxBy, orderBy, uniqBy } from 'es-toolkit';
+import { countBy, groupBy, orderBy, uniqBy } from 'es-toolkit';
 import { getInlineLabel } from '../text/labels.js';
 import { findMentions, findPatternMentions } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
@@ -69,10 +69,11 @@ export const findLabelledAmounts = (document) => {
     : amounts;
 };
 
-// A bill repeats the amount to pay, but not the subtotals that share its label.
-const findMostRepeated = (amounts) => {
+// A bill repeats the amount to pay, but not the smaller parts of it that share its label.
+const selectAmountDue = (amounts) => {
   const counts = countBy(amounts, ({ cents }) => cents);
-  return maxBy(amounts, ({ cents, isPositive }) => (isPositive ? counts[cents] : 0));
+  const criteria = ['isPositive', ({ cents }) => counts[cents], 'cents'];
+  return orderBy(amounts, criteria, ['desc'])[0];
 };
 
 const selectForLabel = (label, amountsByLabel, { kind }) => {
@@ -80,7 +81,7 @@ const selectForLabel = (label, amountsByLabel, { kind }) => {
   const distinctAmounts = uniqBy(amounts, ({ cents }) => cents);
   switch (label) {
     case AMOUNT_DUE_LABEL:
-      return [findMostRepeated(amounts)];
+      return [selectAmountDue(amounts)];
     case TOTAL_LABEL:
       // Beside a balance or a refund, a total is that of one section.
       return [BALANCE_LABEL, REFUND_LABEL].some((other) => amountsByLabel[other]?.[0].isPositive)
@@ -91,7 +92,10 @@ const selectForLabel = (label, amountsByLabel, { kind }) => {
       return distinctAmounts.length === 1 ? distinctAmounts : [];
     case FEE_LABEL:
     case GENERIC_AMOUNT_LABEL:
-      return distinctAmounts.slice(0, kind?.isBill ? 1 : MAX_FEE_COUNT);
+      // In the table of a bill these are line items.
+      return distinctAmounts
+        .filter(({ index }) => index > 0 || !kind?.isBill)
+        .slice(0, kind?.isBill ? 1 : MAX_FEE_COUNT);
     default:
       return [amounts.find(({ isPositive }) => isPositive) ?? amounts[0]];
   }

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { findDates } from '../../common/dates/findDates.js';
 import { findNearestRule } from '../text/cues.js';
-import { getCellLabels } from '../text/labels.js';
+import { getCell, getCellLabels } from '../text/labels.js';
 import { findPatternMentions, getTextAfter, getTextBefore } from '../text/mentions.js';
 import { findMoney } from '../text/money.js';
 import { REFERENCE_RULES } from '../vocabulary/references.js';
@@ -18,6 +18,8 @@ const REFERENCE_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\p{Sc}\d,])${LETTER_PREFIX}\d(?:${CONTINUATION}){0,40}(?![\p{L}\d%]|,\d)`,
   'gu',
 );
+const NUMBER_LABEL_PATTERN =
+  /(?:\p{Lu}\p{L}{2,20}(?: N[or]\.?| [Nn]umber| ID|nummer|-Nr\.)|N[º°] d[aeo] \p{L}{3,20})(?=[ :#]*$)/u;
 const YEAR_PATTERN = /^20[0-3]\d$/;
 
 // The label must end where the value begins.
@@ -32,11 +34,22 @@ const isReference = ({ text }) =>
   !containsIban(text) &&
   ![...findDates(text), ...findMoney(text)].some((match) => match.text === text);
 
+/** Keeps the printed label of a number that no rule names, such as "Permit No." */
+const findPrintedRule = (mention) => {
+  const textBefore = mention.sentence.text.slice(
+    Math.max(0, mention.index - MAX_LABEL_LENGTH),
+    mention.index,
+  );
+  const label = (textBefore || getCell(mention)?.left?.text)?.match(NUMBER_LABEL_PATTERN)?.[0];
+  return { label, priority: ADJACENT_RULES.length };
+};
+
 const findReferenceRule = (mention) => {
   const textBefore = getTextBefore(mention, MAX_LABEL_LENGTH);
   const fillsCell = !/[a-z\d]{2}/.test(`${textBefore} ${getTextAfter(mention)}`);
   const labels = fillsCell ? [...getCellLabels(mention), textBefore] : [textBefore];
-  return labels.map((label) => findNearestRule(label, ADJACENT_RULES)).find(Boolean);
+  const rule = labels.map((label) => findNearestRule(label, ADJACENT_RULES)).find(Boolean);
+  return rule ?? findPrintedRule(mention);
 };
 
 export const findReferenceFacts = (sentences) => {

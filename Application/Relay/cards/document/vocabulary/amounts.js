@@ -74,7 +74,7 @@ export const AMOUNT_RULES = [
   ),
   createRule(
     PREVIOUS_BALANCE_LABEL,
-    '(previous|last|prior|opening|beginning) (balance|bill|statement|amount|dues?|total)|(brought|balance) forward',
+    '(previous|last|prior|opening|beginning)( unpaid| outstanding)? (balance|bill|statement|amount|dues?|total)|(brought|balance) forward',
     'alter (saldo|kontostand)|solde precedent|ancien solde|saldo (anterior|precedente)|vorig saldo',
   ),
   createRule(

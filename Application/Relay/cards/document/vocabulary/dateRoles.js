@@ -48,7 +48,7 @@ const createRule = (role, ...sources) => ({ role, cue: compileCue(...sources) })
 export const DATE_ROLE_RULES = [
   createRule(
     'due',
-    'due(?! to)( date)?|date due|pay (by|before)|payable(?! to)|payment (deadline|terms?)|last date (of|for) payment',
+    'due(?! to)( date)?|date due|install?ment( date)?|pay (by|before)|payable(?! to)|payment (deadline|terms?)|last date (of|for) payment',
     '*fallig*|zahlbar|zahlungs(ziel|termin|frist)',
     "(date d')?echeance|date limite de (paiement|reglement)|a (payer|regler)",
     '(fecha de |data de )?vencimi?ento|vence|vto|(fecha|data) limite de paga?(o|mento)|pagar (antes|ate|para el)',
@@ -58,12 +58,12 @@ export const DATE_ROLE_RULES = [
   createRule('lateFee', 'if~(paid|received|postmarked) after'),
   createRule(
     'overdue',
-    '(was|were|fell|became) due|(overdue|past due) since|fallig seit|arrivee? a echeance|echue?',
+    '(was|were|fell|became) due|(overdue|past due) since|fallig seit|arrivee? a echeance|echue?|vencid[oa]',
   ),
   createRule(
     'debit',
     'direct debit|auto pay|draft date|(will|to) be (debited|collected|charged|taken|deducted|withdrawn|drafted)',
-    'abgebucht|abbuchung*|buchen|eingezogen|lastschrift|prelev*|fecha de (cargo|cobro)|cargara|addebit*|debito|debitado|afgeschreven|incasso*',
+    'abgebucht|abbuchung*|buchen|eingezogen|lastschrift|prelev*|fecha de (cargo|cobro)|cargara|addebit*|debito (dire|auto)*|data de debito|debitado|afgeschreven|incasso*',
   ),
   createRule(
     'deadline',
@@ -129,7 +129,7 @@ export const DATE_ROLE_RULES = [
   ),
   createRule(
     null,
-    'date of birth|birth date|born|dob|rev|revised|version|printed( on)?',
+    '(previous|last|current|prior) (meter )?read*( date)?|(leitura|lectura) (anterior|ac?tual)|date of birth|birth date|born|dob|rev|revised|version|printed( on)?',
     'geburtsdatum|geboren|(date de )?naissance|nee? le|(fecha de |data de |data di )?(nacimiento|nascita|nascimento)|nat[oa] (a~)?il|geboortedatum',
     '(loi|decret|ley|decreto|legge|lei|gesetz*)~(du|del?|vom)',
   ),

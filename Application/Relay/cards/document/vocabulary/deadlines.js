@@ -6,7 +6,7 @@ export const DISCOUNT_CUE = compileCue(
 
 const PAYMENT_CUE = compileCue(
   '(re)?pay|overpayment|pay(able|ments?)|paid|amount|balance|remit*|rent|net|terms',
-  '*zahl(en|ung*|bar)|uberweis*|*betrag|begleich*|netto',
+  '*zahl(en|ung*|bar)|uberweis*|*betrag|(be|aus)gleich*|netto',
   'pay(er|ez)|paiement|regle(r|z|ment)',
   'vencimi?ento|pag(o|a|ar|ue|are|amento)|abon(ar|e)|ingres(ar|o)|versa(re|mento)',
   'betal*|betaal*|voldoen|over te maken|bedrag',
@@ -46,8 +46,8 @@ export const DEADLINE_RULES = [
   {
     role: 'reply',
     cue: compileCue(
-      'reply|show cause|respond|response|answer|(?<!will be )return*|submit*|filed?|send|confirm|rsvp|contact us|hear from you|write to|let us know|apply|register|enrol*',
-      'antwort*|zuruck*|ruckmeldung|einreich*|einzureichen|reichen|senden|mitteilen',
+      'reply|show cause|respond|response|answer|(?<!will be )return*|submit*|filed?|send|confirm|rsvp|postmarked|(contact|tell|notify) us|hear from you|write to|let us know|apply|register|enrol*',
+      'antwort*|zuruck*|ruckmeldung|einreich*|einzureichen|reichen|senden|schicken|mitteilen',
       'repon*|retourn*|renvoy*|transmett*',
       'respond*|respuesta|escrib*|devolv*|devuelv*|aport*|envi[aeo]*|rispo*|restitu*|invia*|resposta',
       'reage*|reactie|terug*|stuur',

@@ -33,7 +33,7 @@ export const CONTRACT_DETAIL_PATTERNS = {
   ],
   'Governing law': [
     compileValueAfter(
-      `${GOVERNED}[^.]{0,120} [Ll]aws?(?:,[^,.]{1,50},| \\([^)]{1,60}\\))? of ${JURISDICTION_PREFIX}`,
+      `${GOVERNED}[^.]{0,120} [Ll]aws?(?:,[^,.]{1,50},| \\([^)]{1,60}\\))? (?:of|in force in|applicable in) ${JURISDICTION_PREFIX}`,
       JURISDICTION,
     ),
     compileValueAfter(
@@ -80,6 +80,7 @@ export const LETTER_DETAIL_PATTERNS = {
   ],
   'Filed by': [compileValueAfter(String.raw`\bfiled by (?:the )?`, PROPER_NAME)],
   Case: [new RegExp(String.raw`${PROPER_NAME} vs?\. ${PROPER_NAME}`, 'gu')],
+  VIN: [compileValueAfter(String.raw`\bVIN:? `, String.raw`[A-Z\d]{17}\b`)],
   Room: [
     compileValueAfter(
       String.raw`\b(?:Courtroom|in Room) `,

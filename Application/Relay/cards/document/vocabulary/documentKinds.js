@@ -42,7 +42,7 @@ export const DOCUMENT_KINDS = [
   {
     name: 'Invoice',
     isBill: true,
-    cue: compileCue('invoice|*rechnung|facture|fac?tura|fattura|factuur'),
+    cue: compileCue('invoice|^liquidation|^nota$|*rechnung|facture|fac?tura|fattura|factuur'),
   },
   {
     name: 'Bill',

@@ -1,7 +1,29 @@
 import { compileCue } from '../text/cues.js';
 
+const DUTY_CUE = compileCue(
+  '(shall|must|agrees to)(?! (be|mean|have|remain|continue|commence|begin|become|end|expire|terminate|run)\\b)',
+);
+
 /** Sentences that no specific rule describes, in the format of WARNING_CLAUSE_RULES. */
 export const GENERAL_CLAUSE_RULES = [
+  {
+    summary: 'What happens otherwise',
+    scope: 'letter',
+    maxCount: 2,
+    isPaymentRequest: true,
+    cue: compileCue(
+      "(if|unless)~(not|don't|miss|fail|late)~(will|may|might|could)|(?<!(unless|or|as) )otherwise",
+      'sonst|(falls|wenn|sollten?)~(nicht|keine?)~(wir|wird|werden)|verzug',
+      'sinon|en cas de (non|retard)|en caso de (impago|no)|in caso di mancat*|nao pagamento|(als|indien)~niet~(dan|wij|we)',
+    ),
+  },
+  {
+    summary: 'A date to note',
+    dateRole: 'other',
+    datedSummary: 'Note the date,',
+    scope: 'letter',
+    maxCount: 2,
+  },
   {
     summary: 'A time limit applies',
     maxCount: 3,
@@ -30,8 +52,8 @@ export const GENERAL_CLAUSE_RULES = [
     maxCount: 2,
     isNegatable: true,
     cue: compileCue(
-      "(?<!if )you (must|need to|will need|'ll need|are required|have to)|will need|(please|be sure to|remember to) (bring|keep|retain|quote|use|include|complete|sign|return|send)|^\\W{0,2}(bring|keep|retain|sign|bewaar)",
-      'sie mussen|mussen sie|bitte (bringen|bewahren|geben|senden)|(bringen|bewahren|geben) sie|vous devez|veuillez(?! agreer| trouver| recevoir)|munissez|conservez',
+      "(?<!if )you (must|need to|will need|'ll need|are required|have to)|will need|(please|be sure to|remember to) (bring|keep|retain|quote|use|include|complete|sign|return|send|make|ensure|provide|schedule|book|update)|as soon as possible|right away|^\\W{0,2}(bring|keep|retain|sign|bewaar)",
+      'sie mussen|mussen sie|bitte (?!beachten|entnehmen|wenden)*en sie|(bringen|bewahren|geben) sie|vous devez|veuillez(?! agreer| trouver| recevoir)|munissez|conservez',
       'usted debe|debera|si prega di|e necessario|devera|u moet|moet u|u dient|onder vermelding',
     ),
   },
@@ -49,6 +71,20 @@ export const GENERAL_CLAUSE_RULES = [
     scope: 'contract',
     maxCount: 2,
     needsAmount: true,
-    cue: compileCue('(shall|will|must|agrees? to) pay'),
+    cue: compileCue('(shall|will|must|agrees? to) pay|(is|be) entitled to'),
+  },
+  {
+    summary: 'A duty has a time limit',
+    scope: 'contract',
+    maxCount: 2,
+    needsTimeLimit: true,
+    cue: DUTY_CUE,
+  },
+  {
+    summary: 'A duty sets an amount',
+    scope: 'contract',
+    maxCount: 2,
+    needsAmount: true,
+    cue: DUTY_CUE,
   },
 ].map((rule) => ({ ...rule, severity: 'info' }));

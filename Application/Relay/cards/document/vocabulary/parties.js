@@ -55,7 +55,7 @@ export const PREAMBLE_CUE = compileCue(
 const TRANSLATED_ROLES = {
   Landlord: 'landlord|lessor|vermieter*|bailleur|arrendador*|locatore|senhorio|locador|verhuurder',
   Tenant:
-    'tenants?|lessee|residents?(?! of)|mieter*|locataire|arrendatari[oa]|conduttore|inquilin[oa]|locatari[oa]|huurder',
+    'tenants?|renter|lessee|residents?(?! of)|mieter*|locataire|arrendatari[oa]|conduttore|inquilin[oa]|locatari[oa]|huurder',
   Employer: 'employer|arbeitgeber*|employeur|empleador|werkgever',
   Employee: 'employee|executive(?! offices?)|arbeitnehmer*|salariee?|trabajadora?|werknemer',
   Seller: 'seller|vendor|verkaufer*|vendeur|vendedora?|venditore|verkoper',

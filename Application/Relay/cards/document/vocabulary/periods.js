@@ -20,6 +20,9 @@ export const BEFORE_CUE = compileCue(
 );
 
 export const UPPER_BOUND_CUE = compileCue('(nor|not?) more than');
+/** Follows a period that starts with an event which may never happen. */
+export const CONDITIONAL_START_CUE = compileLeadingCue('if|when|whenever|wenn|falls|en cas|indien');
+
 export const NET_CUE = compileLeadingCue('(rein )?net(to|s)?|ohne abzug');
 export const MONTH_END_CUE = compileLeadingCue(
   'end of month|eom|fin de mois|(data fattura )?fine mese|(d\\.?f\\.? )?f\\.?m|fin de mes',
@@ -90,7 +93,9 @@ export const AGREEMENT_SUBJECT_CUE = compileCue(
 );
 
 export const TERM_OF_CUE = compileTrailingCue('an?( initial)? term of');
-export const TERM_HEADING_CUE = compileCue('term|duration|period');
+export const TERM_HEADING_CUE = compileCue(
+  'term|termination|duration|period|mietzeit|*laufzeit|duree',
+);
 
 /** Follows a term that is counted from an event which the contract does not date. */
 export const UNDATED_START_CUE = compileLeadingCue(
@@ -119,7 +124,7 @@ export const OTHER_SUBJECT_CUE = compileCue(
 );
 
 export const AGREEMENT_CUE = compileCue(
-  'term|duration|(minimum|initial) period|agreement|contract|lease|tenancy|engagement|engagee?|employment|membership|subscription|policy|cover(age)?',
+  'term|duration|(minimum|initial) period|(effective|commencement|expiration) date|*agreement|amendment|contract|licen[cs]e|services|premises|lease|tenancy|engagement|engagee?|employment|membership|subscription|policy|cover(age)?',
   '*vertrag*|*laufzeit|mietverhaltnis|contrat*|bail|duree|duracion|durata|duracao|*overeenkomst|looptijd',
 );
 

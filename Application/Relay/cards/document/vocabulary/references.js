@@ -63,7 +63,7 @@ export const REFERENCE_RULES = [
   ),
   createRule(
     null,
-    'vat|tax|gst|(tele)?phone|tel|fax|company|registration|routing|item|meter|room|page|wales|steuer|ust(-?id)?|telefon|artikel|tva( client)?|iva|btw|kvk|exhibit|amendment|suite|box',
+    'vat|tax|gst|(tele)?phone|tel|fax|company|registration|routing|item|meter|room|page|wales|steuer|ust(-?id)?|telefon|artikel|tva( client)?|iva|btw|kvk|exhibit|apartment|patent|amendment|suite|box',
   ),
   { label: 'Number', cue: compileCue(`^${NUMBER}`) },
 ];
@@ -86,6 +86,6 @@ export const IGNORED_FIELD_CUE = compileCue(
 
 /** Labels of table rows that are worth displaying although no colon marks them as fields. */
 export const ROW_FIELD_CUE = compileCue(
-  '^((service|property|supply) address|property|premises|vehicle|registration|plan|tariff|interest rate|apr|named insured|tax (year|period)|payment method|patient|insured|term)$',
+  '^((service |property |supply )?address|property|premises|vehicle|registration|plan|tariff|interest rate|apr|named insured|tax (year|period)|payment method|patient|insured|term)$',
   '^(steuernummer|tarif|kennzeichen|zahlungsart|matricula|targa|kenteken)$',
 );

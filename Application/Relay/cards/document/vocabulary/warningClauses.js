@@ -2,7 +2,7 @@ import { compileCue } from '../text/cues.js';
 
 export const PRICE_CHANGE_CUE = compileCue(
   '(prices?|rent|fees?|rates?|charges?|premium|tariff|subscription|payment)~(increas*|ris(e|es|ing)|go(es|ing)? up|be (adjusted|raised|revised)|(will|may|subject to) change)',
-  '(increase|raise|adjust|change|revise|review)( in| to)?( the| your| our| its)?( monthly)? (prices?|rent|fees?|rates?|charges)|(consumer|retail) prices? index',
+  '(increase|raise|adjust|change|revise|review)( in| to)?( the| your| our| its)?( monthly| list)? (prices?|rent|fees?|rates?|charges)|(consumer|retail) prices? index',
   '(preis|miet|beitrags)(erhohung|anpassung)*|erhoht sich|(erhohen|steigt|steigen)~(*preis*|*miete|*beitrag)|(*preis*|*miete|*beitrag)~(steigt|steigen|erhoht|angepasst)',
   '(prix|tarifs?|loyer|cotisation|abonnement)~(augment*|revise*|passera)|(hausse|augmentation|revision) d*~(prix|tarifs?|loyer)',
   '(precios?|renta|cuota|tarifa|prezz[oi]|canone|precos?|renda|premio|mensalidade)~(aument*|subir*|sube|increment*|ac?tualiza*|aggiornat*|pass?a(ra)? d[ea])',
@@ -43,7 +43,7 @@ export const WARNING_CLAUSE_RULES = [
       'automatic*( be)? (renew*|exten*|continu*|convert*)|(renew*|extend*|continues?)~automatically|automatic~(extensions?|renewals?)|auto-?renew*|evergreen',
       '(shall|will)( be)? renew(ed)? (for|annually|on an?)(?!.{1,120}mutual)',
       '(shall|will)( thereafter)?( be)?( deemed)? (renew(ed)?|extend(ed)?|continue|roll over)~(successive|additional|further|consecutive)',
-      '(continues|renews|becomes|(shall|will|and|thereafter) (continue|renew|become)|continuing)~(year-? to-? year|month-? to-? month)',
+      'year to year thereafter|be extended on each|(continues|renews|becomes|(shall|will|and|thereafter) (continue|renew|become)|continuing)~(year-? to-? year|month-? to-? month)',
       'verlangert (er |es |sie )?sich|(automatisch|stillschweigend)~verlanger*',
       'tacite*~recondu*|(recondu*|renouvel*)~(tacite*|automatique*)',
       '(renov*|renuev*|prorrog*|rinnov*)~(automatic*|tacit*)|(automatic*|tacit*) (renov*|prorrog*|rinnov*)|se (prorrogara|renovara)',
@@ -56,11 +56,11 @@ export const WARNING_CLAUSE_RULES = [
     isPaymentRequest: true,
     isNegatable: true,
     cue: compileCue(
-      'late( payment)? (fees?|charges?|penalt*|interest|surcharge)|penalt*( and|,) interest|interest and penalt*',
+      'late( payment)? (fees?|charges?|penalt*|interest|surcharge)|penalt*( and|,) interest|interest and penalt*|interest~(continue to|will) accrue',
       '(overdue|past due|unpaid|late payments?|paid late|delinquent|not paid (within|when|by)|after (the )?due date)~(interest|penalt*|fee|charge)',
       '(interest|penalt*|surcharge|(finance|service) charge)(?=~(overdue|past due|unpaid|late\\b|not paid|after the due))',
       'mahn(gebuhr*|kosten|spesen)|verzugszins*|saumniszuschl*',
-      '(penalites?|interets?)~retard|retard~(penalites?|interets?)|majoration|frais de recouvrement',
+      '(penalites?|interets?)~retard|retard~(penalites?|interets?)|major(ation|ee?)|frais de recouvrement',
       'recargo|interes(es|si)? d[ei] (de)?mora|(omesso|tardivo|ritardato)~sanzion*|juros de mora|multa por atraso|apos~(multa|juros)',
       'incassokosten|wettelijke rente|aanmaningskosten|te laat~(kosten|rente|boete)',
     ),
