@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   marker: {
     position: 'absolute',
-    backgroundColor: colors.actionFill,
-    borderColor: colors.solid,
+    backgroundColor: colors.warningTint,
+    borderColor: colors.warning,
     borderWidth: 2,
     borderRadius: MARKER_MARGIN,
   },
