@@ -12,5 +12,3 @@ export const computeMedian = (items, getValue, getWeight = () => 1) => {
 
 /** Returns the mean of the items' values, or 0 when there is no item. */
 export const computeMean = (items, getValue) => sumBy(items, getValue) / Math.max(1, items.length);
-
-export { clamp } from 'es-toolkit';

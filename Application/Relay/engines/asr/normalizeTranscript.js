@@ -94,6 +94,8 @@ const RULES = [
   ],
   // The model learned "to-day" from old books.
   [String.raw`(to)(?:-| (?=morrow))(day|night|morrow)\b`, (prefix, word) => prefix + word],
+  // Short words before a full stop may be abbreviations.
+  [String.raw`(?<=[a-z]{4}[.?!] )([a-z])`, (initial) => initial.toUpperCase()],
 ].map(([source, format]) => ({ pattern: new RegExp(`\\b${source}`, 'gi'), format }));
 
 /** Inverse text normalization: writes spoken numbers, dates, times and amounts in digits. */

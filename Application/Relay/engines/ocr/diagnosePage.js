@@ -24,12 +24,14 @@ const THUMBNAIL_SIZE = { width: 640, height: 640 };
 const LATIN_ONLY_LETTER_PATTERN = /[dfglrsuv]/gi;
 const MIN_LATIN_ONLY_SHARE = 0.08;
 const MIN_LOOK_ALIKE_COUNT = 30;
+const MIN_CAPITAL_SHARE = 0.8;
 
 const isLookAlikeText = (text) => {
-  const latinCount = countMatches(text, /[a-z]/gi);
+  const capitalCount = countMatches(text, /[A-Z]/g);
   return (
-    latinCount >= Math.max(MIN_LOOK_ALIKE_COUNT, 0.85 * countMatches(text, /\p{L}/gu)) &&
-    countMatches(text, LATIN_ONLY_LETTER_PATTERN) < MIN_LATIN_ONLY_SHARE * latinCount
+    capitalCount >=
+      Math.max(MIN_LOOK_ALIKE_COUNT, MIN_CAPITAL_SHARE * countMatches(text, /\p{L}/gu)) &&
+    countMatches(text, LATIN_ONLY_LETTER_PATTERN) < MIN_LATIN_ONLY_SHARE * capitalCount
   );
 };
 
@@ -55,8 +57,9 @@ export const diagnosePage = (recognitions, bitmap) => {
   // On a badly blurred page the detector finds nothing but a large heading.
   const hasSharpLine = () =>
     getSharpness(lines, bitmap) >= MIN_LINE_SHARPNESS && lines.some(isLegible);
-  if (lines.length <= MAX_HEADING_COUNT && !hasSharpLine() && isImageBlurred(bitmap))
+  if (lines.length <= MAX_HEADING_COUNT && !hasSharpLine() && isImageBlurred(bitmap)) {
     return 'blurred_image';
+  }
 
   const legibleText = recognitions.filter(isLegible).map(getText).join(' ');
   const illegibleLines = isLookAlikeText(legibleText)

@@ -22,8 +22,9 @@ const recognizeInOrientation = async (detection, quarterTurnCount, models, sourc
   const script =
     TESSERACT_SCRIPTS.find(({ language }) => language === sourceLanguage) ??
     (await identifyScript(recognitions, models));
-  if (!script)
+  if (!script) {
     return { angle, recognitions: await joinSpacedGlyphs(recognitions, models.recognizeRegion) };
+  }
   return { angle, script, recognitions: await recognizeScript(recognitions, script, models) };
 };
 
@@ -65,8 +66,9 @@ export const recognizePage = async (bitmap, { detector, recognizer, tesseract },
       models,
       options.sourceLanguage,
     );
-    if (turned.script && !diagnosePage(turned.recognitions, bitmap))
+    if (turned.script && !diagnosePage(turned.recognitions, bitmap)) {
       return { page: buildPage(turned, bitmap, options) };
+    }
   }
   return { errorCode };
 };

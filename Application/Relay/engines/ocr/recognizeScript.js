@@ -16,7 +16,7 @@ import { TESSERACT_SCRIPTS } from './scripts.js';
 
 const MIN_CANDIDATE_SHARE = 0.15;
 const PROBE_LINE_COUNT = 8;
-const MIN_PROBE_SCORE = 0.6;
+const MIN_PROBE_SCORE = 0.5;
 const CONCLUSIVE_PROBE_SCORE = 0.8;
 const MIN_LETTERS_PER_LINE_HEIGHT = 0.3;
 const MIN_CJK_CONFIDENCE = 0.97;

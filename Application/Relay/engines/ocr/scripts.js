@@ -59,7 +59,7 @@ export const TESSERACT_SCRIPTS = [
     isCandidate: hasUnknownGlyphs,
     letterPattern: /\p{sc=Thai}{2,}/gu,
     signaturePattern:
-      /[\u0e48\u0e49][าอวงนมย]|\u0e31[ดนงบกว]|\u0e35ย|\u0e37อ|\u0e4dา|[\u0e34-\u0e39][\u0e48\u0e49]|หม|ปล|กร/gu,
+      /[\u0e48\u0e49][าอวงนมย]|\u0e31[ดนงบกว]|\u0e35ย|\u0e37อ|\u0e4dา|[\u0e34-\u0e39][\u0e48\u0e49]|หม|ปล|กร|ชา|เ.\u0e47|[เโ].[\u0e48\u0e49]/gu,
     minSignatureShare: 0.17,
     retainedPattern: new RegExp(`${STANDALONE_NUMBER}|${LATIN_WORD}`, 'gu'),
   },

@@ -31,6 +31,7 @@ const CONVERSIONS = [
   ["nine o'clock", "9 o'clock"],
   ['chapter four', 'chapter 4'],
   ['extension five five oh two', 'extension 5502'],
+  ['Good morning. this is it', 'Good morning. This is it'],
   ['call them to-morrow', 'call them tomorrow'],
 ];
 
