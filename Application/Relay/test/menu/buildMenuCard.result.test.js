@@ -34,7 +34,9 @@ test('ranks a house dish above a similar one', () => {
 });
 
 test('calls only the cheapest main dish the cheapest', () => {
-  const dishes = buildFromText(SPANISH_MENU).dishes.filter(({ reason }) => /cheapest/.test(reason));
+  const dishes = buildFromText(SPANISH_MENU).dishes.filter(({ reason }) =>
+    /The cheapest/.test(reason),
+  );
   assert.deepEqual(
     dishes.map(({ originalName }) => originalName),
     ['Pollo asado'],

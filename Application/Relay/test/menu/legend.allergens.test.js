@@ -93,3 +93,8 @@ test("applies a section's note to each of its dishes", () => {
     [true, true],
   );
 });
+
+test('an approximately matched word gives a likely allergen, not a printed one', () => {
+  const [dish] = buildFromText(['Lamb with walmuts   16.50']).dishes;
+  assert.deepEqual([dish.allergens, dish.printedAllergens], [['nuts'], []]);
+});

@@ -13,11 +13,13 @@ const hasKnownContent = ({ tokens }) =>
 
 const isSpeciality = ({ entry }) => entry?.isSpeciality;
 
-/** Replaces each named dish of `run` with the words that spell it. */
-const expandSpecialities = (run) =>
-  run.tokens.flatMap((token) =>
-    isSpeciality(token) ? retokenizeText(token.text, run, getWordIndex) : token,
-  );
+/** Replaces each named dish of `run` with the words that spell it, and drops uncertain matches. */
+const listLiteralTokens = (run) =>
+  run.tokens
+    .flatMap((token) =>
+      isSpeciality(token) ? retokenizeText(token.text, run, getWordIndex) : token,
+    )
+    .map((token) => (token.isUncertain ? { text: token.text } : token));
 
 /** Finds the English half of a name that is printed in two scripts. */
 const findSubtitle = (runs) =>
@@ -56,8 +58,8 @@ export const analyzeText = (text, menuLanguage) => {
     subtitle: subtitle?.text,
     tokens: allRuns.flatMap((run) => run.tokens),
     phrases,
-    literalPhrases: tokens.some(isSpeciality)
-      ? parsePhrases(translateTokens(runs.flatMap(expandSpecialities)))
+    literalPhrases: tokens.some((token) => isSpeciality(token) || token.isUncertain)
+      ? parsePhrases(translateTokens(runs.flatMap(listLiteralTokens)))
       : phrases,
   };
 };

@@ -1,34 +1,45 @@
 import { capitalizeText } from '../../common/phrases.js';
 
-const MIN_COMPARISON_COUNT = 3;
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
-const CATEGORY_NOUNS = {
-  main: 'main dish',
-  starter: 'starter',
-  soup: 'soup',
-  side: 'side',
-  dessert: 'dessert',
-  softDrink: 'drink',
-  alcohol: 'alcoholic drink',
+// `purpose` describes a dish whose contents are unknown.
+const COURSES = {
+  main: { singular: 'main dish', plural: 'main dishes', purpose: 'for a full meal' },
+  starter: { singular: 'starter', plural: 'starters', purpose: 'to open the meal' },
+  soup: { singular: 'soup', plural: 'soups', purpose: 'to have first or on its own' },
+  side: { singular: 'side', plural: 'sides', purpose: 'to go with a main dish' },
+  dessert: { singular: 'dessert', plural: 'desserts', purpose: 'to finish the meal' },
+  softDrink: {
+    singular: 'drink',
+    plural: 'soft or hot drinks',
+    purpose: 'to have with or after the meal',
+  },
+  alcohol: {
+    singular: 'alcoholic drink',
+    plural: 'alcoholic drinks',
+    purpose: 'to go with the meal',
+  },
 };
 
-const getNoun = ({ category }) => CATEGORY_NOUNS[category] ?? 'dish';
-
-const describeStatus = ({ isHouseSpecial, isLocalSpeciality }) => {
-  if (isHouseSpecial && isLocalSpeciality) return 'A local classic that the menu singles out';
-  if (isHouseSpecial) return 'Singled out by the menu';
-  return isLocalSpeciality ? 'A local classic' : null;
-};
+const PRICE_RANKS = ['', 'second ', 'third '];
 
 const describeContents = (dish) => {
+  const course = COURSES[dish.category];
   const ingredients = LIST_FORMAT.format(dish.mainIngredients);
-  if (!ingredients && !dish.cookingMethod && !dish.category) return null;
-  const parts = [
+  const qualities = [
+    dish.isLocalSpeciality && 'traditional',
     dish.isSpicy && 'spicy',
     dish.cookingMethod,
-    getNoun(dish),
-    ingredients && `with ${ingredients}`,
+  ].filter(Boolean);
+  if (!course && !ingredients && qualities.length === 0) {
+    return dish.heading
+      ? `Listed under “${dish.heading}”`
+      : `Ask staff what “${dish.originalName}” is`;
+  }
+  const parts = [
+    ...qualities,
+    course?.singular ?? 'dish',
+    ingredients ? `with ${ingredients}` : course?.purpose,
   ];
   return capitalizeText(parts.filter(Boolean).join(' '));
 };
@@ -36,19 +47,27 @@ const describeContents = (dish) => {
 const comparePrices = (a, b) =>
   a.price && b.price && a.currency === b.currency ? Math.sign(a.price - b.price) : null;
 
+/** Describes where the price of `dish` stands among the priced dishes of its course. */
 const describePrice = (dish, menuDishes) => {
-  const comparisons = menuDishes
-    .filter((other) => other !== dish && other.category === dish.category)
+  const signs = menuDishes
+    .filter(({ category }) => category && category === dish.category)
     .map((other) => comparePrices(dish, other))
-    .filter((comparison) => comparison !== null);
-  if (!dish.category || comparisons.length + 1 < MIN_COMPARISON_COUNT) return null;
-  if (comparisons.every((sign) => sign < 0)) return `The cheapest ${getNoun(dish)} found here`;
-  if (comparisons.every((sign) => sign > 0)) return `The priciest ${getNoun(dish)} found here`;
-  return null;
-};
+    .filter((sign) => sign !== null);
+  const [cheaperCount, equalCount, dearerCount] = [1, 0, -1].map(
+    (sign) => signs.filter((other) => other === sign).length,
+  );
+  if (equalCount === signs.length) return null;
 
-const describeListing = ({ heading, translatedName }) =>
-  heading ? `Listed under “${heading}”` : `On the menu as “${translatedName}”`;
+  const group = `the ${signs.length} ${COURSES[dish.category].plural} found`;
+  if (cheaperCount === dearerCount) return `Mid-priced among ${group}`;
+  const [comparative, superlative] =
+    cheaperCount < dearerCount ? ['cheaper', 'cheapest'] : ['pricier', 'priciest'];
+  if (signs.length === 2) return `The ${comparative} of ${group}`;
+
+  const rank = PRICE_RANKS[Math.min(cheaperCount, dearerCount)];
+  if (equalCount === 1 && rank !== undefined) return `The ${rank}${superlative} of ${group}`;
+  return `${capitalizeText(comparative)} than ${Math.max(cheaperCount, dearerCount)} of ${group}`;
+};
 
 const PRICE_RELATIONS = { '-1': 'Costs less than', 0: 'Same price as', 1: 'Costs more than' };
 
@@ -62,10 +81,10 @@ const describeDifference = (dish, similarDish) =>
 export const writeReasons = (rankedDishes, menuDishes) => {
   const dishesByFacts = new Map();
   return rankedDishes.map((dish) => {
-    const facts =
-      [describeStatus(dish), describeContents(dish), describePrice(dish, menuDishes)]
-        .filter(Boolean)
-        .join('. ') || describeListing(dish);
+    const status = dish.isHouseSpecial && 'Singled out by the menu';
+    const facts = [status, describeContents(dish), describePrice(dish, menuDishes)]
+      .filter(Boolean)
+      .join('. ');
     const similarDish = dishesByFacts.get(facts);
     dishesByFacts.set(facts, dish);
     return similarDish ? `${facts}. ${describeDifference(dish, similarDish)}.` : `${facts}.`;

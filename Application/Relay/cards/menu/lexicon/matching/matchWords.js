@@ -44,9 +44,13 @@ const selectBetterMatch = (best, match) => {
   return best.isInflected && !match.isInflected ? match : best;
 };
 
+// One word that shares only its stem with a term that needs a phrase to translate may be unrelated.
+const isUncertainInflection = ({ entry, length, isInflected }) =>
+  isInflected && length === 1 && entry.english?.includes(' ');
+
 const matchApproximately = (text, index) => {
   const { folded } = getWordKeys(text, index.language);
-  const createTokens = (entry) => entry && [{ text, entry }];
+  const createTokens = (entry) => entry && [{ text, entry, isUncertain: true }];
   return (
     createTokens(index.findByShape(folded)) ??
     splitCompound(text, index) ??
@@ -87,7 +91,8 @@ export const matchWords = (text, indexes, { isApproximate = false } = {}) => {
 
     let nextTokens = [{ text: pieceText }];
     if (match) {
-      nextTokens = [{ text: sliceText(start, start + match.length - 1), entry: match.entry }];
+      const text = sliceText(start, start + match.length - 1);
+      nextTokens = [{ text, entry: match.entry, isUncertain: isUncertainInflection(match) }];
     } else if (!pieces[start].groups.word) {
       const english = ENGLISH_BY_PUNCTUATION[pieceText] ?? ',';
       const role = english === 'and' ? 'conjunction' : 'punctuation';
