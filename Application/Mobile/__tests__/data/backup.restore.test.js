@@ -131,6 +131,24 @@ describe('with a backup of the sample library', () => {
     expect(await takeSnapshot(services)).toEqual(emptySnapshot);
   });
 
+  test.each([
+    ['backing up', () => createBackupBytes(services)],
+    ['extracting', () => restoreBackupBytes(services, backup)],
+  ])(
+    'a disk that fills while %s is reported and leaves no file',
+    async (description, runAction) => {
+      const { openWriter } = services.mediaFiles;
+      services.mediaFiles.openWriter = async (path) => ({
+        ...(await openWriter(path)),
+        write: () => Promise.reject(new Error('ENOSPC')),
+      });
+      await erasePhone();
+
+      await expect(runAction()).rejects.toThrow('ENOSPC');
+      expect(readdirSync(`${device.cacheDirectory}/cache/exports`)).toEqual([]);
+    },
+  );
+
   test('a media path in a backup cannot leave its capture’s directory', async () => {
     const captureId = await findId('Kick-off');
     const entries = await unpackJsonEntries(backup);

@@ -1,40 +1,40 @@
 import CRC32 from 'crc-32';
+import { createTarPacker } from 'modern-tar';
 import { CHECKSUM_ENTRY_NAME } from './backupFormat';
-import { streamBytes } from './streamBytes';
-import { BLOCK_SIZE, encodeTarHeader, getPaddingSize } from './tarHeader';
+import { createFileStream, forEachChunk } from './fileStreams';
 
-const END_MARKER_SIZE = 2 * BLOCK_SIZE;
-
-/** Writes a tar archive whose last entry holds the CRC-32 of every byte before that entry. */
-export const createArchiveWriter = (writer, modifiedAt) => {
+const packEntries = async (tarController, addEntries) => {
   let checksum = 0;
 
-  const writeBytes = async (bytes) => {
-    checksum = CRC32.buf(bytes, checksum);
-    await writer.write(bytes);
-  };
-
   const addEntry = async (name, size, writeContent) => {
-    await writeBytes(encodeTarHeader({ name, size, modifiedAt }));
-    await writeContent();
-    const paddingSize = getPaddingSize(size);
-    if (paddingSize > 0) await writeBytes(new Uint8Array(paddingSize));
+    checksum = CRC32.str(name, checksum);
+    const entryWriter = tarController.add({ name, size, type: 'file' }).getWriter();
+    await writeContent((bytes) => {
+      checksum = CRC32.buf(bytes, checksum);
+      return entryWriter.write(bytes);
+    });
+    await entryWriter.close();
   };
 
   const addJson = (name, value) => {
     const bytes = new TextEncoder().encode(JSON.stringify(value));
-    return addEntry(name, bytes.length, () => writeBytes(bytes));
+    return addEntry(name, bytes.length, (writeBytes) => writeBytes(bytes));
   };
 
   const addFile = (name, reader) =>
-    addEntry(name, reader.size, () =>
-      streamBytes(reader, { offset: 0, size: reader.size }, writeBytes),
-    );
+    addEntry(name, reader.size, (writeBytes) => forEachChunk(createFileStream(reader), writeBytes));
 
-  const finish = async () => {
-    await addJson(CHECKSUM_ENTRY_NAME, { crc32: checksum >>> 0 });
-    await writer.write(new Uint8Array(END_MARKER_SIZE));
-  };
+  await addEntries({ addJson, addFile });
+  await addJson(CHECKSUM_ENTRY_NAME, { crc32: checksum >>> 0 });
+  tarController.finalize();
+};
 
-  return { addJson, addFile, finish };
+/**
+ * Writes the entries that `addEntries({ addJson, addFile })` adds to `writer` as a tar archive.
+ * A last entry holds the CRC-32 of their names and contents.
+ */
+export const writeArchive = (writer, addEntries) => {
+  const { readable, controller } = createTarPacker();
+  packEntries(controller, addEntries).catch((error) => controller.error(error));
+  return forEachChunk(readable, writer.write);
 };

@@ -8,7 +8,7 @@ import { getLocalDate } from '../rules/calendarDates';
 import { getStatusChanges } from '../rules/captureStatus';
 import { EXPORT_DIRECTORY } from '../rules/mediaPaths';
 import { preferencesSchema } from '../rules/settingsSchema';
-import { createArchiveWriter } from './archiveWriter';
+import { writeArchive } from './archiveWriter';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -17,7 +17,7 @@ import {
   listMediaEntries,
   MANIFEST_ENTRY_NAME,
 } from './backupFormat';
-import { withFileHandle } from './streamBytes';
+import { withFileHandle } from './fileStreams';
 
 const addCapture = async ({ database, mediaFiles }, archive, captureId) => {
   const record = await withConnection(database, (connection) =>
@@ -33,8 +33,7 @@ const addCapture = async ({ database, mediaFiles }, archive, captureId) => {
   }
 };
 
-const writeArchive = async (services, writer, { createdAt, onProgress }) => {
-  const archive = createArchiveWriter(writer, createdAt);
+const addLibrary = async (services, archive, { createdAt, onProgress }) => {
   const manifest = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt };
   await archive.addJson(MANIFEST_ENTRY_NAME, manifest);
 
@@ -48,7 +47,6 @@ const writeArchive = async (services, writer, { createdAt, onProgress }) => {
     preferences: preferencesSchema.parse(await getSettings(services)),
     trips: await listTrips(services),
   });
-  await archive.finish();
 };
 
 /** Writes the whole library to one file in the cache directory and returns its path. */
@@ -57,11 +55,11 @@ export const createBackup = (services, { onProgress }) =>
     const { database, locale, mediaFiles } = services;
     const createdAt = new Date();
     const path = `${EXPORT_DIRECTORY}/Pocketcue-${getLocalDate(createdAt, locale.getTimeZone())}.tar`;
-    // The receiving app may read the file after the share sheet closes; it goes at the next launch.
+    // Deleted at the next launch, since the receiving app may read it after the share sheet closes.
     await runInTransaction(database, (transaction) => scheduleFileDeletions(transaction, [path]));
     try {
       await withFileHandle(await mediaFiles.openWriter(path), (writer) =>
-        writeArchive(services, writer, { createdAt, onProgress }),
+        writeArchive(writer, (archive) => addLibrary(services, archive, { createdAt, onProgress })),
       );
       return path;
     } catch (error) {

@@ -12,6 +12,7 @@ import {
 import { transcriptionSchema } from '@pocketcue/contract/responses.js';
 import { z } from 'zod';
 import { CARD_JOB_KINDS } from '../rules/captureStatus';
+import { LIST_NAMES } from '../rules/items';
 import { getCaptureDirectory } from '../rules/mediaPaths';
 import { MAX_INTERVAL_DAYS, MIN_EASE } from '../rules/reviewSchedule';
 import { hourSchema, preferencesSchema } from '../rules/settingsSchema';
@@ -19,6 +20,7 @@ import { hourSchema, preferencesSchema } from '../rules/settingsSchema';
 const id = z.guid();
 const timestamp = z.iso.datetime();
 const count = z.int().min(0);
+const originalIdentity = z.array(z.string());
 const optionalText = z.string().nullable();
 
 const getFileName = (path) => path.split('/').at(-1);
@@ -82,7 +84,7 @@ const createListSchema = (itemSchema, storedFields) =>
         position: count,
         createdAt: timestamp,
         isEdited: z.boolean(),
-        originalIdentity: z.array(z.string()),
+        originalIdentity,
         ...storedFields,
       })
       .refine(hasCompleteReminder),
@@ -110,6 +112,7 @@ export const captureRecordSchema = z.object({
     keyFacts: createListSchema(keyFactSchema),
     attentionItems: createListSchema(attentionItemSchema),
     keyDates: createListSchema(keyDateSchema, reminderFields),
+    removedItems: z.array(z.object({ listName: z.enum(LIST_NAMES), originalIdentity })),
     quizSessions: z.array(z.object({ id, startedAt: timestamp, score: count, total: count })),
     emailDrafts: z
       .array(z.object({ subject: z.string(), body: z.string(), updatedAt: timestamp }))

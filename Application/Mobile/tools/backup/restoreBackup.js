@@ -8,7 +8,7 @@ import { mergePreferences } from '../db/settingsStore';
 import { insertTrip } from '../db/tripStore';
 import { reconcileReminders } from '../queue/reconcileReminders';
 import { EXPORT_DIRECTORY, getCaptureDirectory } from '../rules/mediaPaths';
-import { openArchive } from './archiveReader';
+import { extractArchive } from './archiveReader';
 import {
   createCorruptBackupError,
   getCaptureEntryName,
@@ -16,12 +16,11 @@ import {
   LIBRARY_ENTRY_NAME,
   listMediaEntries,
 } from './backupFormat';
+import { createFileStream, withFileHandle } from './fileStreams';
 import { captureRecordSchema, librarySchema } from './recordSchemas';
-import { withFileHandle } from './streamBytes';
 
-const IMPORT_PATH = `${EXPORT_DIRECTORY}/import.tar`;
-// The file is read once to verify it and once to copy its media.
-const READ_PASS_COUNT = 2;
+const IMPORT_DIRECTORY = `${EXPORT_DIRECTORY}/import`;
+const IMPORT_PATH = `${IMPORT_DIRECTORY}/backup.tar`;
 
 /** Validates every record, one at a time, and returns only the capture rows. */
 const readCaptures = async (archive) => {
@@ -38,13 +37,10 @@ const readCaptures = async (archive) => {
   return captures;
 };
 
-const copyMedia = async (mediaFiles, archive, captures) => {
+const moveMedia = async (archive, captures) => {
   for (const { name, path } of captures.flatMap(listMediaEntries)) {
     // A file that was already missing when the backup was made has no entry.
-    if (!archive.hasEntry(name)) continue;
-    await withFileHandle(await mediaFiles.openWriter(path), (writer) =>
-      archive.copyEntry(name, writer),
-    );
+    if (archive.hasEntry(name)) await archive.moveEntry(name, path);
   }
 };
 
@@ -71,7 +67,7 @@ const mergeArchive = async (services, archive) => {
 
   await storeFiles(services, {
     paths: newCaptures.map(({ id }) => getCaptureDirectory(id)),
-    writeFiles: () => copyMedia(services.mediaFiles, archive, newCaptures),
+    writeFiles: () => moveMedia(archive, newCaptures),
     writeRows: async (transaction) => {
       await insertMissingTrips(transaction, trips, captures);
       for (const { id } of newCaptures) {
@@ -85,15 +81,12 @@ const mergeArchive = async (services, archive) => {
   return { restoredCount: newCaptures.length, skippedCount: captures.length - newCaptures.length };
 };
 
-const mergeBackupFile = async (services, onProgress) =>
-  withFileHandle(await services.mediaFiles.openReader(IMPORT_PATH), async (reader) => {
-    let readByteCount = 0;
-    const archive = await openArchive(reader, (byteCount) => {
-      readByteCount += byteCount;
-      onProgress(readByteCount / (READ_PASS_COUNT * reader.size));
-    });
-    return mergeArchive(services, archive);
-  });
+const extractBackup = async (mediaFiles, { uri, onProgress }) => {
+  await mediaFiles.importFile(uri, IMPORT_PATH);
+  return withFileHandle(await mediaFiles.openReader(IMPORT_PATH), (reader) =>
+    extractArchive(mediaFiles, createFileStream(reader, onProgress), IMPORT_DIRECTORY),
+  );
+};
 
 const scheduleRestoredReminders = async (services) => {
   if ((await listReminders(services, new Date())).length === 0) return;
@@ -107,15 +100,15 @@ const scheduleRestoredReminders = async (services) => {
 export const restoreBackup = (services, { uri, onProgress }) =>
   runExclusively(services.mediaFiles, async () => {
     await runInTransaction(services.database, (transaction) =>
-      scheduleFileDeletions(transaction, [IMPORT_PATH]),
+      scheduleFileDeletions(transaction, [IMPORT_DIRECTORY]),
     );
     try {
-      await services.mediaFiles.importFile(uri, IMPORT_PATH);
-      const counts = await mergeBackupFile(services, onProgress);
+      const archive = await extractBackup(services.mediaFiles, { uri, onProgress });
+      const counts = await mergeArchive(services, archive);
       // The restore has succeeded, and reconciliation runs again on the next foreground.
       await Promise.allSettled([scheduleRestoredReminders(services)]);
       return counts;
     } finally {
-      await deleteScheduledFiles(services, [IMPORT_PATH]);
+      await deleteScheduledFiles(services, [IMPORT_DIRECTORY]);
     }
   });

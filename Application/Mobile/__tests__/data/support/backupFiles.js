@@ -1,8 +1,7 @@
+import { unpackTar } from 'modern-tar';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { z } from 'zod';
-import { openArchive } from '../../../tools/backup/archiveReader';
-import { createArchiveWriter } from '../../../tools/backup/archiveWriter';
+import { writeArchive } from '../../../tools/backup/archiveWriter';
 import { CHECKSUM_ENTRY_NAME } from '../../../tools/backup/backupFormat';
 import { createBackup } from '../../../tools/backup/createBackup';
 import { restoreBackup } from '../../../tools/backup/restoreBackup';
@@ -19,22 +18,18 @@ export const restoreBackupBytes = (services, bytes) =>
   restoreBackup(services, { uri: createPickedFile(bytes), onProgress });
 
 /** Returns the JSON entries of a backup by name. */
-export const unpackJsonEntries = async (bytes) => {
-  const read = async (offset, length) => bytes.subarray(offset, offset + length);
-  const archive = await openArchive({ size: bytes.length, read }, onProgress);
-  const entries = {};
-  for (const name of archive.entryNames) {
-    if (!name.endsWith('.json') || name === CHECKSUM_ENTRY_NAME) continue;
-    entries[name] = await archive.readJson(name, z.unknown());
-  }
-  return entries;
-};
+export const unpackJsonEntries = async (bytes) =>
+  Object.fromEntries(
+    (await unpackTar(new Uint8Array(bytes)))
+      .filter(({ header: { name } }) => name.endsWith('.json') && name !== CHECKSUM_ENTRY_NAME)
+      .map(({ header, data }) => [header.name, JSON.parse(Buffer.from(data))]),
+  );
 
 /** Returns a backup of `entries` with a valid checksum. */
 export const packJsonEntries = async (entries) => {
   const chunks = [];
-  const archive = createArchiveWriter({ write: (chunk) => chunks.push(chunk) }, new Date(0));
-  for (const [name, value] of Object.entries(entries)) await archive.addJson(name, value);
-  await archive.finish();
+  await writeArchive({ write: (chunk) => chunks.push(chunk) }, async (archive) => {
+    for (const [name, value] of Object.entries(entries)) await archive.addJson(name, value);
+  });
   return Buffer.concat(chunks);
 };
