@@ -2,29 +2,29 @@ import { MENU_LANGUAGES } from '@pocketcue/contract/languages.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
-import { getLanguageName } from '../tools/format/languages';
-import { useSettings } from '../tools/queries/settings';
+import { useSettings, useUpdateSettings } from '../tools/queries/settings';
 import { buildAllergyCard } from '../tools/rules/allergyPhrases';
 import Button from './Common/Button';
 import EmptyState from './Common/EmptyState';
-import LanguagePicker from './Common/LanguagePicker';
+import LanguageField from './Common/LanguageField';
 import Panel from './Common/Panel';
 import QueryScreen from './Common/QueryScreen';
 import Screen from './Common/Screen';
-import SelectField from './Common/SelectField';
 import Phrase from './SayIt/Phrase';
 import SpeakButton from './SayIt/SpeakButton';
+import DietSheet from './Settings/DietSheet';
 
 const DEFAULT_LANGUAGE = 'en';
 
-const AllergyCard = ({ navigation, route }) => {
+const AllergyCard = ({ route }) => {
   const requestedLanguage = route.params?.language;
   const [language, setLanguage] = useState(
     MENU_LANGUAGES.includes(requestedLanguage) ? requestedLanguage : DEFAULT_LANGUAGE,
   );
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isDietSheetOpen, setIsDietSheetOpen] = useState(false);
+  const updateSettings = useUpdateSettings();
 
-  const handleEditProfile = () => navigation.navigate('Settings', undefined, { pop: true });
+  const handleEditProfile = () => setIsDietSheetOpen(true);
 
   const renderCard = (settings) => {
     const phrases = buildAllergyCard(settings, language);
@@ -43,10 +43,11 @@ const AllergyCard = ({ navigation, route }) => {
     }
     return (
       <Screen footer={<SpeakButton key={language} phrases={phrases} language={language} />}>
-        <SelectField
+        <LanguageField
           label="Language"
-          value={getLanguageName(language)}
-          onPress={() => setIsPickerOpen(true)}
+          languages={MENU_LANGUAGES}
+          value={language}
+          onSelect={setLanguage}
         />
         <Panel hero style={styles.phrases}>
           {phrases.map((phrase) => (
@@ -59,19 +60,25 @@ const AllergyCard = ({ navigation, route }) => {
           compact
           onPress={handleEditProfile}
         />
-        <LanguagePicker
-          visible={isPickerOpen}
-          title="Language"
-          languages={MENU_LANGUAGES}
-          value={language}
-          onSelect={setLanguage}
-          onClose={() => setIsPickerOpen(false)}
-        />
       </Screen>
     );
   };
 
-  return <QueryScreen queries={[useSettings()]}>{renderCard}</QueryScreen>;
+  return (
+    <QueryScreen queries={[useSettings()]}>
+      {(settings) => (
+        <>
+          {renderCard(settings)}
+          <DietSheet
+            visible={isDietSheetOpen}
+            settings={settings}
+            onChange={updateSettings.mutate}
+            onClose={() => setIsDietSheetOpen(false)}
+          />
+        </>
+      )}
+    </QueryScreen>
+  );
 };
 
 const styles = StyleSheet.create({

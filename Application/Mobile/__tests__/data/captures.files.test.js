@@ -44,17 +44,21 @@ const seedRecordedMeeting = () => {
   return seedCapture(services, { type: 'meeting', audioPath, segments: TRANSCRIPTION.segments });
 };
 
+const addImagesToNewDraft = async (uris) =>
+  addDraftImages(
+    services,
+    await createDraft(services, { type: 'menu', inputKind: 'images' }),
+    uris,
+  );
+
 test('photos move from the cache to relative paths, in page order', async () => {
-  const imageUris = ['first', 'second'].map(createPickedFile);
-  const captureId = await importCapture(services, { type: 'menu', imageUris });
-  const { imagePaths } = await getCard(services, captureId);
+  const imagePaths = await addImagesToNewDraft(['first', 'second'].map(createPickedFile));
 
   expect(imagePaths.map((imagePath) => readDocument(imagePath))).toEqual(['first', 'second']);
   expect(readdirSync(device.cacheDirectory)).toEqual([]);
 });
 
 test.each([
-  [{ imageUris: Array(11).fill('file:///photo.jpg') }, 'at most 10 photos'],
   [{ pdf: { size: MAX_PDF_BYTES + 1 } }, 'A PDF can be at most'],
   [{ audio: { size: MAX_AUDIO_BYTES + 1 } }, 'An audio file can be at most'],
   [{ audio: { size: 0 } }, 'empty'],
@@ -64,11 +68,17 @@ test.each([
   await expect(importCapture(services, { type: 'study', ...input })).rejects.toThrow(message);
 });
 
-test('an import that fails part-way leaves no row and no file', async () => {
-  const imageUris = [createPickedFile('first'), `${createPickedFile('second')}.missing`];
-  await expect(capturePhoto(services, { imageUris })).rejects.toThrow();
+test('an eleventh photo is rejected with the reason', async () => {
+  const imageUris = Array(11).fill('photo').map(createPickedFile);
 
-  expect(await readTable(services, 'captures')).toEqual([]);
+  await expect(addImagesToNewDraft(imageUris)).rejects.toThrow('at most 10 photos');
+});
+
+test('an import that fails part-way leaves no page and no file', async () => {
+  const imageUris = [createPickedFile('first'), `${createPickedFile('second')}.missing`];
+  await expect(addImagesToNewDraft(imageUris)).rejects.toThrow();
+
+  expect(await readTable(services, 'captures')).toMatchObject([{ imagePaths: [] }]);
   expect(device.listDocuments()).toEqual([]);
 });
 

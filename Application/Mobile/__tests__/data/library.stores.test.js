@@ -1,6 +1,6 @@
 import { getCard } from '../../tools/db/cardStore';
 import { runInTransaction } from '../../tools/db/connection';
-import { addItem, updateItem } from '../../tools/db/itemStore';
+import { addItem, removeItem, updateItem } from '../../tools/db/itemStore';
 import { listLibraryRows } from '../../tools/db/libraryStore';
 import { updateRows } from '../../tools/db/rows';
 import { deleteTrip, getTrip, saveMeal, updateTrip } from '../../tools/db/tripStore';
@@ -144,4 +144,11 @@ describe('a trip with a saved meal', () => {
     const update = updateTrip(services, { tripId, changes: { endDate: '2027-05-01' } });
     await expect(update).rejects.toThrow('can’t end before it starts');
   });
+});
+
+test('removing a dish leaves no gap in the ranks', async () => {
+  const { id, dishes } = await seedCapture(services, { type: 'menu' });
+  await removeItem(services, { listName: 'dishes', itemId: dishes[0].id });
+
+  expect((await getCard(services, id)).dishes.map(({ rank }) => rank)).toEqual([1, null]);
 });

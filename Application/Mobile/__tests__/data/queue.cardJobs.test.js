@@ -1,5 +1,5 @@
 import { getCard, renameCapture } from '../../tools/db/cardStore';
-import { setTaskDone, updateItem } from '../../tools/db/itemStore';
+import { removeItem, setTaskDone, updateItem } from '../../tools/db/itemStore';
 import { requestEmailDraft, requestRegeneration } from '../../tools/queue/jobRequests';
 import { useQueueStore } from '../../tools/queue/queueStore';
 import { JOB_DURATION_MS } from './support/ledgerRelay';
@@ -43,6 +43,31 @@ test('Regenerate retains an edit made while it runs and replaces the untouched i
   expect(actionItems.map(({ text }) => text)).toEqual(['Send the final budget', 'Book the venue']);
   expect(actionItems[1].id).not.toBe(meeting.actionItems[1].id);
 });
+
+test('Regenerate does not restore an item that was edited and then removed', async () => {
+  await editFirstTask('Send the final budget');
+  await removeItem(app.services, { listName: 'actionItems', itemId: meeting.actionItems[0].id });
+  await requestRegeneration(app.services, { captureId });
+
+  expect((await getSettledCard()).actionItems).toMatchObject([{ text: 'Book the venue' }]);
+});
+
+test.each([
+  ['succeeded', [], 'th'],
+  ['failed', ['no_text'], null],
+])(
+  'after a change of language that %s, Regenerate sends that of the card',
+  async (outcome, faults, expectedLanguage) => {
+    app.relay.faults = faults;
+    await requestRegeneration(app.services, { captureId, sourceLanguage: 'th' });
+    await settleQueue();
+    await requestRegeneration(app.services, { captureId });
+    await settleQueue();
+
+    const requests = app.relay.listRequests('POST /structure');
+    expect(requests.map(({ body }) => body.sourceLanguage)).toEqual(['th', expectedLanguage]);
+  },
+);
 
 test('Regenerate retains a title that the user chose', async () => {
   await renameCapture(app.services, { captureId, title: 'Kick-off' });

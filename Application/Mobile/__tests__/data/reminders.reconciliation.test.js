@@ -60,6 +60,24 @@ describe('a reminder for a task due on 20 March', () => {
     expect(await listFireTimes()).toEqual([]);
   });
 
+  test('is restored by undoing the completion of the task', async () => {
+    await setTaskDone(app.services, { ...task, done: true });
+    await advanceTime(0);
+    await setTaskDone(app.services, { ...task, done: false });
+
+    expect(await listFireTimes()).toEqual(['2027-03-19T09:00:00.000Z']);
+  });
+
+  test('is scheduled again once per launch, although the system still lists it', async () => {
+    await advanceTime(0);
+    app.restart();
+    const scheduleSpy = jest.spyOn(app.services.reminders, 'schedule');
+    await advanceTime(0);
+    await app.enterForeground();
+
+    expect(scheduleSpy).toHaveBeenCalledTimes(1);
+  });
+
   test('moves with the due date', async () => {
     await editTask({ dueDate: '2027-03-25' });
 

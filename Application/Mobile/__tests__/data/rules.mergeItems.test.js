@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { createItem } from '../../tools/rules/items';
-import { mergeItems } from '../../tools/rules/mergeItems';
+import { mergeItems, omitRemovedItems } from '../../tools/rules/mergeItems';
 
 const buildItem = (listName, values, laterChanges) => ({
   ...createItem(listName, values, { id: randomUUID(), captureId: 'capture', now: new Date(0) }),
@@ -51,6 +51,20 @@ test('a saved dish takes its phrase from the corrected menu language', () => {
   expect(mergeItems('dishes', [dish], [generatedDish])).toEqual([
     { ...dish, phrase: 'Queria polvo' },
   ]);
+});
+
+test('removing one of two identical items omits only one', () => {
+  const buildTask = () => buildItem('actionItems', { text: 'Call Ana' });
+  const lists = { existingItems: [buildTask()], removedItems: [buildTask()] };
+
+  expect(omitRemovedItems([buildTask(), buildTask()], lists)).toHaveLength(1);
+});
+
+test('a removed fact does not hide one with the same label and another value', () => {
+  const removedItems = [buildItem('keyFacts', { label: 'Total', value: '8' })];
+  const fact = buildItem('keyFacts', { label: 'Total', value: '9' });
+
+  expect(omitRemovedItems([fact], { existingItems: [], removedItems })).toEqual([fact]);
 });
 
 test('any merge retains exactly the saved dishes and gives unique ranks', () => {

@@ -1,14 +1,31 @@
 import { Settings } from 'luxon';
-import { formatDate, formatDuration, formatRelativeDate } from '../../tools/format/dates';
+import {
+  formatDate,
+  formatDuration,
+  formatLocalDateTime,
+  formatRelativeDate,
+} from '../../tools/format/dates';
 
 afterEach(() => {
   Settings.defaultZone = 'system';
+  jest.restoreAllMocks();
 });
 
 test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('a date keeps its day in %s', (timeZone) => {
   Settings.defaultZone = timeZone;
 
   expect(formatDate('2027-03-15')).toMatch(/\b15\b/);
+});
+
+test('a date keeps its day when the engine’s cached UTC offset is outdated', () => {
+  const systemOffset = new Date().getTimezoneOffset();
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(systemOffset - 5 * 60);
+
+  expect(formatDate('2027-03-15')).toMatch(/\b15\b/);
+});
+
+test('a timestamp is formatted in the given time zone', () => {
+  expect(formatLocalDateTime('2027-03-19T00:00:00.000Z', 'Asia/Tokyo')).toMatch(/9[:.]00/);
 });
 
 test.each([

@@ -31,6 +31,16 @@ test('a quote that another column interrupts matches by its prefix', () => {
   );
 });
 
+test('the page selects among repeated quotes, counting a blank page', () => {
+  const text = ['Pay now.', '', 'Fees\nPay now.', 'Pay now.'].join('\n\n');
+
+  expect(findQuoteRange(text, { quote: 'Pay now.', page: 3 })).toEqual({ start: 17, end: 25 });
+});
+
+test('a quote that is not on its page is found elsewhere', () => {
+  expect(findMatch('Pay now.\n\nFees', { quote: 'Pay now.', page: 3 })).toBe('Pay now.');
+});
+
 test('a short common prefix is not a match', () => {
   expect(
     findQuoteRange('The rent is due monthly.', { quote: 'The deposit is returned' }),

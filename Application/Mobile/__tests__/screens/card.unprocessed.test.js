@@ -5,6 +5,7 @@ import { testRelay } from '../support/testRelay';
 import { press } from '../support/user';
 import {
   createRecordedMeeting,
+  listStructureRequests,
   openCard,
   storeSample,
   stubStructureResult,
@@ -36,6 +37,24 @@ test.each([
   await press(buttonName);
 
   expect(await screen.findByRole('button', { name: 'Amount due' })).toBeOnTheScreen();
+});
+
+test('a failed menu can be retried in another language', async () => {
+  stubStructureResult(RESULTS.menu);
+  const imagePaths = [storeSample('menu.jpg')];
+  await openCard({
+    type: 'menu',
+    title: 'Lunch',
+    status: 'failed',
+    sourceLanguage: 'th',
+    imagePaths,
+  });
+
+  await press('Retry in another language');
+  await press('Portuguese', { role: 'radio' });
+
+  await screen.findByRole('button', { name: 'Say it: Caldo verde' });
+  expect(listStructureRequests()).toMatchObject([{ sourceLanguage: 'pt' }]);
 });
 
 test('Cancel pauses a capture that is processing', async () => {

@@ -73,10 +73,13 @@ test('the allergy card changes language while offline', async () => {
   expect(await screen.findByText(buildAllergyCard(PROFILE, 'ja')[0].text)).toBeOnTheScreen();
 });
 
-test('the allergy card without a profile offers to set one', async () => {
+test('a profile can be set on the empty allergy card', async () => {
   await openCard({ type: 'menu' });
-
   await press('Allergy card');
 
-  expect(await screen.findByRole('button', { name: 'Set allergies and diet' })).toBeOnTheScreen();
+  await press('Set allergies and diet');
+  await press('Peanuts', { role: 'checkbox' });
+  await press('Done');
+
+  expect(await screen.findByText(buildAllergyCard(PROFILE, 'pt')[0].text)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatDate, formatRelativeDate } from '../../tools/format/dates';
 import { joinDetails } from '../../tools/format/text';
+import { useCurrentTime } from '../../tools/queries/today';
 import AppText from '../Common/AppText';
 import DateTile from '../Common/DateTile';
 import ListRow from '../Common/ListRow';
@@ -10,6 +11,8 @@ import LowConfidenceBadge from '../Common/LowConfidenceBadge';
 const UpcomingDateRow = ({ keyDate, today }) => {
   const navigation = useNavigation();
   const { captureId, captureTitle, label, date, lowConfidence, reminderAt } = keyDate;
+  const currentTime = useCurrentTime();
+  const hasPendingReminder = reminderAt !== null && reminderAt > currentTime;
 
   return (
     <ListRow
@@ -21,7 +24,7 @@ const UpcomingDateRow = ({ keyDate, today }) => {
         {joinDetails(formatDate(date), formatRelativeDate(date, today))}
       </AppText>
       <AppText variant="caption" numberOfLines={1}>
-        {joinDetails(reminderAt && 'Reminder set', captureTitle)}
+        {joinDetails(hasPendingReminder && 'Reminder set', captureTitle)}
       </AppText>
       {lowConfidence && <LowConfidenceBadge />}
     </ListRow>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { formatDate } from '../../tools/format/dates';
+import { formatLocalDate } from '../../tools/format/dates';
 import { joinDetails } from '../../tools/format/text';
+import { useTimeZone } from '../../tools/queries/today';
 import AppText from '../Common/AppText';
 import InlineEditForm from '../Common/InlineEdit/InlineEditForm';
 import { useIsEditing } from '../Common/InlineEdit/useInlineEditor';
@@ -13,6 +14,7 @@ import { useTitleEdit } from './useTitleEdit';
 const MAX_HEADING_LENGTH = 32;
 
 const CardTitle = ({ card }) => {
+  const timeZone = useTimeZone();
   const editor = useCardEditor();
   const titleEdit = useTitleEdit(card);
   const isEditing = useIsEditing(editor, titleEdit.key);
@@ -30,7 +32,7 @@ const CardTitle = ({ card }) => {
         </AppText>
         <AppText variant="caption">
           {joinDetails(
-            formatDate(card.createdAt),
+            formatLocalDate(card.createdAt, timeZone),
             card.status === 'ready' && 'Tap any item to edit it',
           )}
         </AppText>

@@ -7,7 +7,7 @@ import { useIsEditing } from '../Common/InlineEdit/useInlineEditor';
 import SourceButton from '../Common/SourceButton';
 import Touchable from '../Common/Touchable';
 import { useCardEditor } from './CardProvider';
-import { ITEM_LISTS } from './itemLists';
+import { ITEM_FORMS } from './itemForms';
 
 /**
  * The frame of one item. Tapping `children` replaces the item with its form. `leading` is a control
@@ -28,7 +28,7 @@ const EditableItem = ({
   const updateItem = useUpdateItem();
   const removeItem = useRemoveItem();
   const { id: itemId, captureId } = item;
-  const { noun, nameField, fields: commonFields } = ITEM_LISTS[listName];
+  const { noun, nameField, fields: commonFields } = ITEM_FORMS[listName];
   const fields = [...commonFields, ...extraFields];
 
   const handleEdit = () =>

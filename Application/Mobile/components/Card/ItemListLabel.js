@@ -8,14 +8,14 @@ import SectionLabel from '../Common/SectionLabel';
 import { showToast } from '../Common/toastStore';
 import WrapRow from '../Common/WrapRow';
 import { useCardEditor } from './CardProvider';
-import { ITEM_LISTS } from './itemLists';
+import { ITEM_FORMS } from './itemForms';
 
 /** The label of a list of items, or a `selector` of lists, with the button and form that add one. */
 const ItemListLabel = ({ captureId, listName, label, count, selector }) => {
   const editor = useCardEditor();
   const isAdding = useIsEditing(editor, listName);
   const addItem = useAddItem();
-  const { noun, fields: allFields, derivedFields = [] } = ITEM_LISTS[listName];
+  const { noun, fields: allFields, derivedFields = [] } = ITEM_FORMS[listName];
   const fields = allFields.filter(({ name }) => !derivedFields.includes(name));
 
   const saveItem = async (values) => {

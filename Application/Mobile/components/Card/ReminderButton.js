@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { formatDateTime } from '../../tools/format/dates';
+import { formatLocalDateTime } from '../../tools/format/dates';
 import { useCancelReminder, useSetReminder } from '../../tools/queries/items';
+import { useCurrentTime, useTimeZone } from '../../tools/queries/today';
 import { useServices } from '../../tools/ServicesContext';
 import Button from '../Common/Button';
 import { showToast } from '../Common/toastStore';
-import { useCurrentTime } from './useCurrentTime';
 
 /** Sets or removes the reminder of `item`. Without `hasDate`, the user picks the day first. */
 const ReminderButton = ({ listName, item, name, hasDate, today }) => {
@@ -13,6 +13,8 @@ const ReminderButton = ({ listName, item, name, hasDate, today }) => {
   const cancelReminder = useCancelReminder();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const currentTime = useCurrentTime();
+  const timeZone = useTimeZone();
+  const reminderTimeText = item.reminderAt && formatLocalDateTime(item.reminderAt, timeZone);
   const target = { listName, itemId: item.id };
 
   const offerSettings = async () => {
@@ -34,7 +36,7 @@ const ReminderButton = ({ listName, item, name, hasDate, today }) => {
   const requestReminder = (options) => {
     const handleOutcome = async ({ outcome, fireAt }) => {
       if (outcome === 'scheduled') {
-        showToast(`Reminder set for ${formatDateTime(fireAt)}`, { tone: 'success' });
+        showToast(`Reminder set for ${formatLocalDateTime(fireAt, timeZone)}`, { tone: 'success' });
       } else if (outcome === 'denied') {
         await offerSettings();
       } else if (outcome === 'pastDate') {
@@ -54,7 +56,7 @@ const ReminderButton = ({ listName, item, name, hasDate, today }) => {
   const handleRemove = async () => {
     const isConfirmed = await dialogs.confirm({
       title: 'Remove this reminder?',
-      message: `It is set for ${formatDateTime(item.reminderAt)}.`,
+      message: `It is set for ${reminderTimeText}.`,
       confirmLabel: 'Remove',
       cancelLabel: 'Keep',
       isDestructive: true,
@@ -65,9 +67,9 @@ const ReminderButton = ({ listName, item, name, hasDate, today }) => {
   if (item.reminderAt && item.reminderAt > currentTime) {
     return (
       <Button
-        label={formatDateTime(item.reminderAt)}
+        label={reminderTimeText}
         accessibilityLabel={`Remove reminder: ${name}`}
-        aria-valuetext={formatDateTime(item.reminderAt)}
+        aria-valuetext={reminderTimeText}
         variant="plain"
         tone="success"
         icon="alarm-outline"

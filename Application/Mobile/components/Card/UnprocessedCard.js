@@ -1,9 +1,11 @@
+import { MENU_LANGUAGES } from '@pocketcue/contract/languages.js';
 import { useCancelProcessing, useRetryCapture } from '../../tools/queries/captures';
 import { useIsOnline } from '../../tools/queries/connectivity';
 import { useSettings } from '../../tools/queries/settings';
 import { useQueueStore } from '../../tools/queue/queueStore';
 import AppText from '../Common/AppText';
 import EmptyState from '../Common/EmptyState';
+import LanguageField from '../Common/LanguageField';
 import Meter from '../Common/Meter';
 import Panel from '../Common/Panel';
 import { getStepLabel } from '../Processing/steps';
@@ -98,6 +100,18 @@ const UnprocessedCard = ({ card }) => {
             </>
           )}
         </Panel>,
+        captureState === 'failed' && card.type === 'menu' && (
+          <LanguageField
+            key="language"
+            label="Retry in another language"
+            languages={MENU_LANGUAGES}
+            value={card.sourceLanguage}
+            automaticLabel="Automatic"
+            onSelect={(sourceLanguage) =>
+              retryCapture.mutate({ captureId: card.id, sourceLanguage })
+            }
+          />
+        ),
       ]}
     />
   );

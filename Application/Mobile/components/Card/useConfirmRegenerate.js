@@ -17,7 +17,7 @@ export const useConfirmRegenerate = (captureId) => {
   return async ({ title, sourceLanguage }) => {
     const isConfirmed = await dialogs.confirm({
       title,
-      message: `${describeCost(usage)} Anything you edited, ticked, saved, reviewed or set a reminder for stays. The rest is replaced.`,
+      message: `${describeCost(usage)} Anything you edited, ticked, saved, reviewed or set a reminder for stays, and what you removed stays removed. The rest is replaced.`,
       confirmLabel: 'Regenerate',
     });
     if (isConfirmed) regenerate.mutate({ captureId, sourceLanguage });

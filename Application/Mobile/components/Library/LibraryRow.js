@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { CAPTURE_MODES } from '../../constants/captureModes';
-import { formatDate } from '../../tools/format/dates';
+import { formatLocalDate } from '../../tools/format/dates';
 import { formatCount, joinDetails } from '../../tools/format/text';
+import { useTimeZone } from '../../tools/queries/today';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import HighlightedText from '../Common/HighlightedText';
@@ -16,13 +17,16 @@ const STATUS_BADGES = {
   failed: { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' },
 };
 
-const describeEntry = ({ type, createdAt, status, destination, mealCount }) =>
-  type === 'trip'
-    ? joinDetails('Trip', formatDate(createdAt), formatCount(mealCount, 'meal'), destination)
-    : joinDetails(CAPTURE_MODES[type].label, formatDate(createdAt), status === 'ready' && 'Ready');
+const describeEntry = ({ type, createdAt, status, destination, mealCount }, timeZone) => {
+  const date = formatLocalDate(createdAt, timeZone);
+  return type === 'trip'
+    ? joinDetails('Trip', date, formatCount(mealCount, 'meal'), destination)
+    : joinDetails(CAPTURE_MODES[type].label, date, status === 'ready' && 'Ready');
+};
 
 const LibraryRow = ({ entry }) => {
   const navigation = useNavigation();
+  const timeZone = useTimeZone();
   const isTrip = entry.type === 'trip';
   const statusBadge = STATUS_BADGES[entry.isPaused ? 'paused' : entry.status];
 
@@ -39,7 +43,7 @@ const LibraryRow = ({ entry }) => {
     >
       <WrapRow>
         <AppText variant="caption" numberOfLines={3}>
-          {describeEntry(entry)}
+          {describeEntry(entry, timeZone)}
         </AppText>
         {statusBadge && <Badge {...statusBadge} />}
       </WrapRow>

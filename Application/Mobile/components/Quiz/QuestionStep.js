@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { OPTION_LETTERS } from '../../constants/optionLetters';
 import { spacing } from '../../constants/theme';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
@@ -6,7 +7,6 @@ import Screen from '../Common/Screen';
 import SourceButton from '../Common/SourceButton';
 import StepProgress from '../Common/StepProgress';
 import AnswerOption from './AnswerOption';
-import { OPTION_LETTERS } from './optionLetters';
 
 const getVerdict = ({ correctIndex }, answerIndex) =>
   answerIndex === correctIndex

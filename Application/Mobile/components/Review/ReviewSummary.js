@@ -28,7 +28,7 @@ const ReviewSummary = ({ answers }) => {
       <IntroHeading
         overline="Review complete"
         title={`${formatCount(answers.length, 'card')} reviewed`}
-        subtitle={`Your next review is in ${formatDayCount(getShortestInterval(answers, new Date()))}.`}
+        subtitle={`The first comes back in ${formatDayCount(getShortestInterval(answers, new Date()))}.`}
       />
       <Panel hero>
         <WrapRow>

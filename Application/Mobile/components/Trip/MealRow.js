@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { CAPTURE_MODES } from '../../constants/captureModes';
-import { formatDate } from '../../tools/format/dates';
+import { formatLocalDate } from '../../tools/format/dates';
 import { formatPrice } from '../../tools/format/prices';
 import { joinDetails } from '../../tools/format/text';
+import { useTimeZone } from '../../tools/queries/today';
 import { useServices } from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
@@ -13,6 +14,7 @@ import WrapRow from '../Common/WrapRow';
 const MealRow = ({ meal }) => {
   const navigation = useNavigation();
   const { mediaFiles } = useServices();
+  const timeZone = useTimeZone();
   const price = formatPrice(meal);
 
   return (
@@ -30,7 +32,7 @@ const MealRow = ({ meal }) => {
       <WrapRow>
         {price && <Badge tone="action" label={price} />}
         <AppText variant="caption" numberOfLines={2}>
-          {joinDetails(formatDate(meal.savedAt), meal.captureTitle)}
+          {joinDetails(formatLocalDate(meal.savedAt, timeZone), meal.captureTitle)}
         </AppText>
       </WrapRow>
     </ListRow>

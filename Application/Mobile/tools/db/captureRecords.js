@@ -5,7 +5,14 @@ import { findRow, findRows, insertRows, queryRows } from './rows';
 import { indexSourceText } from './searchIndex';
 
 // Every table with a `captureId`, apart from the derived ones and `jobs`.
-const CHILD_TABLES = [...LIST_NAMES, 'quizSessions', 'emailDrafts', 'sourceTexts', 'results'];
+const CHILD_TABLES = [
+  ...LIST_NAMES,
+  'removedItems',
+  'quizSessions',
+  'emailDrafts',
+  'sourceTexts',
+  'results',
+];
 
 export const listCaptureIds = async (connection) => {
   const sql = 'SELECT id FROM captures WHERE isDraft = FALSE ORDER BY sortKey';

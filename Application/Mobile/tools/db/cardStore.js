@@ -1,7 +1,7 @@
 import { CARD_JOB_KINDS } from '../rules/captureStatus';
 import { validateFields } from '../rules/fieldSchemas';
 import { createItem, getListNames, LIST_NAMES } from '../rules/items';
-import { mergeItems } from '../rules/mergeItems';
+import { mergeItems, omitRemovedItems } from '../rules/mergeItems';
 import { runInTransaction, withConnection } from './connection';
 import {
   deleteRows,
@@ -74,7 +74,9 @@ export const writeResult = async (transaction, { captureId, result, createId, no
     const generatedItems = getGeneratedValues(result, listName).map((values) =>
       createItem(listName, values, { id: createId(), captureId, now }),
     );
-    const items = mergeItems(listName, existingItems, generatedItems);
+    const removedItems = await findRows(transaction, 'removedItems', { captureId, listName });
+    const newItems = omitRemovedItems(generatedItems, { existingItems, removedItems });
+    const items = mergeItems(listName, existingItems, newItems);
     await deleteRows(transaction, listName, { captureId });
     await insertRows(
       transaction,

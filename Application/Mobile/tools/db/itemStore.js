@@ -1,6 +1,6 @@
-import { moveDishToRank } from '../rules/dishRanking';
+import { moveDishToRank, renumberRanks } from '../rules/dishRanking';
 import { validateFields } from '../rules/fieldSchemas';
-import { createItem, getCompletionChanges, getEditChanges, ITEM_LISTS } from '../rules/items';
+import { createItem, getEditChanges, ITEM_LISTS } from '../rules/items';
 import { moveReminderToDate } from '../rules/reminderTime';
 import { refreshDerivedRows } from './cardStore';
 import { runInTransaction } from './connection';
@@ -14,10 +14,11 @@ const getReminderChanges = async (services, { listName, item, changes }) => {
   return moveReminderToDate(changes[dateField], await getReminderSettings(services), new Date());
 };
 
-const reorderDishes = async (transaction, { id, captureId }, rank) => {
+/** Saves the order and ranks that `reorder(dishes)` returns. */
+const reorderDishes = async (transaction, captureId, reorder) => {
   const dishes = await findRows(transaction, 'dishes', { captureId }, 'position');
-  for (const [position, dish] of moveDishToRank(dishes, id, rank).entries()) {
-    await updateRows(transaction, 'dishes', { id: dish.id }, { rank: dish.rank, position });
+  for (const [position, { id, rank }] of reorder(dishes).entries()) {
+    await updateRows(transaction, 'dishes', { id }, { rank, position });
   }
 };
 
@@ -28,7 +29,11 @@ export const updateItem = (services, { listName, itemId, changes: input }) =>
     const reminderChanges = await getReminderChanges(services, { listName, item, changes });
     const allChanges = { ...getEditChanges(item, changes), ...reminderChanges };
     await updateRows(transaction, listName, { id: itemId }, allChanges);
-    if (changes.rank) await reorderDishes(transaction, item, changes.rank);
+    if (changes.rank) {
+      await reorderDishes(transaction, item.captureId, (dishes) =>
+        moveDishToRank(dishes, itemId, changes.rank),
+      );
+    }
     await refreshDerivedRows(transaction, item.captureId);
   });
 
@@ -54,13 +59,15 @@ export const addItem = ({ database, createId }, { captureId, listName, values })
 
 export const removeItem = ({ database }, { listName, itemId }) =>
   runInTransaction(database, async (transaction) => {
-    const { id, captureId } = await requireRow(transaction, listName, itemId);
+    const { id, captureId, originalIdentity } = await requireRow(transaction, listName, itemId);
     await deleteRows(transaction, listName, { id });
+    await insertRows(transaction, 'removedItems', [{ captureId, listName, originalIdentity }]);
+    if (listName === 'dishes') await reorderDishes(transaction, captureId, renumberRanks);
     await refreshDerivedRows(transaction, captureId);
   });
 
 export const setTaskDone = ({ database }, { itemId, done }) =>
   runInTransaction(database, async (transaction) => {
     const { id } = await requireRow(transaction, 'actionItems', itemId);
-    await updateRows(transaction, 'actionItems', { id }, getCompletionChanges(done));
+    await updateRows(transaction, 'actionItems', { id }, { done });
   });

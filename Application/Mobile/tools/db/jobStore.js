@@ -85,7 +85,10 @@ export const startCaptureJob = ({ database, createId }, captureId) =>
     return job;
   });
 
-/** Queues a Regenerate or email job for a ready card. An existing email draft is never replaced. */
+/**
+ * Queues a Regenerate or email job for a ready card. An existing email draft is never replaced.
+ * `sourceLanguage` replaces the capture's only when the job succeeds.
+ */
 export const insertCardJob = ({ database, createId }, { captureId, kind, sourceLanguage }) =>
   runInTransaction(database, async (transaction) => {
     const capture = await requireRow(transaction, 'captures', captureId);
@@ -95,10 +98,9 @@ export const insertCardJob = ({ database, createId }, { captureId, kind, sourceL
     if (activeJob || capture.status !== 'ready') {
       throw new UserFacingError('This card is still being worked on. Try again when it’s ready.');
     }
-    const changes = { jobError: null, ...(sourceLanguage !== undefined && { sourceLanguage }) };
-    await updateRows(transaction, 'captures', { id: captureId }, changes);
+    await updateRows(transaction, 'captures', { id: captureId }, { jobError: null });
     await insertRows(transaction, 'jobs', [
-      { idempotencyKey: createId(), captureId, kind, state: 'active' },
+      { idempotencyKey: createId(), captureId, kind, state: 'active', sourceLanguage },
     ]);
   });
 
@@ -137,10 +139,13 @@ export const deleteClosedJob = ({ database }, { idempotencyKey, state }) =>
 export const deferCapture = ({ database }, captureId) =>
   runInTransaction(database, (transaction) => applyStatusEvent(transaction, captureId, 'defer'));
 
-export const requeueCapture = ({ database }, captureId) =>
+/** Queues a capture again, with a new `sourceLanguage` (null to detect it) if one is given. */
+export const requeueCapture = ({ database }, { captureId, sourceLanguage }) =>
   runInTransaction(database, async (transaction) => {
     const { status } = await requireRow(transaction, 'captures', captureId);
-    if (status === 'failed') {
+    if (sourceLanguage !== undefined) {
+      await updateRows(transaction, 'captures', { id: captureId }, { sourceLanguage });
+    } else if (status === 'failed') {
       const changes = { state: 'active', closedAt: null };
       await updateRows(transaction, 'jobs', { captureId, state: 'unreachable' }, changes);
     }

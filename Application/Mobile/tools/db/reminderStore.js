@@ -15,12 +15,13 @@ export const getReminderSettings = async (services) => ({
   timeZone: services.locale.getTimeZone(),
 });
 
+// A completed task keeps its reminder columns, so that undoing the completion restores it.
 const queryReminders = (connection, after) =>
   queryRows(
     connection,
     `SELECT reminders.*, captures.title AS captureTitle FROM (
        SELECT 'actionItems' AS listName, id, captureId, text, reminderId, reminderAt, reminderBasis
-       FROM actionItems WHERE reminderAt > ?
+       FROM actionItems WHERE reminderAt > ? AND NOT done
        UNION ALL
        SELECT 'keyDates', id, captureId, label, reminderId, reminderAt, reminderBasis
        FROM keyDates WHERE reminderAt > ?

@@ -1,9 +1,8 @@
+import { OPTION_LETTERS } from '../../constants/optionLetters';
 import { ALLERGEN_LABELS } from '../format/dietary';
 import { formatPrice } from '../format/prices';
-import { renumberRanks } from '../rules/dishRanking';
 
 const DISCLAIMER = 'Made with Pocketcue. AI results may contain errors — verify important details.';
-const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
 
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
@@ -65,7 +64,7 @@ export const formatCardText = (card) => {
   const rankedDishes = card.dishes.filter((dish) => dish.rank !== null);
   const otherDishes = card.dishes.filter((dish) => dish.rank === null);
   const sections = [
-    formatSection('Suggested dishes', renumberRanks(rankedDishes), formatDish),
+    formatSection('Suggested dishes', rankedDishes, formatDish),
     formatSection('Also on the menu', otherDishes, formatDish),
     formatSection('Action items', card.actionItems, formatActionItem),
     formatSection('Flashcards', card.flashcards, formatFlashcard),

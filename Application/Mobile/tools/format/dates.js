@@ -6,11 +6,20 @@ const DAYS_PER_YEAR = 365;
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 const MAX_EXACT_DAY_COUNT = 60;
 
-/** Formats an ISO date or timestamp in the device's locale and time zone. */
-export const formatDate = (isoDate) => DateTime.fromISO(isoDate).toLocaleString(DateTime.DATE_MED);
+// Every function names its time zone. Hermes caches the system's UTC offset until the app restarts
+// but its Intl does not, so after a flight the system zone could shift a date by a day.
+const parseDate = (isoDate) => DateTime.fromISO(isoDate, { zone: 'utc' });
 
-export const formatDateTime = (isoTimestamp) =>
-  DateTime.fromISO(isoTimestamp).toLocaleString({ ...DateTime.DATETIME_MED, year: undefined });
+export const formatDate = (isoDate) => parseDate(isoDate).toLocaleString(DateTime.DATE_MED);
+
+export const formatLocalDate = (isoTimestamp, timeZone) =>
+  DateTime.fromISO(isoTimestamp, { zone: timeZone }).toLocaleString(DateTime.DATE_MED);
+
+export const formatLocalDateTime = (isoTimestamp, timeZone) =>
+  DateTime.fromISO(isoTimestamp, { zone: timeZone }).toLocaleString({
+    ...DateTime.DATETIME_MED,
+    year: undefined,
+  });
 
 export const formatDateRange = (startDate, endDate) => {
   if (startDate && endDate) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
@@ -19,7 +28,7 @@ export const formatDateRange = (startDate, endDate) => {
 };
 
 export const formatDayAndMonth = (isoDate) => {
-  const date = DateTime.fromISO(isoDate);
+  const date = parseDate(isoDate);
   return { day: String(date.day), month: date.toLocaleString({ month: 'short' }) };
 };
 
@@ -32,7 +41,6 @@ export const formatDayCount = (dayCount) => {
 
 /** Describes `isoDate`, which is not before `today`: "tomorrow", "in 3 days". */
 export const formatRelativeDate = (isoDate, today) => {
-  const parseDate = (date) => DateTime.fromISO(date, { zone: 'utc' });
   const dayCount = parseDate(isoDate).diff(parseDate(today), 'days').days;
   if (dayCount === 0) return 'today';
   if (dayCount === 1) return 'tomorrow';

@@ -1,5 +1,6 @@
 const MAX_BLOCK_LENGTH = 500;
 const MIN_PREFIX_LENGTH = 12;
+const PAGE_SEPARATOR = '\n\n';
 const BLOCK_PATTERN = new RegExp(
   `\\S.{0,${MAX_BLOCK_LENGTH - 1}}(?=\\s|$)|\\S{1,${MAX_BLOCK_LENGTH}}`,
   'gu',
@@ -32,11 +33,9 @@ const findLongestPrefix = (text, quote) => {
   return quote.slice(0, low);
 };
 
-/**
- * Returns the `{ start, end }` of `source.quote` in `text`, or null. Whitespace is ignored, because
- * a quote joins lines. A quote that another column's lines interrupt matches by its prefix.
- */
-export const findQuoteRange = (text, { quote, offset = 0 }) => {
+// Whitespace is ignored, because a quote joins lines. A quote that another column's lines
+// interrupt matches by its prefix.
+const findRangeFromOffset = (text, quote, offset) => {
   const compactText = removeWhitespace(text);
   const compactQuote = removeWhitespace(quote);
   const prefix = findLongestPrefix(compactText, compactQuote);
@@ -50,3 +49,19 @@ export const findQuoteRange = (text, { quote, offset = 0 }) => {
     end: getOriginalIndex(text, index + prefix.length - 1) + 1,
   };
 };
+
+const findRangeOnPage = (text, quote, pageNumber) => {
+  const pages = text.split(PAGE_SEPARATOR);
+  const range = findRangeFromOffset(pages[pageNumber - 1] ?? '', quote, 0);
+  const pageStart = pages
+    .slice(0, pageNumber - 1)
+    .reduce((length, page) => length + page.length + PAGE_SEPARATOR.length, 0);
+  return range && { start: pageStart + range.start, end: pageStart + range.end };
+};
+
+/**
+ * Returns the `{ start, end }` of `source.quote` in `text`, or null. Of several occurrences, it
+ * selects the one on `source.page` or at `source.offset`.
+ */
+export const findQuoteRange = (text, { quote, page, offset = 0 }) =>
+  (page && findRangeOnPage(text, quote, page)) ?? findRangeFromOffset(text, quote, offset);

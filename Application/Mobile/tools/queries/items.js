@@ -1,7 +1,7 @@
 import { addItem, removeItem, setTaskDone, updateItem } from '../db/itemStore';
 import { clearReminder } from '../db/reminderStore';
 import { setReminder } from '../queue/reconcileReminders';
-import { getCompletionChanges, getEditChanges } from '../rules/items';
+import { getEditChanges } from '../rules/items';
 import { OPEN_TASKS_QUERY_KEY } from './attention';
 import { createCardUpdate } from './cards';
 import { useOptimisticMutation, useStoreMutation } from './storeHooks';
@@ -38,9 +38,7 @@ export const useRemoveItem = () =>
 
 export const useSetTaskDone = () =>
   useOptimisticMutation(setTaskDone, ({ captureId, itemId, done }) => [
-    createItemUpdate({ captureId, listName: 'actionItems', itemId }, () =>
-      getCompletionChanges(done),
-    ),
+    createItemUpdate({ captureId, listName: 'actionItems', itemId }, () => ({ done })),
     ...(done ? [createOpenTaskRemoval(itemId)] : []),
   ]);
 

@@ -4,14 +4,26 @@ import { useServices } from '../ServicesContext';
 
 export const CLOCK_REFRESH_INTERVAL_MS = 60_000;
 
-/** Returns the device's current date, and renders again when it changes. */
+/** Returns `getValue()`, read again periodically and on returning to the foreground. */
+const useClockValue = (name, getValue, options) =>
+  useQuery({
+    queryKey: [name],
+    queryFn: () => getValue(),
+    initialData: getValue,
+    refetchInterval: CLOCK_REFRESH_INTERVAL_MS,
+    ...options,
+  }).data;
+
+export const useTimeZone = () => useClockValue('timeZone', useServices().locale.getTimeZone);
+
+/** Returns the device's current date. */
 export const useToday = () => {
   const { locale } = useServices();
-  const getToday = () => getLocalDate(new Date(), locale.getTimeZone());
-  return useQuery({
-    queryKey: ['today'],
-    queryFn: getToday,
-    initialData: getToday,
-    refetchInterval: CLOCK_REFRESH_INTERVAL_MS,
-  }).data;
+  return useClockValue('today', () => getLocalDate(new Date(), locale.getTimeZone()));
 };
+
+/** Returns an ISO timestamp. `staleTime` keeps each new row from rendering the others again. */
+export const useCurrentTime = () =>
+  useClockValue('currentTime', () => new Date().toISOString(), {
+    staleTime: CLOCK_REFRESH_INTERVAL_MS,
+  });

@@ -1,7 +1,7 @@
 import { buildCapture, insertCapture } from '../db/captureStore';
 import { writeSourceText } from '../db/cardStore';
 import { runInTransaction } from '../db/connection';
-import { checkFileSize, checkImageCount, normalizePastedText } from '../rules/inputLimits';
+import { checkFileSize, normalizePastedText } from '../rules/inputLimits';
 import { getFileExtension } from '../rules/mediaPaths';
 import { importFiles } from './importFiles';
 import { unblockQueue } from './queueStore';
@@ -15,14 +15,6 @@ const importText = ({ database }, capture, input) => {
     await insertCapture(transaction, { ...capture, inputKind: 'text' });
     await writeSourceText(transaction, { captureId: capture.id, text });
   });
-};
-
-const importImages = (services, capture, uris) => {
-  checkImageCount(uris.length);
-  const files = { captureId: capture.id, uris, extension: 'jpg' };
-  return importFiles(services, files, (transaction, imagePaths) =>
-    insertCapture(transaction, { ...capture, inputKind: 'images', imagePaths }),
-  );
 };
 
 const importPdf = (services, capture, { uri, size }) => {
@@ -42,12 +34,11 @@ const importAudio = (services, capture, { uri, name, size }) => {
   );
 };
 
-/** Saves and queues a capture of `imageUris`, a `pdf`, an `audio` file or `text`. Returns its ID. */
-export const importCapture = async (services, { imageUris, pdf, audio, text, ...options }) => {
+/** Saves and queues a capture of a `pdf`, an `audio` file or `text`. Returns its ID. */
+export const importCapture = async (services, { pdf, audio, text, ...options }) => {
   const capture = await buildCapture(services, options);
   unblockQueue();
-  if (imageUris) await importImages(services, capture, imageUris);
-  else if (pdf) await importPdf(services, capture, pdf);
+  if (pdf) await importPdf(services, capture, pdf);
   else if (audio) await importAudio(services, capture, audio);
   else await importText(services, capture, text);
   return capture.id;

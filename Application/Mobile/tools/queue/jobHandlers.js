@@ -88,6 +88,12 @@ const structureCard = async (services, card, context) => {
   return async (transaction) => {
     const { createId } = services;
     await writeResult(transaction, { captureId: card.id, result, createId, now: new Date() });
+    await updateRows(
+      transaction,
+      'captures',
+      { id: card.id },
+      { sourceLanguage: card.sourceLanguage },
+    );
     await applyStatusEvent(transaction, card.id, 'succeed');
   };
 };
@@ -106,5 +112,8 @@ const HANDLERS_BY_JOB_KIND = {
 };
 
 /** Performs the relay call of `job` and returns a function that saves its outcome. */
-export const performJob = async (services, job, context) =>
-  HANDLERS_BY_JOB_KIND[job.kind](services, await getCard(services, job.captureId), context);
+export const performJob = async (services, job, context) => {
+  const card = await getCard(services, job.captureId);
+  const sourceLanguage = job.sourceLanguage ?? card.sourceLanguage;
+  return HANDLERS_BY_JOB_KIND[job.kind](services, { ...card, sourceLanguage }, context);
+};

@@ -9,9 +9,9 @@ const prepareUserRequest = async (services) => {
   if ((await getSettings(services)).uploadConsent !== 'granted') requestScreen('Consent');
 };
 
-export const retryCapture = async (services, { captureId }) => {
+export const retryCapture = async (services, { captureId, sourceLanguage }) => {
   await prepareUserRequest(services);
-  await requeueCapture(services, captureId);
+  await requeueCapture(services, { captureId, sourceLanguage });
 };
 
 export const requestRegeneration = async (services, { captureId, sourceLanguage }) => {

@@ -7,6 +7,10 @@ const MAX_SCHEDULED_COUNT = 60;
 // Android delivers inexact alarms late, so a reminder this recently due is not cancelled.
 const DELIVERY_GRACE_MS = 24 * 60 * 60 * 1000;
 
+// Force-stopping the app on Android clears its alarms, yet expo-notifications still lists them.
+// The first pass of each process therefore schedules every reminder again.
+const reconciledServices = new WeakSet();
+
 const formatBody = ({ captureTitle, reminderBasis }) => {
   if (reminderBasis.isPickedDate) return captureTitle;
   const date = DateTime.fromISO(reminderBasis.date, { zone: 'utc', locale: 'en' });
@@ -42,12 +46,14 @@ export const reconcileReminders = (services) =>
       if (!expectedIds.has(id)) await reminders.cancel(id);
     }
 
-    const scheduledFingerprints = new Set(scheduled.map(getFingerprint));
+    const isFirstPass = !reconciledServices.has(reminders);
+    const scheduledFingerprints = new Set(isFirstPass ? [] : scheduled.map(getFingerprint));
     for (const notification of upcoming) {
       if (scheduledFingerprints.has(getFingerprint(notification))) continue;
       const { id, fireAt, title, body, captureId } = notification;
       if ((await reminders.schedule(id, fireAt, title, { body, captureId })) === 'denied') return;
     }
+    reconciledServices.add(reminders);
   });
 
 /** Sets an item's reminder, and resolves `{ outcome, fireAt }` once the system has it. */

@@ -97,9 +97,20 @@ export const createItem = (listName, values, { id, captureId, now }) => ({
 
 const VERIFIABLE_FIELDS = ['originalName', 'price', 'value', 'date', 'dueDate'];
 
-/** Returns the user's `changes` to `item` with the annotations that they make obsolete reset. */
+/** Returns the changes that make the phrase of `dish` use its corrected `name`. */
+const getPhraseChanges = ({ originalName, phrase }, name) => {
+  const escapedName = originalName.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  // The name must not match inside a word of the sentence, as "Ei" would in "ein".
+  const namePattern = new RegExp(`(?<![a-z])${escapedName}(?![a-z])`, 'i');
+  if (!namePattern.test(phrase)) return {};
+  // Only the relay can transliterate, and the stored transliteration spells the previous name.
+  return { phrase: phrase.replace(namePattern, () => name), phraseTranslit: null };
+};
+
+/** Returns the user's `changes` to `item` together with those to the fields derived from them. */
 export const getEditChanges = (item, changes) => {
-  const result = { ...changes, isEdited: true };
+  const phraseChanges = changes.originalName && getPhraseChanges(item, changes.originalName);
+  const result = { ...phraseChanges, ...changes, isEdited: true };
   if (VERIFIABLE_FIELDS.some((field) => field in changes)) {
     if (item.lowConfidence) result.lowConfidence = false;
     if (item.computedFrom) result.computedFrom = null;
@@ -111,5 +122,3 @@ export const getEditChanges = (item, changes) => {
   }
   return result;
 };
-
-export const getCompletionChanges = (done) => (done ? { done, ...NO_REMINDER } : { done });

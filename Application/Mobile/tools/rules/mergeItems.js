@@ -45,6 +45,19 @@ const matchItems = (listName, retainedItems, generatedItems) => {
   return { matches, unmatchedItems };
 };
 
+/** Omits the generated items that the user removed. Identical items that they kept remain. */
+export const omitRemovedItems = (generatedItems, { existingItems, removedItems }) => {
+  const generatedGroups = groupByKey(generatedItems, getFullKey);
+  const existingGroups = groupByKey(existingItems, getFullKey);
+  const omittedItems = new Set(
+    removedItems.flatMap(({ originalIdentity }) => {
+      const key = getFullKey(originalIdentity);
+      return generatedGroups.get(key)?.slice(existingGroups.get(key)?.length ?? 0) ?? [];
+    }),
+  );
+  return generatedItems.filter((item) => !omittedItems.has(item));
+};
+
 // The phrase of an unedited dish follows the menu's language, which the user may have corrected.
 const mergeDish = (dish, { rank, reason, phrase, phraseTranslit }) => ({
   ...dish,
@@ -55,7 +68,7 @@ const mergeDish = (dish, { rank, reason, phrase, phraseTranslit }) => ({
 
 /**
  * Returns the list after a regeneration, in display order. Items that the user edited, completed,
- * saved, reviewed or set a reminder on are retained; the others give way to `generatedItems`.
+ * saved, reviewed or set a reminder on are retained; `generatedItems` replace the others.
  */
 export const mergeItems = (listName, existingItems, generatedItems) => {
   const retainedItems = existingItems.filter(hasUserState);

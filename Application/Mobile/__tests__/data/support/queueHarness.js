@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { addDraftImages, createDraft, submitDraft } from '../../../tools/queue/drafts';
 import { importCapture } from '../../../tools/queue/importCapture';
 import { startBackgroundWork } from '../../../tools/queue/startBackgroundWork';
 import { device } from '../../support/device';
@@ -69,8 +70,16 @@ export const startProcess = ({ beforeCall = () => {}, afterCall = () => {} } = {
   return appProcess;
 };
 
-export const capturePhoto = (services, options) =>
-  importCapture(services, { type: 'document', imageUris: [createPickedFile('photo')], ...options });
+export const capturePhoto = async (services, options) => {
+  const captureId = await createDraft(services, {
+    type: 'document',
+    inputKind: 'images',
+    ...options,
+  });
+  await addDraftImages(services, captureId, [createPickedFile('photo')]);
+  await submitDraft(services, captureId);
+  return captureId;
+};
 
 export const captureAudio = (services) =>
   importCapture(services, {

@@ -1,6 +1,6 @@
 import { writeEmailDraft, renameCapture } from '../../../tools/db/cardStore';
 import { runInTransaction, withConnection } from '../../../tools/db/connection';
-import { addItem, setTaskDone, updateItem } from '../../../tools/db/itemStore';
+import { addItem, removeItem, setTaskDone, updateItem } from '../../../tools/db/itemStore';
 import { queryRows } from '../../../tools/db/rows';
 import { getSettings, updateSettings } from '../../../tools/db/settingsStore';
 import { gradeFlashcard, saveQuizSession } from '../../../tools/db/studyStore';
@@ -30,6 +30,7 @@ const addMenu = async (services) => {
   const { dishes } = await seedCapture(services, { id, type: 'menu', imagePaths: [path] });
   const trip = await seedTrip(services, { name: 'Lisbon', destination: 'Portugal' });
   await saveMeal(services, { itemId: dishes[0].id, savedToTrip: true, tripId: trip.id });
+  await removeItem(services, { listName: 'dishes', itemId: dishes[1].id });
   const values = { originalName: '麻婆豆腐', allergens: ['soy', 'gluten'] };
   await addItem(services, { captureId: id, listName: 'dishes', values });
 };

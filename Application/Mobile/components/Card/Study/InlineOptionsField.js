@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { OPTION_LETTERS } from '../../../constants/optionLetters';
 import { spacing } from '../../../constants/theme';
 import TextField from '../../Common/TextField';
-import { OPTION_LETTERS } from '../../Quiz/optionLetters';
 
 const InlineOptionsField = ({ editor, name }) => {
   const { field, fieldState } = useController({ control: editor.control, name });

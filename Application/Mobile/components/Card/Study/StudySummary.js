@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCurrentTime } from '../../../tools/queries/today';
 import Button from '../../Common/Button';
 import Panel from '../../Common/Panel';
 import Statistic from '../../Common/Statistic';
 import WrapRow from '../../Common/WrapRow';
 import { useCardEditor } from '../CardProvider';
-import { useCurrentTime } from '../useCurrentTime';
 
 const StudySummary = ({ card }) => {
   const navigation = useNavigation();

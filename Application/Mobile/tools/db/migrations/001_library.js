@@ -166,6 +166,14 @@ CREATE INDEX keyDatesByCapture ON keyDates (captureId);
 CREATE INDEX keyDatesByDate ON keyDates (date, position);
 CREATE INDEX keyDatesByReminder ON keyDates (reminderAt) WHERE reminderAt IS NOT NULL;
 
+-- Items that the user removed, so that a regeneration does not add them again.
+CREATE TABLE removedItems (
+  captureId TEXT NOT NULL REFERENCES captures (id) ON DELETE CASCADE,
+  listName TEXT NOT NULL,
+  originalIdentity TEXT NOT NULL
+);
+CREATE INDEX removedItemsByCapture ON removedItems (captureId);
+
 -- No foreign key: a job outlives its capture until the relay confirms the cancellation.
 CREATE TABLE jobs (
   idempotencyKey TEXT PRIMARY KEY NOT NULL,
@@ -173,6 +181,7 @@ CREATE TABLE jobs (
   kind TEXT NOT NULL,
   state TEXT NOT NULL,
   isSubmitted INTEGER NOT NULL DEFAULT 0,
+  sourceLanguage TEXT,
   closedAt TEXT
 );
 CREATE UNIQUE INDEX activeJobs ON jobs (captureId) WHERE state = 'active';

@@ -1,7 +1,7 @@
+import { OPTION_LETTERS } from '../../constants/optionLetters';
 import { ALLERGEN_LABELS, DIET_CONFLICT_LABELS } from '../../tools/format/dietary';
 import InlineChoiceField from '../Common/InlineEdit/InlineChoiceField';
 import InlineDateField from '../Common/InlineEdit/InlineDateField';
-import { OPTION_LETTERS } from '../Quiz/optionLetters';
 import InlineOptionsField from './Study/InlineOptionsField';
 
 const createMultipleChoiceField = (name, label, choiceLabels) => ({
@@ -14,7 +14,7 @@ const createMultipleChoiceField = (name, label, choiceLabels) => ({
 });
 
 /** For each list of a card: what the user calls one item, the field that names it, and its form. */
-export const ITEM_LISTS = {
+export const ITEM_FORMS = {
   dishes: {
     noun: 'dish',
     nameField: 'originalName',
