@@ -5,7 +5,7 @@ import { groupEntries } from './entries/groupEntries.js';
 import { attachPrices } from './layout/attachPrices.js';
 import { buildCells } from './layout/buildCells.js';
 import { buildStacks } from './layout/buildStacks.js';
-import { markBoldName } from './layout/markBoldName.js';
+import { markBoldNames } from './layout/markBoldNames.js';
 import { mergeTableRows } from './layout/mergeTableRows.js';
 import { normalizeText } from './layout/normalizeText.js';
 import { applyLegend } from './legend/applyLegend.js';
@@ -14,8 +14,8 @@ import { inferConvention } from './prices/inferConvention.js';
 const normalizePage = (page, language) => {
   const script =
     language === 'zh' && detectChineseScript(page.lines.map(({ text }) => text).join(''));
-  const lines = page.lines
-    .map((line) => markBoldName(correctMisreadings(line, language)))
+  const lines = markBoldNames(page.lines)
+    .map((line) => correctMisreadings(line, language))
     .map((line) => ({
       ...line,
       text: normalizeText(script ? convertChineseScript(line.text, script) : line.text),

@@ -43,7 +43,9 @@ const createItem = (entry, pageWideEntry) => {
     currency,
     legendAllergens: lines.flatMap(({ allergens }) => allergens),
     foodShare: entry.foodShare,
-    lowConfidence: lowConfidence || nameLines.some(({ confidence }) => confidence < MIN_CONFIDENCE),
+    lowConfidence:
+      lowConfidence ||
+      nameLines.some(({ confidence, isCorrected }) => isCorrected || confidence < MIN_CONFIDENCE),
     source: createSource(lines, cells.map(({ text }) => text).join(' ')),
   };
 };

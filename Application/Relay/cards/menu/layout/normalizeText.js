@@ -31,6 +31,7 @@ export const normalizeText = (text) =>
     .replace(COMPATIBILITY_CHARACTER, (character) => character.normalize('NFKC'))
     .replace(SUPERSCRIPT_CODES, (_, codes) => ` [${codes.normalize('NFKC')}]`)
     .replace(/(?<![\d.])\.?(\d\d) ?¢/g, '0.$1')
+    .replaceAll('−', '–')
     .replace(LEADER, convertToTabs)
     .replace(LEADER_BEFORE_PRICE, convertToTabs)
     .replace(MISREAD_CURRENCY_SYMBOL, convertToTabs)

@@ -17,6 +17,7 @@ const DEFAULT_GLYPH_WIDTH = 0.54;
 const SIZE_FACTOR = 0.5;
 const STROKE_FACTOR = 0.7;
 const MIN_PROMINENCE_STEP = 0.17;
+const SIZE_TOLERANCE = 0.21;
 const WEIGHT_TOLERANCE = 0.13;
 
 export const getGlyphWidth = (character) =>
@@ -89,6 +90,7 @@ export const compareWeight = (a, b) => {
 export const hasSameStyle = (a, b) =>
   a.style.isLatin === b.style.isLatin &&
   compareCase(a, b) === 0 &&
+  Math.abs(compareSize(a, b)) < SIZE_TOLERANCE &&
   Math.abs(compareWeight(a, b)) < WEIGHT_TOLERANCE;
 
 export const isMoreProminent = (a, b) =>
