@@ -11,6 +11,7 @@ const MIN_LEGIBLE_SHARE = 0.35;
 const MIN_LINE_COUNT = 2;
 const MAX_HEADING_COUNT = 4;
 const MIN_CONFIDENCE = 0.55;
+const MIN_PRINT_CONFIDENCE = 0.98;
 const MAX_STRAY_ILLEGIBLE_SHARE = 0.25;
 const MIN_LINE_SHARPNESS = 0.25;
 const MIN_IMAGE_SHARPNESS = 0.18;
@@ -76,14 +77,15 @@ export const diagnosePage = (recognitions, bitmap) => {
 };
 
 /**
- * Drops what is probably not text. Many illegible lines on a usable page are its half in an
+ * Drops what is probably not text. Many illegible lines on a printed page are its half in an
  * unsupported script, and are dropped too; a few are kept, since most of their words are right.
  */
 export const removeNoise = (recognitions) => {
   const lines = recognitions.filter(holdsWords);
   const illegibleLines = lines.filter((line) => !isLegible(line));
+  const isPrinted = computeMedian(lines.filter(isLegible), getConfidence) >= MIN_PRINT_CONFIDENCE;
   const isBilingual =
-    getTotalLength(illegibleLines) > MAX_STRAY_ILLEGIBLE_SHARE * getTotalLength(lines);
+    isPrinted && getTotalLength(illegibleLines) > MAX_STRAY_ILLEGIBLE_SHARE * getTotalLength(lines);
   const noise = new Set(isBilingual ? illegibleLines : []);
   return recognitions.filter((line) => !noise.has(line) && getConfidence(line) >= MIN_CONFIDENCE);
 };

@@ -32,6 +32,7 @@ const MIN_SIDEWAYS_LETTER_COUNT = 4;
 const MIN_WHOLE_LINE_LENGTH = 3;
 // No vertical line repeats a glyph three times or holds several prices.
 const STACKED_CELLS_PATTERN = /([^0〇])\1\1|\d{5}|\d \d+ \d|[元円].*[元円]/u;
+const VERTICAL_PRICE_PATTERN = /[\d〇一二三四五六七八九十百千] ?[元円]/u;
 const ROW_TOLERANCE = 0.4;
 const MIN_PRICED_ROW_SHARE = 0.6;
 const MAX_GLYPH_TO_PRICE_RATIO = 1.5;
@@ -53,6 +54,12 @@ const isColumn = ({ isVertical, region }) =>
   isVertical && getAspectRatio(region) >= MIN_COLUMN_ASPECT_RATIO;
 
 const isPrice = (recognition) => !recognition.isVertical && /[1-9]/.test(getText(recognition));
+
+const isVerticalPrice = (column) =>
+  isColumn(column) &&
+  isLegible(column) &&
+  VERTICAL_PRICE_PATTERN.test(getText(column)) &&
+  !STACKED_CELLS_PATTERN.test(getText(column));
 
 const mayHoldPrices = (column, { angle, textHeight }) => {
   const text = getText(column);
@@ -129,6 +136,10 @@ const replaceColumn = (recognitions, column, { cells, neighbours }) => {
 
 /** Replaces the columns that are not vertical writing with the cells of the rows that cross them. */
 export const resolveColumns = async (recognitions, { bitmap, angle, recognizeRegion }) => {
+  const isVerticalMenu =
+    recognitions.filter(isVerticalPrice).length > Math.max(1, recognitions.filter(isPrice).length);
+  if (isVerticalMenu) return recognitions;
+
   const textHeight = computeMedian(recognitions, ({ region }) => region.height);
   const page = { bitmap, angle, textHeight, recognizeRegion };
   let resolved = recognitions;

@@ -97,6 +97,11 @@ for (const degrees of [0, 270]) {
   });
 }
 
+test('keeps the prices of a vertical menu whole', async () => {
+  const texts = getTexts(await recognizeFixture('chinese-vertical.png'));
+  assert.deepEqual(texts.slice(-4), ['32元', '18元', '68元', '26元']);
+});
+
 test('does not take turned Chinese rows for vertical writing', async () => {
   const page = await recognizeFixture('chinese.png', (image) => image.rotate(90));
   assert.deepEqual(getTexts(page).slice(0, 3), ['江边小馆', '宫保鸡丁', '32元']);
