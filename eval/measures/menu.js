@@ -14,7 +14,7 @@ const scoreName = (name, label) => {
 };
 
 /** Returns one-to-one `{label, dish}` pairs, closest names first, then equal prices. */
-export const matchDishes = (labels, dishes) => {
+const matchDishes = (labels, dishes) => {
   const candidates = labels.flatMap((label) => {
     const labelNames = [label.name, ...(label.otherNames ?? [])].map(foldForComparison);
     return dishes.map((dish) => {

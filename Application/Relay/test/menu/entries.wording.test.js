@@ -14,6 +14,11 @@ const EXAMPLES = [
     ['Paneer 65     210', 'Lamb Korma    260', 'Garlic Naan   60'],
     { 'Paneer 65': '210', 'Lamb Korma': '260', 'Garlic Naan': '60' },
   ],
+  [
+    'a count in a description is not a price',
+    ['FARM PLATE 3 eggs with bacon   14', 'LEEK SOUP   8'],
+    { 'FARM PLATE': '14', 'LEEK SOUP': '8' },
+  ],
   ['a diet code can follow a price', ['Leek Soup 7 GF'], { 'Leek Soup': '7' }],
   ['a price can be in parentheses', ['Leek Soup (6.50)'], { 'Leek Soup': '6.50' }],
   ['a price can be in cents', ['Doughnut 85¢'], { Doughnut: '0.85' }],

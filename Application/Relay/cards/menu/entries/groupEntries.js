@@ -5,11 +5,17 @@ import { classifyLine } from './classifyLine.js';
 const NEIGHBOR_RADIUS = 8;
 const MAX_DETAIL_LINE_COUNT = 8;
 const MIN_LINE_SCORE = -1.5;
+const MIN_NAME_STYLE_SHARE = 0.3;
+const MIN_UNSTYLED_DETAIL_SHARE = 0.25;
 const STYLE_SAMPLE_SIZE = 60;
 
 export const getEntryCells = (entry) => [...entry.nameCells, ...entry.detailCells];
 
 export const hasPrice = (entry) => getEntryCells(entry).some((cell) => cell.priceCells);
+
+/** Prose is an unlikely first line, unless it is set like the page's names. */
+const scoreOpening = (cell, { getNameShare }) =>
+  getNameShare(cell) < MIN_NAME_STYLE_SHARE ? -Math.min(cell.proseScore, 1) : 0;
 
 /** Yields each entry that can start at `startIndex`, with its score and exclusive end index. */
 function* growEntry({ cells, parent }, startIndex, pageStyle) {
@@ -18,7 +24,7 @@ function* growEntry({ cells, parent }, startIndex, pageStyle) {
     detailCells: [],
     cellAbove: cells[startIndex - 1] ?? parent,
   };
-  let score = 0;
+  let score = scoreOpening(cells[startIndex], pageStyle);
   for (let index = startIndex + 1; index <= cells.length; index += 1) {
     yield { entry, score, endIndex: index };
     const cell = cells[index];
@@ -65,7 +71,7 @@ const hasUnstyledDetails = (entries) =>
   computeShare(
     entries.filter(hasPrice),
     ({ nameCells: [head], detailCells: [detail] }) => detail && hasSameStyle(head, detail),
-  ) > 0.25;
+  ) > MIN_UNSTYLED_DETAIL_SHARE;
 
 /**
  * Groups the cells of `stacks` into entries `{nameCells, detailCells, cellAbove}`. The first pass

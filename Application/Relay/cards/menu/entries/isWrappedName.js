@@ -1,4 +1,4 @@
-import { getPitch } from '../layout/geometry.js';
+import { getPitch, getRight } from '../layout/geometry.js';
 import { compareWeight, hasSameStyle, isMoreProminent } from '../layout/textStyle.js';
 import { DESCRIPTION_OPENING, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
 import { getGap, hasInlineDescription, isPriced, isSectionTitle } from './cellTraits.js';
@@ -22,6 +22,9 @@ const isFullLine = (line, cell, neighbors) => {
   const peers = neighbors.filter((other) => hasSameStyle(line, other));
   const columnWidth = Math.max(...peers.map(({ box }) => box.width));
   const firstWordWidth = (cell.box.width * (cell.text.split(' ')[0].length + 1)) / cell.text.length;
+  const spaceBeforePrice =
+    line.priceSide === 'left' ? line.priceCells[0].box.x - getRight(line) : 0;
+  if (spaceBeforePrice > firstWordWidth + line.box.width) return false;
   return line.box.width + firstWordWidth > MIN_COLUMN_FILL * columnWidth;
 };
 

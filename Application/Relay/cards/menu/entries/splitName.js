@@ -8,7 +8,7 @@ const DESCRIPTION_BOUNDARIES = [
   // A dash: "Ribeye – with pepper sauce".
   /(?<=[\p{L})"”*]) ?(?:[–—]|(?<= )-|-(?= ))(?= ?[\p{L}\d]\S* \S)/u,
   // Upper case followed by lower case: "RIBEYE with pepper sauce".
-  /(?<=^\P{Ll}{0,80}\p{Lu}{3}[^\p{L}\d]{0,3}(?:\(\d{1,2}\))?) (?=\p{Lu}?\p{Ll}\S* \S*\p{Ll}|\p{Ll}\S* \p{Lu}?\p{Ll})/u,
+  /(?<=^\P{Ll}{0,80}\p{Lu}{3}[^\p{L}\d]{0,3}(?:\(\d{1,2}\))?) (?=\p{Lu}?\p{Ll}\S* \S*\p{Ll}|\p{Ll}\S* \p{Lu}?\p{Ll}|\d(?: \p{Ll}\S*){3})/u,
   // Another script followed by its English translation.
   /(?<=^\P{Script=Latin}{0,60}[^\P{L}\p{Script=Latin}]\p{M}?\)?)[ /]{0,3}(?=\(?[A-Za-z]{3}[ -~]{3,}$)/u,
   // English followed by another script.

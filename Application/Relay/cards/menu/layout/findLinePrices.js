@@ -20,7 +20,7 @@ const INTEGER_CONTEXTS = [
   // After a size: "Cup 5 Bowl 8".
   [TRAILING_SIZE_LABEL, /^[ ,/]+\p{L}+\.? ?\d/u],
   // Between an upper-case name and its description: "SOUP 7 with bread".
-  [/\p{Lu}{2}[ |/·–-]{1,3}$/u, /^ \p{L}\p{Ll}/u],
+  [/(?:\p{Lu}{2}|\))[ |/·–-]{1,3}$/u, /^ \p{L}\p{Ll}/u],
   // Between two ideographic names.
   [/\p{Lo}{2}\s{0,2}$/u, /^ ?\p{Lo}{2}/u],
 ];
@@ -44,13 +44,15 @@ const isVintageOrCode = ({ text, price }, { medianPrice }) =>
   Number(price) > MAX_UNMARKED_RATIO * medianPrice ||
   (YEAR.test(text) && !(text.endsWith('0') && medianPrice > 200));
 
+const isCount = ({ text }, { after }) => /^[1-4]$/.test(text) && /^ \p{L}{3}/u.test(after);
+
 const isPrice = (amount, context, convention) => {
   if (Number(amount.price) === 0 || isSurcharge(context)) return false;
   const fillsParentheses = context.before.endsWith('(') && context.after.startsWith(')');
   if (amount.notation === 'marked') return fillsParentheses || !isInRemark(context);
 
   if (isInRemark(context)) return fillsParentheses && /\.\d\d$/.test(amount.text);
-  if (isVintageOrCode(amount, convention)) return false;
+  if (isVintageOrCode(amount, convention) || isCount(amount, context)) return false;
   return amount.notation === 'decimal' || isDelimitedInteger(context, convention);
 };
 

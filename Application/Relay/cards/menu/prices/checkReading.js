@@ -5,6 +5,9 @@ const LOST_POINT_RATIOS = [50, 200];
 const PLAUSIBLE_INTEGER_RATIOS = [0.05, 6];
 const MIN_CENTS_ONLY_RATIO = 4;
 
+// Among two-digit prices, a lone "1" is a rule or half of a number.
+const MIN_TWO_DIGIT_PRICE = 10;
+
 /** Among prices with cents, "650" has lost its decimal point and "95" its integer part. */
 const checkAgainstCents = (amount, ratio) => {
   if (inRange(ratio, ...LOST_POINT_RATIOS) && /^(?!19|20)\d{2,3}[059]$/.test(amount.price)) {
@@ -23,6 +26,9 @@ export const checkReading = (amount, { hasCents, avoidsIntegers, medianPrice }) 
 
   const ratio = Number(amount.price) / medianPrice;
   if (hasCents && amount.price === amount.number) return checkAgainstCents(amount, ratio);
+
+  if (amount.text === '1' && medianPrice >= MIN_TWO_DIGIT_PRICE)
+    return { ...amount, isImplausible: true };
 
   const isStrayInteger = avoidsIntegers && amount.notation === 'integer';
   return {
