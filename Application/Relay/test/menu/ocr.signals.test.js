@@ -86,3 +86,18 @@ test('does not link a price below a dish to the neighboring column', () => {
     'Pecan Pie': '7',
   });
 });
+
+const buildWithJoinedCents = (marker) =>
+  buildFromLines([
+    [50, 100, `Grilled Salmon ${marker}1495`],
+    [50, 150, `Roast Chicken ${marker}995`],
+    [50, 200, `Tomato Soup ${marker}550`],
+  ]);
+
+test('dollar prices that may have superscript cents are left empty', () => {
+  assert.deepEqual(Object.values(getPrices(buildWithJoinedCents('$'))), [null, null, null]);
+});
+
+test('three-digit rupee prices are kept', () => {
+  assert.deepEqual(getPrices(buildWithJoinedCents('₹'))['Roast Chicken'], '995');
+});

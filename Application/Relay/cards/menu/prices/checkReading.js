@@ -17,12 +17,15 @@ const checkAgainstCents = (amount, ratio) => {
 };
 
 /** Compares a parsed amount with the rest of its page, and sets `isRepaired` or `isImplausible`. */
-export const checkReading = (amount, { hasCents, avoidsIntegers, medianPrice }) => {
+export const checkReading = (amount, convention) => {
+  const { hasCents, mayHaveSuperscriptCents, avoidsIntegers, medianPrice } = convention;
   // Among whole prices, ".15" starts with the last dot of a leader.
   if (!hasCents && (amount.start === 0 || amount.marker) && /^\.[1-9]/.test(amount.text)) {
     return { ...amount, price: amount.number.slice(1) };
   }
   if (/\D/.test(amount.number)) return amount;
+  if (mayHaveSuperscriptCents && amount.number.length > 2)
+    return { ...amount, isImplausible: true };
 
   const ratio = Number(amount.price) / medianPrice;
   if (hasCents && amount.price === amount.number) return checkAgainstCents(amount, ratio);

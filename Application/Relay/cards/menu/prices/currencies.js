@@ -71,3 +71,6 @@ export const THOUSANDS_LANGUAGES = ['ko', 'vi'];
 
 /** Powers of ten of the suffixes that abbreviate an amount. */
 export const SUFFIX_EXPONENTS = { k: 3, rb: 3, ribu: 3, nghìn: 3, ngàn: 3, 천: 3, 만: 4 };
+
+/** Currencies in which a typical dish costs less than 100. */
+export const HIGH_VALUE_CURRENCIES = ['AUD', 'CAD', 'CHF', 'EUR', 'GBP', 'NZD', 'SGD', 'USD'];

@@ -5,6 +5,7 @@ import {
   AMBIGUOUS_MARKERS,
   CURRENCY_EVIDENCE,
   CURRENCY_MARKERS,
+  HIGH_VALUE_CURRENCIES,
   THOUSANDS_CURRENCIES,
   THOUSANDS_LANGUAGES,
 } from './currencies.js';
@@ -13,6 +14,7 @@ import { getMarkerCurrency, parsePrice } from './parsePrice.js';
 
 const MIN_INTEGER_SHARE = 0.3;
 const PRICE_ENDING = /^(?:[^\p{L}\d)]*$|\|| \(?(?:vg?|[gd]f)\b)/iu;
+const JOINED_CENTS = /^\d{1,2}(?:[2-9][05]|[2-9]9)$/;
 const PRICE_NOTE = /price|preis|prix|precio|prezzi|preço|prijzen|fiyat|τιμές|harga|giá|单位|單位/iu;
 
 /** Finds a note such as "All prices in euros". */
@@ -60,6 +62,16 @@ const selectCertainPrices = (amounts) => {
 const getMedianPrice = (amounts, convention) =>
   medianBy(amounts, (amount) => Number(parsePrice(amount, convention).price));
 
+/** OCR reads $9⁹⁵ as "$995", which only the currency tells apart from a real price. */
+const suspectSuperscriptCents = (amounts, currency, language) => {
+  const isDollarMenu =
+    !currency && language === 'en' && amounts.some(({ marker }) => marker === '$');
+  return (
+    (isDollarMenu || HIGH_VALUE_CURRENCIES.includes(currency)) &&
+    computeShare(amounts, ({ number }) => JOINED_CENTS.test(number)) > 0.5
+  );
+};
+
 /**
  * Infers how a menu writes its prices from the text of all its lines. `medianPrice` is for
  * plausibility checks only and is undefined when no price is printed.
@@ -76,6 +88,11 @@ export const inferConvention = (texts, language) => {
   return {
     currency,
     hasCents,
+    mayHaveSuperscriptCents: suspectSuperscriptCents(
+      selectCertainPrices(amounts),
+      currency,
+      language,
+    ),
     avoidsIntegers: computeShare(amounts, ({ notation }) => notation === 'integer') < 0.2,
     omitsThousands,
     allowsIntegers:
