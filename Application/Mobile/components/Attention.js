@@ -8,7 +8,7 @@ import {
   useReadyQuizzes,
   useUpcomingDates,
 } from '../tools/queries/attention';
-import { useToday } from '../tools/queries/today';
+import { useToday } from '../tools/queries/clock';
 import DueReviewPanel from './Attention/DueReviewPanel';
 import OpenTaskRow from './Attention/OpenTaskRow';
 import ReadyQuizRow from './Attention/ReadyQuizRow';

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CAPTURE_MODES } from '../constants/captureModes';
+import { formatNumber } from '../tools/format/text';
 import { useImportCapture } from '../tools/queries/captures';
 import { useServices } from '../tools/ServicesContext';
 import { useDiscardGuard } from './Capture/useDiscardGuard';
@@ -18,8 +19,6 @@ const PLACEHOLDER_BY_TYPE = {
   study: 'Lecture notes or a textbook passage',
   document: 'The text of a bill, letter or contract',
 };
-
-const formatNumber = (number) => number.toLocaleString('en-US');
 
 const CaptureText = ({ navigation, route }) => {
   const { options } = route.params;

@@ -63,6 +63,7 @@ test.each([
     () => writeInputFile('notes.mp3', 'Notes'),
     /not a recording/,
   ],
+  ['German speech', 'Audio file', () => getFixturePath('german.ogg'), /Only English/],
   ['a corrupt PDF', 'PDF', () => writeInputFile('scan.pdf', '%PDF-1.7\nxref'), /damaged/i],
 ])(
   '%s fails with a reason and keeps its file',

@@ -47,12 +47,20 @@ test('removing a page deletes its file', async () => {
 
 test('no page can be added after the tenth', async () => {
   await photographFirstPage();
-  queueSamples(...new Array(10).fill('slide-2.jpg'));
+  queueSamples(...new Array(9).fill('slide-2.jpg'));
   await press('Photos');
 
   await screen.findByText(/^10 of 10 pages/);
   await screen.findByRole('button', { name: 'Create card', disabled: false });
   expect(screen.getByRole('button', { name: 'Add page' })).toBeDisabled();
+});
+
+test('choosing more photos than fit is rejected, so that none is dropped unnoticed', async () => {
+  await photographFirstPage();
+  queueSamples(...new Array(10).fill('slide-2.jpg'));
+  await press('Photos');
+
+  expect((await device.answerAlert('OK')).message).toBe('Choose at most 9 photos.');
 });
 
 test('the back button keeps the pages unless the user discards them', async () => {

@@ -12,7 +12,7 @@ import {
   waitForCardScreen,
 } from '../support/captureFlows';
 import { device } from '../support/device';
-import { createStructureResponse, createUsage, listRequests } from '../support/relayStubs';
+import { createQuotaResponse, createStructureResponse, listRequests } from '../support/relayStubs';
 import { getSamplePath } from '../support/samples';
 import { testRelay } from '../support/testRelay';
 import { press } from '../support/user';
@@ -24,16 +24,6 @@ const stubJobProgress = (step, progress) => {
     testRelay.stub(route, { status: 202, body: { step, progress } });
   }
 };
-
-const createQuotaResponse = () => ({
-  status: 429,
-  body: {
-    status: 'error',
-    code: 'quota_exceeded',
-    message: 'No free actions remain.',
-    usage: createUsage({ advancedUsed: 5 }),
-  },
-});
 
 const findStep = (name, percent) =>
   screen.findByRole('progressbar', { name, value: { now: percent } });

@@ -93,7 +93,7 @@ test('a job resumes after a restart without a second upload', async () => {
   expect(app.relay.listRequests('POST /transcribe')).toHaveLength(1);
 });
 
-test('a job that died on the relay while the app was offline is submitted again', async () => {
+test('a job that failed on the relay while the app was offline is submitted again', async () => {
   app.relay.faults = ['internal_error'];
   const captureId = await startJob();
   setOnline(false);

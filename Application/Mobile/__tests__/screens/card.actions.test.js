@@ -112,3 +112,12 @@ test('the photos open full screen, one at a time', async () => {
   expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
 });
+
+test('the value of a fact can be copied', async () => {
+  await openCard({ type: 'document' });
+
+  await press('Copy: Amount due');
+
+  await screen.findByText('Copied');
+  expect(device.clipboardText).toBe('£48.20');
+});

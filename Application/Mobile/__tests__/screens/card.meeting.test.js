@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RESULTS } from '../data/support/results';
 import { device } from '../support/device';
 import { press } from '../support/user';
-import { createRecordedMeeting, openCard } from './support/launch';
+import { createRecordedMeeting, openCard, stubStructureResult } from './support/launch';
 import { createSegments, scrollThroughTranscript } from './support/transcript';
 
 const getPlayer = () => device.players.at(-1);
@@ -91,4 +92,17 @@ test('an unreadable audio file is reported in place of the player', async () => 
   await openCard(createRecordedMeeting({ audioPath: 'missing.m4a' }));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/cannot play the audio/);
+});
+
+test('the cost of the email draft is stated until it is written', async () => {
+  stubStructureResult(RESULTS.email);
+  await openCard({ type: 'meeting' });
+  await screen.findByText(/^Uses 1 free action/);
+
+  await press('Email draft');
+  await screen.findByLabelText('Subject');
+  await device.pressBack();
+
+  await screen.findByRole('button', { name: 'Email draft' });
+  expect(screen.queryByText(/^Uses 1 free action/)).not.toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getCard } from '../../tools/db/cardStore';
 import { RESULTS } from '../data/support/results';
 import { device } from '../support/device';
-import { createStructureResponse, createUsage } from '../support/relayStubs';
+import { createQuotaResponse, createStructureResponse, createUsage } from '../support/relayStubs';
 import { testRelay } from '../support/testRelay';
 import { press, typeText } from '../support/user';
 import {
@@ -85,18 +85,14 @@ test('the draft is copied when no mail app is installed', async () => {
 });
 
 test('a draft rejected at the quota is requested again once the user subscribes', async () => {
-  const usage = createUsage({ advancedUsed: 5 });
-  testRelay.stub('POST /structure', {
-    status: 429,
-    body: { status: 'error', code: 'quota_exceeded', message: 'Limit reached', usage },
-  });
+  testRelay.stub('POST /structure', createQuotaResponse());
   await openCard(createRecordedMeeting());
   await press('Email draft');
   await press('Close');
   await screen.findByRole('heading', { name: 'The email was not written' });
 
   testRelay.clearStubs();
-  testRelay.stub('GET /usage', { body: { ...usage, unlimited: true } });
+  testRelay.stub('GET /usage', { body: createUsage({ advancedUsed: 5, unlimited: true }) });
   testRelay.stub('POST /structure', createStructureResponse(RESULTS.email));
   await device.setAppState('background');
   await device.setAppState('active');

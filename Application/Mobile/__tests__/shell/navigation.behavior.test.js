@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { seedCapture } from '../data/support/seedCapture';
 import { createTestServices, killApp, launchApp } from '../support/app';
+import { importText, launchWithConsent, startRecording } from '../support/captureFlows';
 import { device } from '../support/device';
+import { createQuotaResponse } from '../support/relayStubs';
+import { testRelay } from '../support/testRelay';
 import { press } from '../support/user';
 
 const launchWithReminder = async () => {
@@ -36,6 +39,39 @@ test('tapping a reminder opens its card when the app was not running', async () 
   await launchApp();
 
   expect(await screen.findByText('£48.20')).toBeVisible();
+});
+
+test('a reminder tapped during a recording opens its card once the recording ends', async () => {
+  const identifier = await launchWithReminder();
+  await startRecording();
+  await device.tapNotification(identifier);
+  expect(await screen.findByText(/opens when you finish recording/)).toBeVisible();
+
+  await press('Discard');
+  await device.answerAlert('Discard');
+
+  expect(await screen.findByText('£48.20')).toBeVisible();
+});
+
+test('the Paywall waits until an open sheet is closed', async () => {
+  let sendResponse;
+  const response = new Promise((resolve) => {
+    sendResponse = resolve;
+  });
+  testRelay.stub('POST /structure', () => response);
+  await launchWithConsent();
+  await importText('Meeting', 'Noor will order the badges.');
+  await press('Back to Library');
+  await press('Settings');
+  await press('Allergies and diet');
+
+  sendResponse(createQuotaResponse());
+  await screen.findByText('5 of 5 used this month', { includeHiddenElements: true });
+  await press('Peanuts', { role: 'checkbox' });
+  expect(screen.queryByText('No monthly limit')).not.toBeOnTheScreen();
+
+  await press('Done');
+  expect(await screen.findByText('No monthly limit')).toBeVisible();
 });
 
 test('the back button leaves the app only from the Library', async () => {

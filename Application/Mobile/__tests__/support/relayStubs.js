@@ -14,5 +14,15 @@ export const createStructureResponse = (result) => ({
   body: { resultJson: JSON.stringify(result), usage: createUsage({ advancedUsed: 1 }) },
 });
 
+export const createQuotaResponse = () => ({
+  status: 429,
+  body: {
+    status: 'error',
+    code: 'quota_exceeded',
+    message: 'Limit reached',
+    usage: createUsage({ advancedUsed: 5 }),
+  },
+});
+
 export const listRequests = (routePrefix) =>
   testRelay.requests.filter(({ route }) => route.startsWith(routePrefix));

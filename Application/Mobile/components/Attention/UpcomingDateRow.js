@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatDate, formatRelativeDate } from '../../tools/format/dates';
 import { joinDetails } from '../../tools/format/text';
-import { useCurrentTime } from '../../tools/queries/today';
+import { useCurrentTime } from '../../tools/queries/clock';
 import AppText from '../Common/AppText';
 import DateTile from '../Common/DateTile';
 import ListRow from '../Common/ListRow';

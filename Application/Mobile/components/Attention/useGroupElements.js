@@ -3,7 +3,7 @@ import { formatCappedCount } from '../../tools/format/text';
 import Button from '../Common/Button';
 import SectionLabel from '../Common/SectionLabel';
 
-// A long group starts short, so that it does not bury the groups beneath it.
+// A long group is truncated at first, so that the groups after it stay near the viewport.
 const INITIAL_ROW_COUNT = 6;
 const ROW_COUNT_INCREMENT = 25;
 

@@ -6,10 +6,9 @@ import {
   MAX_PDF_PAGE_COUNT,
   MAX_TRANSCRIPT_LENGTH,
 } from '@pocketcue/contract/limits.js';
+import { formatMegabytes, formatNumber } from '../../tools/format/text';
 
 const MAX_AUDIO_MINUTES = MAX_AUDIO_SECONDS / 60;
-
-const formatMegabytes = (byteCount) => `${byteCount / 1024 / 1024} MB`;
 
 export const PRIMARY_INPUTS = [
   {
@@ -51,6 +50,6 @@ export const SECONDARY_INPUTS = [
     name: 'text',
     icon: 'clipboard-outline',
     label: 'Paste text',
-    limit: `Up to ${MAX_TRANSCRIPT_LENGTH.toLocaleString('en-US')} characters`,
+    limit: `Up to ${formatNumber(MAX_TRANSCRIPT_LENGTH)} characters`,
   },
 ];

@@ -29,10 +29,8 @@ export const useDraftRecovery = () => {
 
   const { mutate: recoverDrafts } = useMutation({
     mutationFn: async () => {
-      const drafts = await listDrafts(services);
-      // The picker's pending result belongs to the newest draft.
-      drafts.sort((first, second) => second.createdAt.localeCompare(first.createdAt));
-      for (const draft of drafts) {
+      // The picker's pending result belongs to the newest draft, which is listed first.
+      for (const draft of await listDrafts(services)) {
         await (draft.inputKind === 'recording' ? recoverRecording(draft) : recoverPages(draft));
       }
     },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { formatLocalDate } from '../../tools/format/dates';
 import { joinDetails } from '../../tools/format/text';
-import { useTimeZone } from '../../tools/queries/today';
+import { useTimeZone } from '../../tools/queries/clock';
 import AppText from '../Common/AppText';
 import InlineEditForm from '../Common/InlineEdit/InlineEditForm';
 import { useIsEditing } from '../Common/InlineEdit/useInlineEditor';

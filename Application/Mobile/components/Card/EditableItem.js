@@ -10,14 +10,15 @@ import { useCardEditor } from './CardProvider';
 import { ITEM_FORMS } from './itemForms';
 
 /**
- * The frame of one item. Tapping `children` replaces the item with its form. `leading` is a control
- * beside the content and `actions` are the buttons beneath it.
+ * The frame of one item. Tapping `children` replaces the item with its form. `leading` and
+ * `trailing` are controls beside the content, and `actions` are the buttons beneath it.
  */
 const EditableItem = ({
   listName,
   item,
   extraFields = [],
   leading,
+  trailing,
   actions,
   hasSourceCaption = true,
   children,
@@ -74,6 +75,7 @@ const EditableItem = ({
         >
           {children}
         </Touchable>
+        {trailing}
         {!actions && <SourceButton item={item} name={item[nameField]} />}
       </View>
       {actions && (

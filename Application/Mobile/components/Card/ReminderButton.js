@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { formatLocalDateTime } from '../../tools/format/dates';
 import { useCancelReminder, useSetReminder } from '../../tools/queries/items';
-import { useCurrentTime, useTimeZone } from '../../tools/queries/today';
+import { useCurrentTime, useTimeZone } from '../../tools/queries/clock';
 import { useServices } from '../../tools/ServicesContext';
 import Button from '../Common/Button';
 import { showToast } from '../Common/toastStore';

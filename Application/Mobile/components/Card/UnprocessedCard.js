@@ -1,7 +1,5 @@
 import { MENU_LANGUAGES } from '@pocketcue/contract/languages.js';
 import { useCancelProcessing, useRetryCapture } from '../../tools/queries/captures';
-import { useIsOnline } from '../../tools/queries/connectivity';
-import { useSettings } from '../../tools/queries/settings';
 import { useQueueStore } from '../../tools/queue/queueStore';
 import AppText from '../Common/AppText';
 import EmptyState from '../Common/EmptyState';
@@ -9,6 +7,7 @@ import LanguageField from '../Common/LanguageField';
 import Meter from '../Common/Meter';
 import Panel from '../Common/Panel';
 import { getStepLabel } from '../Processing/steps';
+import { useCaptureState } from '../Processing/useCaptureState';
 import CardLayout from './CardLayout';
 
 const STATE_VIEWS = {
@@ -56,18 +55,6 @@ const STATE_VIEWS = {
     title: 'Waiting its turn',
     hint: 'Captures are processed oldest first.',
   },
-};
-
-const useCaptureState = ({ status, isPaused }) => {
-  const isOnline = useIsOnline();
-  const { data: settings } = useSettings();
-  const isQuotaExceeded = useQueueStore((state) => state.isQuotaExceeded);
-
-  if (status !== 'pending') return status;
-  if (isPaused) return 'paused';
-  if (settings && settings.uploadConsent !== 'granted') return 'noConsent';
-  if (!isOnline) return 'offline';
-  return isQuotaExceeded ? 'quotaExceeded' : 'queued';
 };
 
 const UnprocessedCard = ({ card }) => {

@@ -3,9 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, columnStyle, radii, spacing } from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useRegisterModalSheet } from './modalSheetStore';
 
 const ModalSheet = ({ visible, title, onClose, children }) => {
   const insets = useSafeAreaInsets();
+  useRegisterModalSheet(visible);
 
   return (
     <Modal

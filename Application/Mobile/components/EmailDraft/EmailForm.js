@@ -8,18 +8,19 @@ import Button from '../Common/Button';
 import Screen from '../Common/Screen';
 import TextField from '../Common/TextField';
 import { showToast } from '../Common/toastStore';
+import { useCopyText } from '../Common/useCopyText';
 import WrapRow from '../Common/WrapRow';
 import { useAutosavedDraft } from './useAutosavedDraft';
 
 const EmailForm = ({ captureId, draft }) => {
   const { clipboard, dialogs, links } = useServices();
   const { inputs, getFieldProps } = useAutosavedDraft(captureId, draft);
-
-  const copyDraft = () => clipboard.copyText(`${inputs.subject}\n\n${inputs.body}`);
+  const copyText = useCopyText();
+  const draftText = `${inputs.subject}\n\n${inputs.body}`;
 
   const openMailApp = async (url) => {
     if (await links.openUrl(url)) return;
-    await copyDraft();
+    await clipboard.copyText(draftText);
     showToast('No mail app is set up, so the draft was copied.', { tone: 'warning' });
   };
 
@@ -29,7 +30,7 @@ const EmailForm = ({ captureId, draft }) => {
       await openMailApp(url);
       return;
     }
-    await copyDraft();
+    await clipboard.copyText(draftText);
     const isConfirmed = await dialogs.confirm({
       title: 'The draft was copied',
       message: 'It is too long to hand to your mail app. Paste it into a new email.',
@@ -38,11 +39,7 @@ const EmailForm = ({ captureId, draft }) => {
     if (isConfirmed) await openMailApp('mailto:');
   };
 
-  // As mutations, so that the query client reports a failure.
-  const copyMutation = useMutation({
-    mutationFn: copyDraft,
-    onSuccess: () => showToast('Copied', { tone: 'success' }),
-  });
+  // A mutation, so that the query client reports a failure.
   const composeMutation = useMutation({ mutationFn: composeEmail });
 
   return (
@@ -52,7 +49,7 @@ const EmailForm = ({ captureId, draft }) => {
           <Button
             label="Copy"
             icon="copy-outline"
-            onPress={() => copyMutation.mutate()}
+            onPress={() => copyText(draftText)}
             style={styles.action}
           />
           <Button

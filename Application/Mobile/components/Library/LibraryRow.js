@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { CAPTURE_MODES } from '../../constants/captureModes';
 import { formatLocalDate } from '../../tools/format/dates';
 import { formatCount, joinDetails } from '../../tools/format/text';
-import { useTimeZone } from '../../tools/queries/today';
+import { useTimeZone } from '../../tools/queries/clock';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import HighlightedText from '../Common/HighlightedText';

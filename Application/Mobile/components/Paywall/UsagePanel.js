@@ -1,8 +1,9 @@
 import { DateTime } from 'luxon';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { formatDate } from '../../tools/format/dates';
+import { formatDate, formatLocalDate } from '../../tools/format/dates';
 import { useEntitlement, useUsage } from '../../tools/queries/billing';
+import { useTimeZone } from '../../tools/queries/clock';
 import AppText from '../Common/AppText';
 import Meter from '../Common/Meter';
 import Panel from '../Common/Panel';
@@ -24,12 +25,13 @@ const FreeUsage = ({ usage: { advancedUsed, limit, periodMonth } }) => {
 
 const UnlimitedUsage = () => {
   const { data: entitlement } = useEntitlement();
+  const timeZone = useTimeZone();
   return (
     <>
       <AppText variant="title">Unlimited</AppText>
       <AppText variant="detail" tone="muted">
         {entitlement?.expiresAt
-          ? `Your current period runs until ${formatDate(entitlement.expiresAt)}.`
+          ? `Your current period runs until ${formatLocalDate(entitlement.expiresAt, timeZone)}.`
           : 'Your subscription is active.'}
       </AppText>
     </>

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { CAPTURE_MODES } from '../../constants/captureModes';
 import { spacing } from '../../constants/theme';
 import { useCancelProcessing, useRetryCapture } from '../../tools/queries/captures';
-import { useSettings } from '../../tools/queries/settings';
-import { useQueueStore } from '../../tools/queue/queueStore';
 import { useServices } from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Avatar from '../Common/Avatar';
@@ -14,22 +12,11 @@ import Screen from '../Common/Screen';
 import { showToast } from '../Common/toastStore';
 import { returnToLibrary } from './returnToLibrary';
 import StepList from './StepList';
+import { useCaptureState } from './useCaptureState';
 
-const CONSENT_NOTICE = {
-  message: 'Nothing is uploaded until you agree.',
-  actionLabel: 'See what is sent',
-};
-const QUOTA_NOTICE = {
-  message: 'You’ve used this month’s free actions.',
-  actionLabel: 'See plans',
-};
-
-const useBlockingNotice = (capture) => {
-  const { data: settings } = useSettings();
-  const isQuotaExceeded = useQueueStore((state) => state.isQuotaExceeded);
-  if (capture.status !== 'pending') return null;
-  if (settings && settings.uploadConsent !== 'granted') return CONSENT_NOTICE;
-  return isQuotaExceeded ? QUOTA_NOTICE : null;
+const NOTICE_BY_STATE = {
+  noConsent: { message: 'Nothing is uploaded until you agree.', actionLabel: 'See what is sent' },
+  quotaExceeded: { message: 'You’ve used this month’s free actions.', actionLabel: 'See plans' },
 };
 
 const ProcessingStatus = ({ capture }) => {
@@ -37,7 +24,7 @@ const ProcessingStatus = ({ capture }) => {
   const { mediaFiles } = useServices();
   const cancelProcessing = useCancelProcessing();
   const retryCapture = useRetryCapture();
-  const notice = useBlockingNotice(capture);
+  const notice = NOTICE_BY_STATE[useCaptureState(capture)];
   const { id: captureId, imagePaths } = capture;
 
   const handleCancelled = () => {

@@ -4,7 +4,7 @@ import { CAPTURE_MODES } from '../../constants/captureModes';
 import { formatLocalDate } from '../../tools/format/dates';
 import { formatPrice } from '../../tools/format/prices';
 import { joinDetails } from '../../tools/format/text';
-import { useTimeZone } from '../../tools/queries/today';
+import { useTimeZone } from '../../tools/queries/clock';
 import { useServices } from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';

@@ -12,7 +12,7 @@ import {
   updateRows,
 } from './rows';
 
-// A job row holds an idempotency key from before the request until the relay has forgotten it.
+// A job row holds an idempotency key from before the request until the relay has deleted it.
 // Kinds: transcribe, structure, regenerate, email, and purge (erase every job of the install).
 // States:
 //   active       to be run or resumed

@@ -5,7 +5,7 @@ import {
   listUpcomingDates,
 } from '../db/attentionStore';
 import { usePagedStoreQuery, useStoreQuery } from './storeHooks';
-import { CLOCK_REFRESH_INTERVAL_MS } from './today';
+import { CLOCK_REFRESH_INTERVAL_MS } from './clock';
 
 export const OPEN_TASKS_QUERY_KEY = ['openTasks'];
 

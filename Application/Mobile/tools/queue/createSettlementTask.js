@@ -4,7 +4,7 @@ import { applyUsage } from './allowance';
 import { createCoalescedTask } from './createCoalescedTask';
 import { getRelayContext } from './relayContext';
 
-// A cancellation can overtake the request that it cancels, so "no such job" is final only once
+// A cancellation can precede the request that it cancels, so "no such job" is final only once
 // the job has been closed for this long. Also the delay before an unreachable relay is retried.
 const RECHECK_DELAY_MS = 60_000;
 

@@ -19,9 +19,10 @@ export const createDraft = async (services, { inputKind, audioPath, ...options }
   return capture.id;
 };
 
+/** Returns the drafts, newest first. */
 export const listDrafts = ({ database }) =>
   withConnection(database, (connection) =>
-    findRows(connection, 'captures', { isDraft: true }, 'createdAt'),
+    findRows(connection, 'captures', { isDraft: true }, 'sortKey DESC'),
   );
 
 /** Appends pages to a draft and returns the paths of all its pages. */

@@ -41,7 +41,7 @@ export const startRecordingMonitor = (recording, { onProgress, onPauseChange, on
     }
   };
 
-  const poll = () => {
+  const pollStatus = () => {
     const { state, durationMs, meteringDb } = recording.getStatus();
     if (state === 'stopped') {
       onEnd(getEndReason());
@@ -55,11 +55,11 @@ export const startRecordingMonitor = (recording, { onProgress, onPauseChange, on
   };
 
   recording.record();
-  const timer = setInterval(poll, POLL_INTERVAL_MS);
-  const appStateSubscription = AppState.addEventListener('change', poll);
+  const timer = setInterval(pollStatus, POLL_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', pollStatus);
 
   return {
-    poll,
+    poll: pollStatus,
     pause: () => {
       recording.pause();
       setPauseReason('user');

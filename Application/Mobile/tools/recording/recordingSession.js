@@ -41,7 +41,7 @@ export const createRecordingSession = (services, options) => {
       interruption: reason && reason !== 'user' ? { reason, durationMs } : interruption,
     }));
 
-  const save = async () => {
+  const saveSession = async () => {
     store.setState({ phase: 'saving' });
     try {
       const { captureId } = store.getState();
@@ -59,21 +59,21 @@ export const createRecordingSession = (services, options) => {
     await recording?.stop().catch((error) => console.warn('Failed to stop the recorder', error));
   };
 
-  const stop = async (endReason = null) => {
+  const stopSession = async (endReason = null) => {
     if (!monitor) return;
     store.setState({ phase: 'saving', endReason });
     await stopRecording();
-    await save();
+    await saveSession();
   };
 
-  const discard = async () => {
+  const discardSession = async () => {
     if (!monitor) return;
     await stopRecording();
     store.setState({ phase: 'discarded' });
     await discardDraft(services, store.getState().captureId);
   };
 
-  const start = async () => {
+  const startSession = async () => {
     try {
       recording = await services.recorder.prepareRecording({ onChange: () => monitor?.poll() });
       const { audioPath, canRecordInBackground } = recording;
@@ -91,7 +91,7 @@ export const createRecordingSession = (services, options) => {
       monitor = startRecordingMonitor(recording, {
         onProgress: handleProgress,
         onPauseChange: handlePauseChange,
-        onEnd: stop,
+        onEnd: stopSession,
       });
       store.setState({ phase: 'active', captureId, canRecordInBackground });
     } catch (error) {
@@ -102,16 +102,16 @@ export const createRecordingSession = (services, options) => {
 
   return {
     store,
-    start,
-    stop,
-    save,
-    discard,
+    start: startSession,
+    stop: stopSession,
+    save: saveSession,
+    discard: discardSession,
     pause: () => monitor?.pause(),
     resume: () => monitor?.resume(),
     /** Releases the microphone and keeps whatever has been recorded. */
     close: () => {
       isClosed = true;
-      stop();
+      stopSession();
     },
   };
 };

@@ -1,10 +1,9 @@
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { createAdtsParser, SAMPLES_PER_FRAME } from './adts';
 import { concatBytes } from './bytes';
 import { buildBoxHeader, buildFileTypeBox, buildMovieBox } from './mp4Boxes';
 
 const CHUNK_LENGTH = 256 * 1024;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 const copyFrames = async ({ input, output, maxDurationSeconds }) => {
   const parser = createAdtsParser();

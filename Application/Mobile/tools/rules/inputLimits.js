@@ -4,9 +4,8 @@ import {
   MAX_PDF_BYTES,
   MAX_TRANSCRIPT_LENGTH,
 } from '@pocketcue/contract/limits.js';
+import { formatMegabytes, formatNumber } from '../format/text';
 import { UserFacingError } from './errors';
-
-const MEBIBYTE = 1024 * 1024;
 
 const FILE_LIMITS = {
   pdf: { subject: 'A PDF', maxBytes: MAX_PDF_BYTES },
@@ -23,7 +22,7 @@ export const checkFileSize = (inputKind, size) => {
   const { subject, maxBytes } = FILE_LIMITS[inputKind];
   if (size === 0) throw new UserFacingError('This file is empty.');
   if (size > maxBytes) {
-    throw new UserFacingError(`${subject} can be at most ${maxBytes / MEBIBYTE} MB.`);
+    throw new UserFacingError(`${subject} can be at most ${formatMegabytes(maxBytes)}.`);
   }
 };
 
@@ -35,7 +34,7 @@ export const normalizePastedText = (input) => {
     .trim();
   if (text === '') throw new UserFacingError('There is no text to read.');
   if (text.length > MAX_TRANSCRIPT_LENGTH) {
-    const limit = MAX_TRANSCRIPT_LENGTH.toLocaleString('en');
+    const limit = formatNumber(MAX_TRANSCRIPT_LENGTH);
     throw new UserFacingError(`A text can be at most ${limit} characters long.`);
   }
   return text;

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import Button from '../../components/Common/Button';
 import ModalSheet from '../../components/Common/ModalSheet';
 import { colors } from '../../constants/theme';
-import { useToday } from '../queries/today';
+import { useToday } from '../queries/clock';
 
 // The picker works in UTC, so that no time zone offset can shift the calendar date.
 const TIME_ZONE = 'UTC';

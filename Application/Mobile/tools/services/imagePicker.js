@@ -1,4 +1,8 @@
-import { IMAGE_JPEG_QUALITY, IMAGE_LONG_EDGE_PX } from '@pocketcue/contract/limits.js';
+import {
+  IMAGE_JPEG_QUALITY,
+  IMAGE_LONG_EDGE_PX,
+  MAX_IMAGE_COUNT,
+} from '@pocketcue/contract/limits.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -6,6 +10,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { formatCount } from '../format/text';
 import { UserFacingError } from '../rules/errors';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -35,11 +40,15 @@ const encodeJpeg = async (uri) => {
  */
 export const createImagePicker = ({ deleteOriginal } = {}) => {
   // Sequential, so that one decoded bitmap is in memory at a time.
-  const encodePickerResult = async (result, maxCount) => {
+  const encodePickerResult = async (result, maxCount = MAX_IMAGE_COUNT) => {
     const originalUris = result?.assets?.map(({ uri }) => uri) ?? [];
     try {
+      // Android's fallback file chooser ignores selectionLimit.
+      if (originalUris.length > maxCount) {
+        throw new UserFacingError(`Choose at most ${formatCount(maxCount, 'photo')}.`);
+      }
       const jpegUris = [];
-      for (const uri of originalUris.slice(0, maxCount)) jpegUris.push(await encodeJpeg(uri));
+      for (const uri of originalUris) jpegUris.push(await encodeJpeg(uri));
       return jpegUris;
     } finally {
       originalUris.forEach((uri) => deleteOriginal?.(uri));
@@ -58,7 +67,6 @@ export const createImagePicker = ({ deleteOriginal } = {}) => {
         orderedSelection: true,
         selectionLimit: maxCount,
       });
-      // Android's fallback file chooser ignores selectionLimit.
       return encodePickerResult(result, maxCount);
     },
 

@@ -3,7 +3,6 @@ import { getCalendars, getLocales } from 'expo-localization';
 /** Nothing is cached: a traveler's time zone changes while the app is running. */
 export const createLocale = () => ({
   getLanguage: () => getLocales()[0].languageCode ?? 'en',
-  getLanguageTag: () => getLocales()[0].languageTag,
   getRegion: () => getLocales()[0].regionCode,
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
 });

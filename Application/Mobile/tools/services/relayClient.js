@@ -56,7 +56,7 @@ export const createRelayClient = ({ baseUrl, mediaFiles }) => {
     throw new RelayError('not_configured', 'This build of Pocketcue has no server address.');
   };
 
-  const send = async (method, path, context, { json, headers } = {}) =>
+  const callRelay = async (method, path, context, { json, headers } = {}) =>
     sendRequest(getUrl(path), {
       method,
       headers: buildHeaders(context, {
@@ -67,20 +67,20 @@ export const createRelayClient = ({ baseUrl, mediaFiles }) => {
       signal: context.signal,
     });
 
-  const runJob = async (upload, schema, context) => {
+  const requestJobResult = async (uploadInput, schema, context) => {
     const submitJob = () => {
       context.onProgress({ step: 'uploading', progress: 0 });
-      return upload(buildJobHeaders(context));
+      return uploadInput(buildJobHeaders(context));
     };
     const pollJob = () =>
-      send('GET', `/jobs/${context.idempotencyKey}`, context, {
+      callRelay('GET', `/jobs/${context.idempotencyKey}`, context, {
         headers: { Prefer: `wait=${POLL_WAIT_SECONDS}` },
       });
     return parseResponse(await waitForJob({ submitJob, pollJob }, context), schema);
   };
 
   const deleteResource = async (path, context) => {
-    const response = await send('DELETE', path, context);
+    const response = await callRelay('DELETE', path, context);
     if (response.status !== NO_CONTENT && !isNotFound(response)) {
       throw createResponseError(response);
     }
@@ -89,27 +89,28 @@ export const createRelayClient = ({ baseUrl, mediaFiles }) => {
   return {
     structure: (request, context) => {
       const json = { installId: context.installId, ...request };
-      const upload = (headers) => send('POST', '/structure', context, { json, headers });
-      return runJob(upload, structureResponseSchema, context);
+      const uploadInput = (headers) => callRelay('POST', '/structure', context, { json, headers });
+      return requestJobResult(uploadInput, structureResponseSchema, context);
     },
 
     transcribe: ({ audioPath }, context) => {
       const contentType =
         AUDIO_CONTENT_TYPES[getFileExtension(audioPath)] ?? 'application/octet-stream';
-      const upload = (headers) =>
+      const uploadInput = (headers) =>
         sendFile(mediaFiles, audioPath, getUrl('/transcribe'), {
           headers: buildHeaders(context, { ...headers, 'Content-Type': contentType }),
           signal: context.signal,
           onProgress: (progress) => context.onProgress({ step: 'uploading', progress }),
         });
-      return runJob(upload, transcriptionSchema, context);
+      return requestJobResult(uploadInput, transcriptionSchema, context);
     },
 
-    getUsage: async (context) => parseResponse(await send('GET', '/usage', context), usageSchema),
+    getUsage: async (context) =>
+      parseResponse(await callRelay('GET', '/usage', context), usageSchema),
 
     verifyEntitlement: async ({ platform, receipt }, context) => {
       const sendReceipt = () =>
-        send('POST', '/entitlement/verify', context, { json: { platform, receipt } });
+        callRelay('POST', '/entitlement/verify', context, { json: { platform, receipt } });
       return parseResponse(await sendWithRetries(sendReceipt, context.signal), entitlementSchema);
     },
 
@@ -118,7 +119,7 @@ export const createRelayClient = ({ baseUrl, mediaFiles }) => {
 
     /** Cancels and refunds a job. Returns `{ usage }`, or null when the relay has no such job. */
     cancelJob: async (idempotencyKey, context) => {
-      const response = await send('DELETE', `/jobs/${idempotencyKey}`, context);
+      const response = await callRelay('DELETE', `/jobs/${idempotencyKey}`, context);
       return isNotFound(response) ? null : parseResponse(response, cancellationSchema);
     },
 

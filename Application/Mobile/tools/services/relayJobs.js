@@ -21,7 +21,7 @@ const createJobRequest = ({ submitJob, pollJob }, isResumed) => {
   return async () => {
     if (isResumed || submissionCount > 0) {
       const response = await pollJob();
-      // A job that died with its relay while the app was not polling is started again.
+      // A job that failed with a 500 while the app was not polling is submitted again.
       const isStaleFailure = isResumed && isFirstResponse && response.status === INTERNAL_ERROR;
       isFirstResponse = false;
       if (response.status !== NOT_FOUND && !isStaleFailure) return response;

@@ -1,4 +1,4 @@
-import { useToday } from '../../../tools/queries/today';
+import { useToday } from '../../../tools/queries/clock';
 import CardLayout from '../CardLayout';
 import ItemListLabel from '../ItemListLabel';
 import AttentionItemRow from './AttentionItemRow';

@@ -1,26 +1,34 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../../constants/theme';
+import { View } from 'react-native';
 import AppText from '../../Common/AppText';
+import IconButton from '../../Common/IconButton';
 import LowConfidenceBadge from '../../Common/LowConfidenceBadge';
-import WrapRow from '../../Common/WrapRow';
+import { useCopyText } from '../../Common/useCopyText';
 import EditableItem from '../EditableItem';
 
-const KeyFactRow = ({ item }) => (
-  <EditableItem listName="keyFacts" item={item}>
-    <WrapRow style={styles.row}>
-      <AppText variant="detail" tone="muted" style={styles.label}>
-        {item.label}
-      </AppText>
-      <AppText variant="strong">{item.value}</AppText>
-    </WrapRow>
-    {item.lowConfidence && <LowConfidenceBadge />}
-  </EditableItem>
-);
+const KeyFactRow = ({ item }) => {
+  const copyText = useCopyText();
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'baseline', marginRight: -spacing.sm },
-  label: { minWidth: '42%' },
-});
+  return (
+    <EditableItem
+      listName="keyFacts"
+      item={item}
+      trailing={
+        <IconButton
+          icon="copy-outline"
+          label={`Copy: ${item.label}`}
+          size={18}
+          onPress={() => copyText(item.value)}
+        />
+      }
+    >
+      <View>
+        <AppText variant="caption">{item.label}</AppText>
+        <AppText variant="strong">{item.value}</AppText>
+      </View>
+      {item.lowConfidence && <LowConfidenceBadge />}
+    </EditableItem>
+  );
+};
 
 export default memo(KeyFactRow);

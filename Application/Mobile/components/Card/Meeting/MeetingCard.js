@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useToday } from '../../../tools/queries/today';
+import { useUsage } from '../../../tools/queries/billing';
+import { useToday } from '../../../tools/queries/clock';
 import AppText from '../../Common/AppText';
 import Button from '../../Common/Button';
 import CardLayout from '../CardLayout';
@@ -10,6 +11,7 @@ import ActionItemRow from './ActionItemRow';
 const MeetingCard = ({ card }) => {
   const navigation = useNavigation();
   const editor = useCardEditor();
+  const { data: usage } = useUsage();
   const today = useToday();
   const { id: captureId, actionItems } = card;
   const completedCount = actionItems.filter(({ done }) => done).length;
@@ -31,6 +33,11 @@ const MeetingCard = ({ card }) => {
           disabled={card.activeJob === 'regenerate'}
           onPress={handleOpenEmailDraft}
         />,
+        !card.emailDraft && usage && !usage.unlimited && (
+          <AppText key="emailCost" variant="caption" centered>
+            Uses 1 free action, so check the tasks first.
+          </AppText>
+        ),
         <ItemListLabel
           key="actionItems"
           captureId={captureId}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCurrentTime } from '../../../tools/queries/today';
+import { useCurrentTime } from '../../../tools/queries/clock';
 import Button from '../../Common/Button';
 import Panel from '../../Common/Panel';
 import Statistic from '../../Common/Statistic';
