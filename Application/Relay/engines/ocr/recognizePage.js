@@ -7,9 +7,10 @@ import { diagnosePage, removeNoise } from './diagnosePage.js';
 import { findOrientation } from './findOrientation.js';
 import { joinSpacedGlyphs } from './joinSpacedGlyphs.js';
 import { getText } from './recognitions.js';
+import { recognizeRowOrColumn } from './recognizeRowOrColumn.js';
 import { identifyScript, recognizeScript } from './recognizeScript.js';
 import { QUARTER_TURN, turnRegion } from './regions.js';
-import { recognizeRowOrColumn, resolveColumns } from './resolveColumns.js';
+import { resolveColumns } from './resolveColumns.js';
 import { TESSERACT_SCRIPTS } from './scripts.js';
 
 const recognizeInOrientation = async (detection, quarterTurnCount, models, sourceLanguage) => {

@@ -5,7 +5,6 @@ import { mapInSequence } from '../mapInSequence.js';
 import { computeMedian } from '../statistics.js';
 import { findCells, findRows } from './findCells.js';
 import {
-  computeScore,
   countCjkCharacters,
   getConfidence,
   getText,
@@ -19,13 +18,10 @@ import {
   getAspectRatio,
   getRegionOffset,
   sliceRegion,
-  turnRegion,
 } from './regions.js';
 
-const MAX_TALL_ASPECT_RATIO = 0.8;
-const MAX_GLYPH_ASPECT_RATIO = 3;
+const MAX_BLOCK_ASPECT_RATIO = 3;
 const MIN_COLUMN_ASPECT_RATIO = 1.4;
-const MIN_COLUMN_SCORE_MARGIN = 0.5;
 const MIN_CONFIDENCE = 0.7;
 const MIN_UNDETECTED_CONFIDENCE = 0.95;
 const MIN_SIDEWAYS_LETTER_COUNT = 4;
@@ -37,18 +33,6 @@ const ROW_TOLERANCE = 0.4;
 const MIN_PRICED_ROW_SHARE = 0.6;
 const MAX_GLYPH_TO_PRICE_RATIO = 1.5;
 const MIN_BLOCK_HEIGHT_RATIO = 1.5;
-
-/** Recognizes a region; a tall one also from top to bottom, keeping the better result. */
-export const recognizeRowOrColumn = async (region, recognizeRegion) => {
-  const row = await recognizeRegion(region);
-  if (getAspectRatio(region) > MAX_TALL_ASPECT_RATIO) return row;
-
-  const column = { ...(await recognizeRegion(turnRegion(region, 1))), isVertical: true };
-  const isOneGlyph =
-    getAspectRatio(column.region) < MAX_GLYPH_ASPECT_RATIO &&
-    computeScore(column) < computeScore(row) + MIN_COLUMN_SCORE_MARGIN;
-  return isOneGlyph && getConfidence(row) >= MIN_CONFIDENCE ? row : column;
-};
 
 const isColumn = ({ isVertical, region }) =>
   isVertical && getAspectRatio(region) >= MIN_COLUMN_ASPECT_RATIO;
@@ -67,7 +51,7 @@ const mayHoldPrices = (column, { angle, textHeight }) => {
     const spansRows =
       alignRegion(column.region, angle).height > MIN_BLOCK_HEIGHT_RATIO * textHeight;
     return (
-      spansRows && getAspectRatio(column.region) < MAX_GLYPH_ASPECT_RATIO && !isLegible(column)
+      spansRows && getAspectRatio(column.region) < MAX_BLOCK_ASPECT_RATIO && !isLegible(column)
     );
   }
   const hasWords =
