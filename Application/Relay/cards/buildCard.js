@@ -15,8 +15,14 @@ const BUILDERS = {
   email: buildEmailDraft,
 };
 
-const joinPageText = (pages) =>
-  pages.map(({ lines }) => lines.map(({ text }) => text).join('\n')).join('\n\n');
+// An unusable page keeps an empty entry, so that the app can find a page's text by its number.
+const joinPageText = (pages) => {
+  const pageTexts = Array(pages.at(-1).pageNumber).fill('');
+  for (const { pageNumber, lines } of pages) {
+    pageTexts[pageNumber - 1] = lines.map(({ text }) => text).join('\n');
+  }
+  return pageTexts.join('\n\n');
+};
 
 /**
  * Builds the validated result for `type` from either `pages` (OCR or PDF) or `transcript`.
