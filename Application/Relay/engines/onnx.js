@@ -6,7 +6,7 @@ const LOG_SEVERITY_ERROR = 3;
 
 export { Tensor };
 
-export const createSession = (modelBytes, threadCount) =>
+export const createSession = (modelBytes, threadCount, options) =>
   InferenceSession.create(modelBytes, {
     intraOpNumThreads: threadCount,
     interOpNumThreads: 1,
@@ -15,4 +15,5 @@ export const createSession = (modelBytes, threadCount) =>
     logSeverityLevel: LOG_SEVERITY_ERROR,
     // Spinning threads would take cores from the other engine processes.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
+    ...options,
   });

@@ -1,82 +1,27 @@
-import protobuf from 'protobufjs';
-import { readModelFile } from '../models/modelFiles.js';
-import { createSession } from '../onnx.js';
-import { convertToTensor } from './convertToTensor.js';
+import { Piscina } from 'piscina';
 import { correctCharacters } from './correctCharacters.js';
 import { cropLine } from './cropRegion.js';
 
-const BLANK_INDEX = 0;
-const MIN_ALTERNATIVE_PROBABILITY = 0.01;
+// Each thread holds its own copy of the model, and the process must stay under 1 GB.
+const MAX_THREAD_COUNT = 3;
+const WARM_UP_CROP = { data: new Uint8Array(3 * 48 * 48), width: 48, height: 48 };
 
-// The part of onnx.proto that holds the metadata, which onnxruntime-node does not expose.
-const ModelProto = protobuf
-  .parse('syntax = "proto3"; message ModelProto { map<string, string> metadata = 14; }')
-  .root.lookupType('ModelProto');
-
-const readAlphabet = (modelBytes) => [
-  '',
-  ...ModelProto.decode(modelBytes).metadata.character.split('\n').filter(Boolean),
-  ' ',
-];
-
-const findMostProbableIndex = (probabilities) => {
-  let bestIndex = 0;
-  // Probabilities sum to 1, so the scan can stop at one above 0.5.
-  for (let index = 1; index < probabilities.length && probabilities[bestIndex] <= 0.5; index += 1) {
-    if (probabilities[index] > probabilities[bestIndex]) bestIndex = index;
-  }
-  return bestIndex;
-};
-
-/** Returns the runners-up to `bestIndex`, the most probable first. */
-const findAlternatives = (probabilities, bestIndex, alphabet) => {
-  if (probabilities[bestIndex] > 1 - MIN_ALTERNATIVE_PROBABILITY) return [];
-  const indexes = [];
-  for (let index = BLANK_INDEX + 1; index < probabilities.length; index += 1) {
-    if (probabilities[index] > MIN_ALTERNATIVE_PROBABILITY && index !== bestIndex)
-      indexes.push(index);
-  }
-  return indexes
-    .sort((first, second) => probabilities[second] - probabilities[first])
-    .map((index) => alphabet[index]);
-};
-
-/** Greedy CTC decoding. `position` is a character's centre as a fraction of the crop's width. */
-const decodeCharacters = ({ data, dims: [, frameCount, classCount] }, alphabet) => {
-  const characters = [];
-  let previousIndex = BLANK_INDEX;
-  for (let frame = 0; frame < frameCount; frame += 1) {
-    const probabilities = data.subarray(frame * classCount, (frame + 1) * classCount);
-    const index = findMostProbableIndex(probabilities);
-    const confidence = probabilities[index];
-    if (index !== BLANK_INDEX && index === previousIndex) {
-      const character = characters.at(-1);
-      character.position += 0.5 / frameCount;
-      character.confidence = Math.max(character.confidence, confidence);
-    } else if (index !== BLANK_INDEX) {
-      characters.push({
-        text: alphabet[index],
-        confidence,
-        position: (frame + 0.5) / frameCount,
-        alternatives: findAlternatives(probabilities, index, alphabet),
-      });
-    }
-    previousIndex = index;
-  }
-  return characters;
-};
-
+/** A line is too small an input to split across cores, so each thread recognizes whole lines. */
 export const createRecognizer = async (modelDirectory, threadCount) => {
-  const modelBytes = await readModelFile(modelDirectory, 'PP-OCRv6_rec_small.onnx');
-  const alphabet = readAlphabet(modelBytes);
-  const session = await createSession(modelBytes, threadCount);
+  const poolSize = Math.min(threadCount, MAX_THREAD_COUNT);
+  const pool = new Piscina({
+    filename: new URL('./recognizerWorker.js', import.meta.url).href,
+    workerData: { modelDirectory },
+    minThreads: poolSize,
+    maxThreads: poolSize,
+  });
+  await pool.run(WARM_UP_CROP);
 
   /** Returns a recognition: `{region, characters: [{text, confidence, position, alternatives}]}`. */
   const recognizeRegion = async (bitmap, region) => {
-    const outputs = await session.run({ x: convertToTensor(cropLine(bitmap, region)) });
-    const characters = decodeCharacters(outputs[session.outputNames[0]], alphabet);
+    const characters = await pool.run(cropLine(bitmap, region));
     return { region, characters: correctCharacters(characters, region) };
   };
 
-  return { recognizeRegion, close: () => session.release() };
+  return { recognizeRegion, close: () => pool.destroy() };
 };

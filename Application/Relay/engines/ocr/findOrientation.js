@@ -34,7 +34,7 @@ const selectSamples = (lines) =>
     );
 
 const recognizeTurned = (regions, quarterTurnCount, recognizeRegion) =>
-  mapInSequence(regions, (region) => recognizeRegion(turnRegion(region, quarterTurnCount)));
+  Promise.all(regions.map((region) => recognizeRegion(turnRegion(region, quarterTurnCount))));
 
 /** Returns the sampled recognitions in the direction in which the lines are read. */
 const findLineDirection = async (samples, recognizeRegion) => {

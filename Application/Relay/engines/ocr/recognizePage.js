@@ -1,6 +1,5 @@
 import { uniq, without } from 'es-toolkit';
 import { detectLanguage } from '../../cards/common/detectLanguage.js';
-import { mapInSequence } from '../mapInSequence.js';
 import { buildLines } from './buildLines.js';
 import { restoreDotlessI } from './correctCharacters.js';
 import { diagnosePage, removeNoise } from './diagnosePage.js';
@@ -15,8 +14,10 @@ import { TESSERACT_SCRIPTS } from './scripts.js';
 
 const recognizeInOrientation = async (detection, quarterTurnCount, models, sourceLanguage) => {
   const angle = detection.angle + quarterTurnCount * QUARTER_TURN;
-  const rowsAndColumns = await mapInSequence(detection.regions, (region) =>
-    recognizeRowOrColumn(turnRegion(region, quarterTurnCount), models.recognizeRegion),
+  const rowsAndColumns = await Promise.all(
+    detection.regions.map((region) =>
+      recognizeRowOrColumn(turnRegion(region, quarterTurnCount), models.recognizeRegion),
+    ),
   );
   const recognitions = await resolveColumns(rowsAndColumns, { ...models, angle });
 

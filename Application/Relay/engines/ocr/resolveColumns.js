@@ -1,7 +1,6 @@
 // The detector returns a tall region for vertical writing, but also for a tight column of prices
 // and for the aligned glyphs of letter-spaced CJK rows. This module tells them apart.
 import { countMatches } from '../../cards/common/countMatches.js';
-import { mapInSequence } from '../mapInSequence.js';
 import { computeMedian } from '../statistics.js';
 import { findCells, findRows } from './findCells.js';
 import {
@@ -94,7 +93,7 @@ const recognizeCells = async (column, recognitions, page) => {
     Math.abs(getRegionOffset(axis, region).y) < region.width / 2 + axis.height / 8;
 
   const recognizeAll = async (selected, minConfidence) =>
-    (await mapInSequence(selected, page.recognizeRegion)).filter(
+    (await Promise.all(selected.map(page.recognizeRegion))).filter(
       (cell) => getConfidence(cell) >= minConfidence,
     );
   const undetected = regions.filter(
