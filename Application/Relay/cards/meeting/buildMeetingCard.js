@@ -1,4 +1,5 @@
 import { RelayError } from '@pocketcue/contract/errors.js';
+import { appendTaskTopic } from './createActionItem.js';
 import { findMeetingTitle } from './findMeetingTitle.js';
 import { mergeRepeatedTasks } from './mergeRepeatedTasks.js';
 import { isClosedEntry, parseNoteTask } from './notes/parseNoteTask.js';
@@ -35,5 +36,8 @@ export const buildMeetingCard = ({ pages, transcript, capturedOn }) => {
     meeting.entries.length > 0
       ? meeting.entries.flatMap((entry) => extractEntryTasks(entry, context))
       : extractProseTasks(meeting.sentences, context);
-  return { title: findMeetingTitle(meeting), actionItems: mergeRepeatedTasks(tasks) };
+  return {
+    title: findMeetingTitle(meeting),
+    actionItems: mergeRepeatedTasks(tasks).map(appendTaskTopic),
+  };
 };

@@ -3,6 +3,7 @@ import { getContentStems } from '../common/contentStems.js';
 const MIN_SHARED_STEM_SHARE = 0.75;
 // Bounds the comparisons per task, so that time stays linear in the number of tasks.
 const MAX_COMPARED_TASK_COUNT = 200;
+const SENDING_VERB_PATTERN = /^(E-?mail|Mail|Forward|Circulate)\b/;
 
 const isCompatible = (first, second) => first === null || second === null || first === second;
 
@@ -31,7 +32,7 @@ const mergePair = (earlier, later) => {
 export const mergeRepeatedTasks = (items) => {
   const tasks = [];
   for (const item of items) {
-    const task = { item, stems: getContentStems(item.text) };
+    const task = { item, stems: getContentStems(item.text.replace(SENDING_VERB_PATTERN, 'Send')) };
     const repeated = tasks
       .slice(-MAX_COMPARED_TASK_COUNT)
       .findLast((other) => isRepeat(other, task));

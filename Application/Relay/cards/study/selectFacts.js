@@ -67,7 +67,7 @@ export const selectFacts = (facts, pages) => {
   // A slide that builds up line by line repeats its front; the longest back is the complete one.
   const distinctFacts = uniqBy(
     sortBy(usableFacts, [({ score }) => -score, ({ back }) => -back.length]),
-    ({ front }) => foldText(front),
+    ({ front }) => foldText(front).replace(/ (the|an?) /g, ' '),
   );
   const variedFacts = penalizeRepeats(
     distinctFacts,

@@ -2,84 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildMeetingCard } from '../../cards/meeting/buildMeetingCard.js';
 import { createTextInput } from '../support/cardInputs.js';
-
-const SMALL_TALK = 'We had a quiet week, and you can tell that the office is warmer.';
-
-// Small talk keeps the lines under test out of the opening and the close, which score differently.
-const createMeeting = (...lines) =>
-  createTextInput(SMALL_TALK, SMALL_TALK, ...lines, SMALL_TALK, SMALL_TALK);
-const extractItems = (...lines) => buildMeetingCard(createMeeting(...lines)).actionItems;
-const extractTexts = (...lines) => extractItems(...lines).map(({ text }) => text);
-
-const TASKS = {
-  'a promise': ["I'll send the revised budget to finance.", 'Send the revised budget to finance'],
-  'a request': ['Could you please book the small room?', 'Book the small room'],
-  'an obligation': ["I've gotta renew the permit.", 'Renew the permit'],
-  'a reminder': ["Don't forget to invite the auditor.", 'Invite the auditor'],
-  'a passive obligation': ['The lease needs to be signed.', 'Sign the lease'],
-  'a gerund after "needs"': ['The gate needs repairing.', 'Repair the gate'],
-  'a future progressive': ["I'll be updating the rota.", 'Update the rota'],
-  'a responsibility': ['Nadia is in charge of the raffle.', 'Take care of the raffle'],
-  'a cleft sentence': ["What I'll do is rerun the experiment.", 'Rerun the experiment'],
-  'a light verb with a work product': [
-    "I'll start a thread on the forum.",
-    'Start a thread on the forum',
-  ],
-  'a promise to have something ready': [
-    "I'll have the figures ready by Monday.",
-    'Get the figures ready',
-  ],
-  'a reported promise': ['Liz said she would label the boxes.', 'Label the boxes'],
-  'an indirect request': ['Maybe you could send me the slides.', 'Send me the slides'],
-  'a courteous condition': [
-    'If anyone has comments, please add them to the draft.',
-    'Add them to the draft',
-  ],
-  'a future obligation': [
-    "We're going to have to reschedule the training.",
-    'Reschedule the training',
-  ],
-  'a vague time': [
-    "We'll circle back on the pricing next week.",
-    'Circle back on the pricing next week',
-  ],
-  'a wordy preamble': ["I'll just go ahead and try to fix the export.", 'Fix the export'],
-  fillers: ["I'll, um, email the, uh, you know, supplier.", 'Email the supplier'],
-  'repeats and false starts': ["I I'll draft the the cont contract.", 'Draft the contract'],
-  'an abandoned phrase': [
-    "I'll book a room for the for our visitors.",
-    'Book a room for our visitors',
-  ],
-  'a corrected plural': ["I'll write the summaries summary.", 'Write the summary'],
-  'a trailing reference': ["I'll update the handbook to reflect that.", 'Update the handbook'],
-  'a listener as the recipient': ["I'll send you those photos.", 'Send the photos'],
-  'a trailing reason': ["I'll call the bank because the card expired.", 'Call the bank'],
-  'a following clause': ["I'll print the map and then we can leave.", 'Print the map'],
-  'an object clause': ["I'll check if the van is free.", 'Check if the van is free'],
-  'a stray stop after an article': ['I will order the. Name badges.', 'Order the name badges'],
-  'a stray stop after the modal': ['I will.\nReview the tender.', 'Review the tender'],
-  'a stray stop before a preposition': [
-    "I'll send the minutes. To the trustees.",
-    'Send the minutes to the trustees',
-  ],
-  'a missing full stop': ["I'll call the printer The old posters faded badly.", 'Call the printer'],
-  'a name that starts with an article': [
-    "I'll book a hotel in The Hague.",
-    'Book a hotel in The Hague',
-  ],
-  'a listener who interrupts': [
-    "I'll write up\nMm-hmm.\nYeah.\nthe test plan.",
-    'Write up the test plan',
-  ],
-  'a pronoun for a thing': ["The brochure has a typo. I'll fix it.", 'Fix the typo'],
-  'a pronoun for a person': ["We have not heard from Oliver. I'll call him.", 'Call Oliver'],
-  'a curly apostrophe': ['I’ll pay the caterer.', 'Pay the caterer'],
-};
-for (const [name, [speech, expected]] of Object.entries(TASKS)) {
-  test(`writes a short imperative given ${name}`, () => {
-    assert.deepEqual(extractTexts(speech), [expected]);
-  });
-}
+import { createMeeting, extractItems, extractTexts, SMALL_TALK } from '../support/meetingInputs.js';
 
 const NON_TASKS = {
   'finished work': 'I already sent the invoice.',
@@ -97,6 +20,7 @@ const NON_TASKS = {
   'handing over': "I'll ask Greta to present the figures.",
   'a request for a spoken update': 'Can you give us an update on the release?',
   'a remark': "I'll ask a question about the budget.",
+  'a plan for the break': "I'll get a coffee.",
   'moving on': "Let's move on to the budget.",
   'a message without a subject': "I'll send you a note.",
   'a promise without an object': "I'll do that.",
@@ -171,6 +95,25 @@ test('accepts a verbless assignment only while tasks are handed out', () => {
   assert.deepEqual(extractTexts('Now the action items. Nadia, the seating plan.'), [
     'Work on the seating plan',
   ]);
+});
+
+test('reads a round of assignments by role', () => {
+  const items = extractItems(
+    'Now the action items.',
+    'For the treasurer, the grant report.',
+    'For the secretary, room bookings.',
+  );
+  assert.deepEqual(
+    items.map(({ text, owner }) => [text, owner]),
+    [
+      ['Work on the grant report', 'Treasurer'],
+      ['Work on room bookings', 'Secretary'],
+    ],
+  );
+});
+
+test('merges a request and a promise that use different verbs of sending', () => {
+  assert.equal(extractTexts('Can you email the rota?', "I'll send the rota to Hugo.").length, 1);
 });
 
 test('merges a repeated task and keeps the owner and deadline of either mention', () => {

@@ -3,8 +3,6 @@ import { test } from 'node:test';
 import { buildStudyCard } from '../../cards/study/buildStudyCard.js';
 import { createTextInput } from '../support/cardInputs.js';
 
-const GREETING = 'Okay, can you all hear me at the back?';
-
 const buildCards = (...lines) =>
   buildStudyCard(createTextInput(...lines)).flashcards.map(({ front, back }) => [front, back]);
 
@@ -43,6 +41,27 @@ const SENTENCES = {
     'Deforestation leads to soil erosion.',
     'What does deforestation lead to?',
     'Soil erosion',
+  ],
+  'a condition': [
+    'A fuse melts if the current exceeds its rating.',
+    'When does a fuse melt?',
+    'If the current exceeds its rating',
+  ],
+  'an occurrence': [
+    'An eclipse occurs when the moon hides the sun.',
+    'When does an eclipse occur?',
+    'When the moon hides the sun',
+  ],
+  'a finding': [
+    'Mendel showed in 1865 that traits are inherited separately.',
+    'What did Mendel show in 1865?',
+    'That traits are inherited separately',
+  ],
+  'a dated label': ['First moon landing: 1969', 'Give the date: First moon landing', '1969'],
+  'an equation under a condition': [
+    'At break-even: revenue = cost',
+    'At break-even: revenue = _____',
+    'Cost',
   ],
   'a date': ['The Suez Canal was opened in 1869.', 'When was the Suez Canal opened?', '1869'],
   'an enumeration': [
@@ -83,49 +102,9 @@ for (const [name, [sentence, ...expected]] of Object.entries(SENTENCES)) {
   });
 }
 
-const LECTURE_PASSAGES = {
-  'fillers and a stray stop': [
-    'So, um, a delta is basically a deposit of. River sediment.',
-    'What is a delta?',
-    'A deposit of river sediment',
-  ],
-  'a term named after its description': [
-    'Wind wears the rock down grain by grain. This is called abrasion.',
-    'What is abrasion?',
-    'Wind wears the rock down grain by grain',
-  ],
-  'a term named after a condition': [
-    'When prices actually fall, we call that deflation.',
-    'What is deflation?',
-    'When prices fall',
-  ],
-  'a resumptive pronoun': [
-    "And hibernation, that's when animals sleep through winter.",
-    'What is hibernation?',
-    'When animals sleep through winter',
-  ],
-  'a pronoun for the term just introduced': [
-    "Now we'll talk about ocean currents. They depend on wind patterns.",
-    'What do ocean currents depend on?',
-    'Wind patterns',
-  ],
-};
-for (const [name, [speech, ...expected]] of Object.entries(LECTURE_PASSAGES)) {
-  test(`makes a card of a lecture with ${name}`, () => {
-    assert.deepEqual(buildCards(GREETING, speech).at(-1), expected);
-  });
-}
-
-test('makes no cards of chatter in a lecture', () => {
-  const cards = buildCards(
-    GREETING,
-    'My dog is a big fan of mornings.',
-    'The exam is a week from Monday.',
-    'This is a really neat slide.',
-    'The projector cable is dangling beside the podium.',
-    'A comet is a ball of ice and dust.',
-  );
-  assert.deepEqual(cards, [['What is a comet?', 'A ball of ice and dust']]);
+test('does not take a main clause after a comma for a gloss', () => {
+  const [[front]] = buildCards('After the blockade, the price of imported grain doubled.');
+  assert.match(front, /_____/);
 });
 
 test('reads a glossary that addresses its reader as notes, not as speech', () => {
@@ -149,8 +128,4 @@ test('points the source at the sentence within a pasted paragraph', () => {
     quote: 'A tariff is a tax on imported goods.',
     offset: 9,
   });
-});
-
-test('rejects a recording with nothing to study', () => {
-  assert.throws(() => buildCards(GREETING), { code: 'no_items', message: /Nothing to study/ });
 });

@@ -13,6 +13,11 @@ test('makes one card of a heading and its short list', () => {
   assert.deepEqual(buildCards(CLOUD_SLIDE), [CLOUD_CARD]);
 });
 
+test('asks for a description when a list holds properties rather than members', () => {
+  const [[front]] = buildCards(layOutSlide('Mosses', '• No true roots', '• Damp habitats'));
+  assert.equal(front, 'Describe: Mosses');
+});
+
 test('keeps the order of numbered steps', () => {
   const [[, back]] = buildCards(
     layOutSlide('Stages of a frog', '1. Egg', '2. Tadpole', '3. Adult'),
@@ -31,6 +36,33 @@ test('gives a short label the context of its slide', () => {
     ),
   );
   assert.deepEqual(cards[1], ['Describe: Cold (Weather fronts)', 'Brings brief, heavy rain']);
+});
+
+const FUNCTION_FRONTS = {
+  'Carburettor: supplies fuel to the engine': 'What does the carburettor do?',
+  'Gills: absorb oxygen from water': 'What do gills do?',
+  'Insulin: lowers blood sugar': 'What does insulin do?',
+  'Archives: records of past decisions and events': 'Define: Archives',
+};
+for (const [line, expected] of Object.entries(FUNCTION_FRONTS)) {
+  test(`asks "${expected}" of "${line}"`, () => {
+    const [[front]] = buildCards(layOutSlide('Basics', `• ${line}`));
+    assert.equal(front, expected);
+  });
+}
+
+test('words the fronts of one list alike, however long each entry is', () => {
+  const cards = buildCards(
+    layOutSlide(
+      'Coastline',
+      '• Spit: a long ridge of sand joined to the land at one end',
+      '• Cove: a small bay',
+    ),
+  );
+  assert.deepEqual(
+    cards.map(([front]) => front),
+    ['Define: Spit', 'Define: Cove'],
+  );
 });
 
 test('leaves numbering and generic words out of a heading', () => {
@@ -123,6 +155,15 @@ test('drops the misread lines of hasty handwriting', () => {
     ['Inertla: tne tendeucy to kcep movlng along', 100, 600, { confidence: 0.85 }],
   ]);
   assert.deepEqual(cards, [['Define: Friction', 'A force that opposes sliding motion']]);
+});
+
+test('makes no card of a list whose heading is misread', () => {
+  const lines = layOutSlide(
+    'Main parts of a flowcr',
+    '• Petal and sepal',
+    '• Stamen and carpel',
+  ).map(([text, x, y, options]) => [text, x, y, { ...options, confidence: 0.9 }]);
+  assert.throws(() => buildCards(lines), { code: 'no_items' });
 });
 
 test('says so when handwriting is too hard to read', () => {

@@ -3,6 +3,7 @@ import { canBeNoun, isIrregularPast } from './lexicon.js';
 
 // Determiners that are never pronouns, so that no verb follows them.
 const NOUN_MARKERS = createWordSet('a an the my your our their its every');
+const PLURAL_NOUN_GOVERNORS = createWordSet('are were of many few several two three four five');
 const BARE_INFINITIVE_GOVERNORS = new Set([
   ...MODALS,
   ...createWordSet('let make makes help helps do does did and'),
@@ -36,6 +37,47 @@ const CORRECTIONS = [
     from: 'adjective',
     to: 'noun',
     applies: (tokens, index) => followsNounMarker(tokens, index) && !isModifying(tokens, index),
+  },
+  // "Ana's pull request"
+  {
+    from: 'verb',
+    to: 'noun',
+    applies: (tokens, index) =>
+      followsNoun(tokens, index) &&
+      tokens[index - 1].word.endsWith("'s") &&
+      tokens[index].tags.has('Infinitive'),
+  },
+  // Only "the minutes" are a document; other minutes are an amount of time.
+  {
+    from: 'noun',
+    to: 'number',
+    applies: (tokens, index) =>
+      tokens[index].word === 'minutes' &&
+      !/^(the|our|meeting|draft)$|'s$/.test(tokens[index - 1]?.word),
+  },
+  // "load testing is", "about load testing."
+  {
+    from: 'verb',
+    to: 'noun',
+    applies: (tokens, index) =>
+      tokens[index].tags.has('Gerund') &&
+      followsNoun(tokens, index) &&
+      !followsNounMarker(tokens, index - 1) &&
+      !tokens[index - 1].tags.has('Plural') &&
+      (tokens[index].suffix !== '' || tokens[index + 1]?.partOfSpeech === 'auxiliary'),
+  },
+  // "two more headsets", "are just proteins"
+  {
+    from: 'verb',
+    to: 'noun',
+    applies: (tokens, index) => {
+      const governor = tokens[index - (tokens[index - 1]?.partOfSpeech === 'adverb' ? 2 : 1)];
+      return (
+        /[^s]s$/.test(tokens[index].word) &&
+        governor?.suffix === '' &&
+        PLURAL_NOUN_GOVERNORS.has(governor.word)
+      );
+    },
   },
   // "House prices fell" is no imperative.
   {

@@ -64,7 +64,7 @@ export const FILLER_ADVERBS = createWordSet(`
 /** Nouns too general to identify a task or a topic. */
 export const VAGUE_NOUNS = createWordSet(`
   thing things stuff one ones bit bits lot lots kind kinds sort sorts way ways guy guys folks people
-  time times moment minute minutes second seconds today tomorrow yesterday tonight couple bunch
+  time times moment minute second seconds today tomorrow yesterday tonight couple bunch
   sense fact course rest point case part side end look chance example examples idea ideas question
   questions problem reason word words others other day days week weeks month year morning afternoon
   evening meantime item items number`);

@@ -25,7 +25,10 @@ const joinNameParts = (phrases, tokens) => {
 
 /** True for a noun that identifies something, as opposed to "thing" or "Friday". */
 export const isSpecificNoun = ({ partOfSpeech, word, tags }) =>
-  partOfSpeech === 'noun' && word.length > 1 && !VAGUE_NOUNS.has(word) && !tags.has('Date');
+  partOfSpeech === 'noun' &&
+  word.length > 1 &&
+  !VAGUE_NOUNS.has(word) &&
+  (!tags.has('Date') || word === 'minutes');
 
 /** Returns `{start, end}` for each run of modifiers and nouns that ends in a specific noun. */
 export const findNounPhrases = (tokens) => {

@@ -34,9 +34,12 @@ const CLITIC_WORDS = {
   "'s": 'is',
 };
 const CLITIC_PATTERN = /^(.+?)(n't|'(?:ll|re|ve|m|d|s))$/i;
-// After any other word, "'s" is a possessive unless one of VERBAL_S_FOLLOWERS comes next.
+// After any other word, "'s" is a possessive unless one of the following comes next.
 const VERBAL_S_HOSTS = createWordSet('it that he she there here what who where how');
-const VERBAL_S_FOLLOWERS = createWordSet('going gonna got gotta supposed not been a an the');
+const VERBAL_S_FOLLOWERS = createWordSet(
+  'going gonna got gotta supposed not been a an the still already',
+);
+const FINAL_PARTICIPLE_PATTERN = /^([a-z]+[^e]ed|done|ready|broken)[.,]$/;
 
 const expandContraction = (text, nextText) => {
   const expansion = EXPANSIONS.get(text.toLowerCase());
@@ -48,7 +51,8 @@ const expandContraction = (text, nextText) => {
   const isPossessive =
     cliticWord === 'is' &&
     !VERBAL_S_HOSTS.has(host.toLowerCase()) &&
-    !VERBAL_S_FOLLOWERS.has(nextText);
+    !VERBAL_S_FOLLOWERS.has(nextText) &&
+    !FINAL_PARTICIPLE_PATTERN.test(nextText);
   return isPossessive ? [text] : [host, cliticWord];
 };
 

@@ -5,6 +5,7 @@ import {
   DETERMINERS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
+  SUBORDINATORS,
 } from '../english/functionWords.js';
 import { isCommonWord, isDictionaryWord } from '../english/lexicon.js';
 import { joinWords } from '../english/tokenize.js';
@@ -19,8 +20,14 @@ const LITERAL_KIND_OF_HOSTS = new Set([
   ...DETERMINERS,
   ...createWordSet('what which one same different special new first second other'),
 ]);
+const PHRASE_OPENERS = createWordSet('a an the my your our their i we they he she there is are');
 
 const isAcronym = ({ text }) => /^[A-Z]{2,}$/.test(text);
+
+// "What I mean is …", "by a tariff I mean …".
+const isLiteralIMean = (tokens, index) =>
+  /\b(do|what|by( \S+){1,3})$/.test(joinWords(tokens.slice(Math.max(0, index - 4), index))) &&
+  !tokens[index + 1].suffix;
 
 const getFillerLength = (tokens, index) => {
   const [previous, token] = [tokens[index - 1], tokens[index]];
@@ -31,7 +38,7 @@ const getFillerLength = (tokens, index) => {
   const pair = joinWords(tokens.slice(index, index + 2));
   if (pair === 'you know') return LITERAL_YOU_KNOW_HOSTS.has(previous?.word) ? 0 : 2;
   if (pair === 'i guess' && previous) return 2;
-  if (pair === 'i mean') return ['do', 'what'].includes(previous?.word) ? 0 : 2;
+  if (pair === 'i mean') return isLiteralIMean(tokens, index) ? 0 : 2;
   if (/^(sort|kind) of$/.test(pair)) return LITERAL_KIND_OF_HOSTS.has(previous?.word) ? 0 : 2;
   return 0;
 };
@@ -71,15 +78,30 @@ const isRestart = ([subject, auxiliary, nextSubject, nextAuxiliary]) =>
     (token) => AUXILIARIES.has(token?.word) && !/[.?!]/.test(token.suffix),
   );
 
-// "For their for the club", "a sched a timetable": a phrase is abandoned before its noun.
-const isPhraseRestart = ([opener, abandoned, nextOpener]) =>
-  opener.word === nextOpener?.word &&
+// "A sched a timetable": a noun is abandoned halfway.
+const isNounRestart = ([article, abandoned, nextArticle]) =>
+  ARTICLES.has(article.word) &&
+  article.word === nextArticle?.word &&
   !abandoned.suffix &&
-  (PREPOSITIONS.has(opener.word)
-    ? ARTICLES.has(abandoned.word) || /^(my|your|our|their)$/.test(abandoned.word)
-    : ARTICLES.has(opener.word) &&
-      /^[a-z]{1,5}$/.test(abandoned.text) &&
-      !isDictionaryWord(abandoned.word));
+  /^[a-z]{1,5}$/.test(abandoned.text) &&
+  !isDictionaryWord(abandoned.word);
+
+// "For their for the club", "if there is if we can": a phrase is abandoned before it says anything.
+const getPhraseRestartLength = (window) => {
+  const [opener] = window;
+  if (!PREPOSITIONS.has(opener.word) && !SUBORDINATORS.has(opener.word)) return 0;
+  const length = window.findIndex(({ word }, index) => index > 0 && word === opener.word);
+  const isAbandoned =
+    length > 1 &&
+    window.slice(1, length).every(({ word, suffix }) => !suffix && PHRASE_OPENERS.has(word));
+  return isAbandoned ? length : 0;
+};
+
+// "The a copy", "your all notes": the speaker corrects a determiner.
+const isCorrectedDeterminer = ([first, second]) =>
+  /^(an?|the|my|your|our|their)$/.test(first.text) &&
+  /^,?$/.test(first.suffix) &&
+  /^(an?|the|my|your|our|their|some|all|this|these|those)$/.test(second?.text);
 
 // "The summaries summary": the speaker corrects a plural.
 const isCorrectedPlural = ([first, second]) =>
@@ -90,16 +112,17 @@ const isCorrectedPlural = ([first, second]) =>
 
 const getRepeatLength = (tokens, index) => {
   const window = tokens.slice(index, index + 4);
-  if (isRestart(window) || isPhraseRestart(window)) return 2;
-  if (isCorrectedPlural(window)) return 1;
+  if (isRestart(window) || isNounRestart(window)) return 2;
+  if (isCorrectedPlural(window) || isCorrectedDeterminer(window)) return 1;
   for (let length = MAX_REPEAT_LENGTH; length > 0; length -= 1) {
     if (tokens[index].word !== tokens[index + length]?.word) continue;
+    if (isAcronym(tokens[index]) !== isAcronym(tokens[index + length])) continue;
     const first = tokens.slice(index, index + length);
     const second = tokens.slice(index + length, index + 2 * length);
     const isLiteral = first.some(({ word, suffix }) => /\d/.test(word) || /[.?!]/.test(suffix));
     if (!isLiteral && joinWords(first) === joinWords(second)) return length;
   }
-  return 0;
+  return getPhraseRestartLength(window);
 };
 
 const removeRepeats = (tokens) => {

@@ -55,10 +55,22 @@ const isUnterminated = ({ tokens }) => !/(?<!\.)[.?!](?!\.)/.test(tokens.at(-1).
 const isVerbless = (tokens) =>
   !tokens.some((token, index) => index > 0 && isFiniteVerb(token, index, tokens));
 
+// "For Ana, the budget" is verbless too, but an item of its own.
+const isTrailingModifier = (tokens) =>
+  tokens[0].partOfSpeech === 'preposition' &&
+  isVerbless(tokens) &&
+  !(tokens[0].word === 'for' && tokens.slice(0, -2).some(({ suffix }) => suffix === ','));
+
 const endsInsideNounPhrase = (tokens) =>
   tokens.at(-1).word.endsWith("'s") ||
   (tokens.at(-2)?.partOfSpeech === 'determiner' &&
     ['Adjective', 'PastTense'].some((tag) => tokens.at(-1).tags.has(tag)));
+
+// "And book a room" continues a sentence; "And right after, …" and "And bias creeps in" do not.
+const startsWithBareVerb = ([first, second]) =>
+  canBeBaseVerb(first?.word) &&
+  !BACKCHANNEL_WORDS.has(first.word) &&
+  !(first.partOfSpeech === 'noun' && ['verb', 'auxiliary'].includes(second?.partOfSpeech));
 
 const awaitsVerb = (tokens) =>
   MODALS.has(tokens.at(-1).word) ||
@@ -67,17 +79,17 @@ const awaitsVerb = (tokens) =>
 /** Recognizers put full stops at pauses, so grammar decides whether `next` continues `sentence`. */
 const continuesSentence = (sentence, next) => {
   const last = sentence.tokens.at(-1);
-  const [first, second] = next.tokens;
+  const [first] = next.tokens;
   if (sentence.speaker !== next.speaker || first.partOfSpeech === 'interjection') return false;
   if (sentence.tokens.length + next.tokens.length > MAX_SENTENCE_TOKEN_COUNT) return false;
   if (isBackchannel(sentence) || SUBJECT_PRONOUNS.has(first.word)) return false;
-  if (first.partOfSpeech === 'preposition' && isVerbless(next.tokens)) return true;
+  if (isTrailingModifier(next.tokens)) return true;
   if (/[?!]/.test(last.suffix) || ['so', 'but'].includes(first.word)) return false;
 
   if (NON_FINAL_WORDS.has(last.word) || ['i', 'we'].includes(last.word)) return true;
   if (isUnterminated(sentence) && /^\p{Ll}/u.test(first.text)) return true;
   if (awaitsVerb(sentence.tokens)) return canBeBaseVerb(first.word) || isUnterminated(sentence);
-  if (['and', 'to'].includes(first.word)) return Boolean(second) && canBeBaseVerb(second.word);
+  if (['and', 'to'].includes(first.word)) return startsWithBareVerb(next.tokens.slice(1));
   if (first.partOfSpeech === 'auxiliary') {
     return isVerbless(sentence.tokens) && !next.tokens.at(-1).suffix.includes('?');
   }

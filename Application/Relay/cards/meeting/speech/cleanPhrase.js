@@ -1,4 +1,5 @@
 import {
+  ARTICLES,
   COPULAS,
   FILLER_ADVERBS,
   NOMINATIVE_PRONOUNS,
@@ -13,6 +14,7 @@ import { TRAILING_PHRASE_PATTERN } from '../vocabulary/verbs.js';
 const PREFERRED_TOKEN_COUNT = 20;
 const MAX_TOKEN_COUNT = 24;
 const DANGLING_PARTS_OF_SPEECH = ['coordinator', 'subordinator', 'interjection', 'symbol'];
+const ABANDONED_ENDING_PATTERN = / (an?|the)$|^(that|which) (is|are)$/;
 
 const shortenPhrase = (tokens) => {
   if (tokens.length <= MAX_TOKEN_COUNT) return tokens;
@@ -33,6 +35,8 @@ const trimPhraseEnd = (tokens) => {
   if (trailingPhrase) return trimPhraseEnd(tokens.slice(0, 1 - trailingPhrase.split(' ').length));
 
   const { word, partOfSpeech } = tokens.at(-1);
+  if (ARTICLES.has(word) && tokens.length > 2 && tokens.at(-2).partOfSpeech === 'preposition')
+    return trimPhraseEnd(tokens.slice(0, -2));
   const isDangling =
     NON_FINAL_WORDS.has(word) ||
     NOMINATIVE_PRONOUNS.has(word) ||
@@ -40,6 +44,16 @@ const trimPhraseEnd = (tokens) => {
     DANGLING_PARTS_OF_SPEECH.includes(partOfSpeech) ||
     (word === 'that' && tokens.at(-2)?.partOfSpeech === 'noun' && tokens.length > 2);
   return isDangling && tokens.length > 1 ? trimPhraseEnd(tokens.slice(0, -1)) : tokens;
+};
+
+/** Drops the middle of "check the map and make one that is and print it". */
+const removeAbandonedConjunct = (tokens) => {
+  const end = tokens.findIndex(
+    ({ word }, index) =>
+      word === 'and' && ABANDONED_ENDING_PATTERN.test(joinWords(tokens.slice(index - 2, index))),
+  );
+  const start = tokens.findLastIndex(({ word }, index) => index < end && word === 'and');
+  return start > 0 ? tokens.toSpliced(start, end - start) : tokens;
 };
 
 const isStrayLetter = ({ text }) => /^[b-z]$/.test(text);
@@ -51,9 +65,20 @@ const isDispensableRecipient = (tokens, index) =>
     joinWords(tokens.slice(0, 3)),
   );
 
+// "The folder thing"
+const isHedgingNoun = (tokens, index) =>
+  index > 1 && /^thingy?$/.test(tokens[index].word) && isSpecificNoun(tokens[index - 1]);
+
+// "What we need to look at is the budget"
+const isCleftCopula = (tokens, index) =>
+  index === 2 && tokens[index].word === 'is' && tokens[1].partOfSpeech === 'preposition';
+
 const isDispensable = (token, index, tokens) =>
   index > 0 &&
   (FILLER_ADVERBS.has(token.word) ||
+    token.word === 'actual' ||
+    isHedgingNoun(tokens, index) ||
+    isCleftCopula(tokens, index) ||
     isStrayLetter(token) ||
     isDispensableRecipient(tokens, index) ||
     (token.word === 'and' && tokens[index + 1]?.word === 'including'));
@@ -69,15 +94,16 @@ const removePauseMarks = (token, index, tokens) => {
 
 // "Get that list" points back into the conversation; "Get the list" stands alone.
 const replaceDemonstrative = (token, index, tokens) =>
-  index === 1 &&
-  /^(that|those|these)$/.test(token.word) &&
-  tokens.slice(2, 3).some(isSpecificNoun) &&
-  !tokens.slice(2).some(isFiniteVerb)
+  (/^th[eo]se$/.test(token.word) || (token.word === 'that' && index === 1)) &&
+  tokens.slice(index + 1, index + 2).some(isSpecificNoun) &&
+  !tokens.slice(index + 1).some(isFiniteVerb)
     ? { ...token, text: 'the' }
     : token;
 
 /** Edits the `tokens` of a spoken verb phrase down to a task of checklist length. */
 export const cleanPhrase = (tokens) => {
-  const fluentTokens = tokens.filter((token, index) => !isDispensable(token, index, tokens));
+  const fluentTokens = removeAbandonedConjunct(
+    tokens.filter((token, index) => !isDispensable(token, index, tokens)),
+  );
   return trimPhraseEnd(shortenPhrase(fluentTokens.map(removePauseMarks).map(replaceDemonstrative)));
 };

@@ -3,13 +3,14 @@ import { startsWithTaskVerb } from '../classifyVerb.js';
 import { createActionItem } from '../createActionItem.js';
 import { findDueDate } from '../findDueDate.js';
 import { ASSIGNMENT_CONTEXT_PATTERN } from '../vocabulary/cues.js';
+import { clarifyTask } from './clarifyTask.js';
 import { findCommitments } from './findCommitments.js';
 import { findOwner } from './findOwner.js';
-import { removeTrailingReference, resolvePronouns } from './resolvePronouns.js';
+import { resolvePronouns } from './resolvePronouns.js';
 import { MIN_TASK_SCORE, scoreTask } from './scoreTask.js';
 import { splitVerbPhrases } from './splitVerbPhrases.js';
 
-const ANTECEDENT_SENTENCE_COUNT = 6;
+const ANTECEDENT_SENTENCE_COUNT = 8;
 const ASSIGNMENT_SENTENCE_COUNT = 9;
 const OPENING_SHARE = 0.3;
 const CLOSING_SHARE = 0.15;
@@ -59,15 +60,24 @@ const createTasks = (commitment, passage, context) => {
   const lead = tokens.slice(0, commitment.cueIndex);
   const owner = findOwner(commitment, passage);
   const frontedDeadline = findFrontedDeadline(lead, context);
+  const precedingTokens = [...passage.precedingTokens, ...lead];
 
   return splitVerbPhrases(commitment.predicate).flatMap((spokenPhrase) => {
-    const phrase = resolvePronouns(spokenPhrase, [...passage.precedingTokens, ...lead]);
-    const text = joinTokens(removeTrailingReference(phrase));
+    const phrase = resolvePronouns(spokenPhrase, precedingTokens);
+    const { text, topic } = clarifyTask(phrase, precedingTokens);
     const item = createActionItem({ text, owner, source }, context);
     const { dueDate, computedFrom } = item.dueDate ? item : (frontedDeadline ?? item);
     const hasResolvedPronoun = phrase !== spokenPhrase;
-    const score = scoreTask({ commitment, phrase, passage, owner, dueDate, hasResolvedPronoun });
-    return score >= MIN_TASK_SCORE ? [{ ...item, dueDate, computedFrom }] : [];
+    const score = scoreTask({
+      commitment,
+      phrase,
+      passage,
+      owner,
+      dueDate,
+      topic,
+      hasResolvedPronoun,
+    });
+    return score >= MIN_TASK_SCORE ? [{ ...item, dueDate, computedFrom, topic }] : [];
   });
 };
 

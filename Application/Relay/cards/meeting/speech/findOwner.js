@@ -24,7 +24,9 @@ const findOwnerStart = (tokens, endIndex) => {
   let start = endIndex;
   while (start > 0 && endIndex - start + 1 < MAX_OWNER_TOKEN_COUNT) {
     const previous = tokens[start - 1];
-    const isModifier = isRole && ['noun', 'adjective'].includes(previous.partOfSpeech);
+    const isModifier =
+      isRole &&
+      (['noun', 'adjective'].includes(previous.partOfSpeech) || ROLE_PATTERN.test(previous.word));
     const joinsNames =
       previous.word === 'and' && start > 1 && start <= 3 && isPersonName(tokens[start - 2]);
     const continuesOwner = !previous.suffix && (isPersonName(previous) || isModifier || joinsNames);

@@ -7,7 +7,11 @@ import { joinWords } from '../../common/english/tokenize.js';
 import { classifyVerb } from '../classifyVerb.js';
 import * as cues from '../vocabulary/cues.js';
 import { WORK_PRODUCT_STEMS } from '../vocabulary/nouns.js';
-import { CONTENTLESS_TASK_PATTERN, PROCEDURAL_OBJECT_PATTERN } from '../vocabulary/verbs.js';
+import {
+  CONTENTLESS_TASK_PATTERN,
+  PROCEDURAL_OBJECT_PATTERN,
+  PRONOUN_OBJECT_PATTERN,
+} from '../vocabulary/verbs.js';
 
 export const MIN_TASK_SCORE = 3.5;
 
@@ -65,6 +69,10 @@ const EVIDENCE = [
   },
   { weight: -2.5, applies: ({ passage }) => passage.sentence.tokens.at(-1).word === 'now' },
   { weight: -0.5, applies: ({ hasResolvedPronoun }) => hasResolvedPronoun },
+  {
+    weight: -1.5,
+    applies: ({ phrase, topic }) => !topic && PRONOUN_OBJECT_PATTERN.test(joinWords(phrase)),
+  },
   { weight: -0.75, applies: ({ clauseWords }) => cues.HEDGE_PATTERN.test(clauseWords) },
   { weight: -1.5, applies: isConditional },
   { weight: -3, applies: ({ leadWords }) => cues.SUPPOSITION_PATTERN.test(leadWords) },
@@ -86,7 +94,7 @@ const isRuledOut = ({ commitment, phrase, passage, lead, leadWords, clauseWords,
   !phrase.slice(1).some(isSpecificNoun) ||
   (passage.sentence.tokens.at(-1).suffix.includes('?') &&
     !commitment.isRequest &&
-    !/^(right|okay|ok|yeah)$/.test(passage.sentence.tokens.at(-1).word)) ||
+    !cues.TAG_QUESTION_PATTERN.test(joinWords(passage.sentence.tokens))) ||
   (commitment.needsAssignmentContext && !passage.isAssigningTasks) ||
   (isEmbedded(lead) && !/\bdo (\S+ )?is\b/.test(clauseWords)) ||
   CONTENTLESS_TASK_PATTERN.test(joinWords(phrase)) ||
@@ -95,7 +103,7 @@ const isRuledOut = ({ commitment, phrase, passage, lead, leadWords, clauseWords,
 
 /**
  * Scores how likely `candidate` is work for after the meeting. `candidate` is
- * `{commitment, phrase, passage, owner, dueDate, hasResolvedPronoun}`.
+ * `{commitment, phrase, passage, owner, dueDate, topic, hasResolvedPronoun}`.
  */
 export const scoreTask = (candidate) => {
   const { commitment, phrase, passage } = candidate;

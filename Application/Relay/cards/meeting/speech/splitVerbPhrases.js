@@ -11,7 +11,8 @@ import { cleanPhrase } from './cleanPhrase.js';
 const CLAUSE_LOOKAHEAD = 5;
 
 const CLAUSE_OPENERS = createWordSet(`
-  because but so although though unless since whereas while otherwise which once whenever`);
+  because but so although though unless since whereas while otherwise which once whenever assuming
+  hopefully depending`);
 // Words after which a clause is the object of the task: "check if it works".
 const COMPLEMENT_VERBS = createWordSet(`
   ask check see find know confirm verify test determine decide figure investigate tell remind sure
@@ -21,7 +22,7 @@ const EMBEDDING_WORDS = new Set([
   ...createWordSet('that whether if before after until as'),
 ]);
 const PURPOSE_OPENER_PATTERN = /^(just (to|so|in)|in case|as (soon|long))\b/;
-const NEW_PROMISE_PATTERN = /^(i|we) (will|am|think|guess|mean|do not)\b/;
+const NEW_CLAUSE_PATTERN = /^((i|we) (will|am|think|guess|mean|do not)|(it|there) (is|was))\b/;
 
 const startsClause = (tokens) => {
   const clause = tokens.filter(({ partOfSpeech }) => partOfSpeech !== 'adverb');
@@ -67,7 +68,7 @@ const isPhraseEnd = (tokens, index) => {
   // After a noun or verb, a pronoun may start a dependent clause: "the notes we took".
   const mayBeDependent = ['noun', 'verb'].includes(previous.partOfSpeech);
   return mayBeDependent
-    ? NEW_PROMISE_PATTERN.test(joinWords(window))
+    ? NEW_CLAUSE_PATTERN.test(joinWords(window))
     : NOMINATIVE_PRONOUNS.has(token.word);
 };
 

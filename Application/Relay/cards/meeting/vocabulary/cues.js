@@ -1,6 +1,7 @@
 // Patterns match the lower-case words of a sentence, in which each person or role reads NAME.
 
-const ADVERBS = '(?:(?:also|just|still|then|now|all|each|both|guys|maybe|do|[a-z]{3,}ly) ){0,2}';
+const ADVERBS =
+  '(?:(?:also|just|still|then|now|all|each|both|two|guys|maybe|do|[a-z]{3,}ly) ){0,2}';
 const BE = `(?:am|is|are) ${ADVERBS}`;
 
 const SUBJECTS = {
@@ -64,7 +65,10 @@ const REQUESTS = [
     pattern: `(?:i|we) (?:want to|would like to|would|am) (?:ask|asking) ${ADDRESSEE} to`,
     weight: 2.25,
   },
-  { pattern: `(?:i|we) will have (?:the |our )?(?:[a-z]+ )??(?<subject>NAME)`, weight: 2.25 },
+  {
+    pattern: `(?:i|we) will have (?:the |our |an? )?(?:[a-z]+ )??(?<subject>NAME|someone|somebody)`,
+    weight: 2.25,
+  },
   { pattern: `(?:ask|request) that ${ADDRESSEE}`, weight: 2 },
   { pattern: `(?:encourage|urge|direct) ${ADDRESSEE} to`, weight: 1.5 },
   {
@@ -151,6 +155,13 @@ export const ASSIGNMENT_CUES = [
     needsAssignmentContext: true,
   },
   {
+    pattern: '(?:for|and) (?:the |our )?(?:\\S+ ){0,2}(?<subject>NAME)(?! NAME)',
+    verb: 'work on',
+    weight: 0.5,
+    needsPause: true,
+    needsAssignmentContext: true,
+  },
+  {
     pattern:
       'i (?:would like|want|expect|need) to (?:see|receive|have)|i (?:will )?(?:need|expect)',
     verb: 'provide',
@@ -182,7 +193,7 @@ export const ASSIGNMENT_CONTEXT_PATTERN =
 
 /** Places a task after the meeting, whether or not it names a day. */
 export const LATER_TIME_PATTERN =
-  /\b(offline|afterwards?|after (this|the (meeting|call)|lunch)|later today|asap|as soon as|(next|this|coming) (week|weekend|month|sprint|quarter)|(by|before|for|until|back) (the |our )?next (meeting|call|time)|next (few|couple|day)|in the (morning|meantime)|by (mid|early|late|then|the end)\S*)\b/;
+  /\b(offline|and report back|afterwards?|after (this|the (meeting|call)|lunch)|later today|asap|as soon as|(next|this|coming) (week|weekend|month|sprint|quarter)|(by|before|for|until|back) (the |our )?next (meeting|call|time)|next (few|couple|day)|in the (morning|meantime)|by (mid|early|late|then|the end)\S*)\b/;
 
 export const REFUSAL_PATTERN =
   /^((oh|well|actually|sorry|wait) )*(no (need|do not|let us not|i can not|we can not|leave|that is not|not)|no$|nope$|i can not$|i can not (do|this|that)|(i am )?afraid (not|i can not)|do not (bother|do that)|never mind|(scratch|forget|scrap|cancel|skip) (that|it)|let us not|(that is )?not (needed|necessary)|there is no need|(no )?(i|we) (have )?already (did|done|have)( (it|that))?$|(no )?(i|we) (have )?already \S+ (it|that|them)\b|(no )?(it|that) is already (done|been))/;
@@ -192,10 +203,14 @@ export const ACCEPTANCE_PATTERN =
 
 /** Head nouns of owners that are not personal names: "the design team", "our treasurer". */
 export const ROLE_PATTERN =
-  /^(team|department|committee|staff|office|marketing|finance|legal|sales|engineering|support|hr|qa|ops|designer|manager|director|engineer|developer|expert|executive|analyst|secretary|treasurer|chair|clerk|attorney|lawyer|accountant|administrator|coordinator|mum|mom|dad|grandma|grandpa)$/;
+  /^(team|crew|department|committee|staff|office|marketing|finance|legal|sales|engineering|support|hr|qa|ops|designer|manager|director|engineer|developer|expert|executive|analyst|secretary|treasurer|chair|clerk|attorney|lawyer|accountant|administrator|coordinator|mum|mom|dad|grandma|grandpa)$/;
 
 export const PREDICTION_PATTERN =
   /\b(you|we) (will|are going to) (all |each )?(be able to|find (?!out|an? ))|\byou (will|are going to|should) (all |each )?get\b/;
 
 export const AGENDA_PATTERN =
   /\b(today|tonight|first)\b.*\b(we|us)\b|\bwe (will|are going to) (review|look at|go through) .*\btoday$/;
+
+/** Ends a statement that only sounds like a question: "right?", "aren't you, Ana?". */
+export const TAG_QUESTION_PATTERN =
+  / (right|okay|ok|yeah|(is|are|will) not (you|he|she|we|they)( \S+)?)$/;

@@ -7,13 +7,13 @@ export const ERRAND_VERBS = createPhraseSet(`
   send, resend, email, e-mail, mail, forward, circulate, distribute, share, post, publish,
   upload, submit, file, announce, notify, inform, invite, remind, contact, call, phone, ring,
   text, message, ping, nudge, chase, ask, reply, respond, escalate, brief, consult, coordinate,
-  liaise, write, rewrite, draft, prepare, document, compile, update, revise, amend, edit,
+  liaise, write, rewrite, redo, draft, prepare, document, compile, update, revise, amend, edit,
   proofread, finalize, finalise, finish, complete, fix, repair, merge, rebase, deploy, migrate,
-  refactor, review, check, double-check, verify, confirm, investigate, research, audit,
+  refactor, review, check, double-check, verify, confirm, inspect, investigate, research, do some research, audit,
   benchmark, schedule, reschedule, book, reserve, arrange, organize, organise, cancel, renew,
   order, buy, purchase, pay, invoice, sign, print, deliver, hire, interview, transcribe,
   translate, follow up, reach out, find out, look into, look up, dig into, dig up, track down,
-  work on, work with, set up, put together, pull together, put up, draw up, type up, clean up,
+  work on, work together on, work with, set up, put together, pull together, put up, draw up, type up, clean up,
   sort out, pick up, drop off, get back to, get in touch, report back, circle back, touch base,
   talk to, talk with, speak to, speak with, meet with, sync with, take care of, fill in, fill out`);
 
@@ -25,7 +25,7 @@ export const WORK_VERBS = createPhraseSet(`
   study, read, outline, sketch, record, register, apply, approve, request, report, raise, open,
   push, bring, fetch, return, replace, rename, correct, clarify, incorporate, address, resolve,
   handle, tackle, monitor, track, visit, meet, pack, clean, wash, cook, bake, tidy, paint, find,
-  get, give, put, produce, generate, supply, obtain, assign, negotiate, recruit, train, archive,
+  get, give, put, produce, generate, supply, obtain, assign, negotiate, recruit, train, retrain, archive,
   debug, patch, scan, copy, figure out, work out, look at, look for, look over, decide on,
   have a go, see what, see about, go through, label, annotate, save, tell, help, reproduce,
   take a look, have a look, think about, come up with, come back with, deal with, back up,
@@ -67,6 +67,7 @@ export const PROCEDURAL_OBJECT_PATTERN = new RegExp(
     '(a|the|that) motion',
     '(take|ask|answer|have) (\\S+ ){0,3}questions?$',
     '(a|our) (\\S+ )?break',
+    '^(take|get|grab) (an? |the |my |some )?(lunch|coffee|seat|stairs|lift|elevator)$',
     'to order$',
     '(start|stop) (the )?recording',
     'in a (second|sec|moment|minute|bit)',
@@ -116,9 +117,15 @@ export const TRAILING_PHRASE_PATTERN = new RegExp(
     '(or (something|whatever|so)|and (stuff|things|everything|so on))( like that)?',
     'i (think|guess|suppose|hope)|as (always|usual)|a (little )?bit|at some point|if possible',
     "for (me|us|you)|sir|ma'am|guys|(right )?after this|before this meeting|that is it",
-    '(and|or) \\S+ (if|whether) \\S+ (will|can|is)',
+    '(and|or) \\S+ (if|whether) \\S+ (will|can|is)|and see|and see (what happens|how it goes)',
+    'and (get back to you|let you know)( later.*)?|and go from there|is the (plan|idea)',
+    '(mr|madam) (chair\\S*|mayor|president)|(real|very|pretty) soon',
   ].join('|')})$`,
 );
 
 /** A message with neither a recipient nor a subject. */
 export const CONTENTLESS_TASK_PATTERN = /^(send|write)( out)? an? (e-?mail|mail|message|note)$/;
+
+/** A task whose object is only pointed at: "send it to the printer", "work with you". */
+export const PRONOUN_OBJECT_PATTERN =
+  /^\S+ (it|them|with you|(that|this|those|these) (out|up|over|around|to))\b/;

@@ -1,8 +1,9 @@
-import { sortBy } from 'es-toolkit';
+import { meanBy, sortBy } from 'es-toolkit';
 import { tagText } from '../../common/english/tagTokens.js';
 import { foldText } from '../../common/foldText.js';
 import { createBlockSource, listAncestors } from '../../common/outline/blocks.js';
 import { buildOutline } from '../../common/outline/buildOutline.js';
+import { countWords } from '../../common/phrases.js';
 import { createSource } from '../../common/source.js';
 import { FACT_SCORES } from '../facts.js';
 import { createTermIndex } from '../sentences/createTermIndex.js';
@@ -19,6 +20,8 @@ import { splitStatements } from './splitStatements.js';
 import { cleanHeading, findBlockTopic, findDocumentTitle } from './topics.js';
 
 const SKIPPED_LABEL_LENGTH = 100;
+const MIN_GLOSSARY_ENTRY_WORD_COUNT = 6;
+const SAMPLED_SIBLING_COUNT = 12;
 
 const isSkipped = (block) =>
   [block, ...listAncestors(block)].some(({ text }) =>
@@ -60,8 +63,18 @@ const extractOwnFacts = (block, statements, context) => {
   return sortBy(facts, [({ source }) => positions.get(source)]);
 };
 
+// Decided for a whole list at once, so that its cards are worded alike.
+const isGlossaryEntry = (block) => {
+  const siblings = block.parent?.children.slice(0, SAMPLED_SIBLING_COUNT) ?? [block];
+  return meanBy(siblings, ({ text }) => countWords(text)) >= MIN_GLOSSARY_ENTRY_WORD_COUNT;
+};
+
 const analyzeBlock = (block, documentContext) => {
-  const context = { ...documentContext, topic: findBlockTopic(block) };
+  const context = {
+    ...documentContext,
+    topic: findBlockTopic(block),
+    isGlossary: isGlossaryEntry(block),
+  };
   const statements = splitStatements(block);
   const facts = extractOwnFacts(block, statements, context);
   return { block, context, statements, facts, hasExplicitFact: facts.some(isExplicitFact) };

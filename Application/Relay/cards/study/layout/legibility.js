@@ -32,7 +32,7 @@ export const isGarbled = (text, lines, maxMisspelledShare = MAX_MISSPELLED_SHARE
   const words = (text.toLowerCase().match(/[\p{L}\d]+/gu) ?? []).filter((word) =>
     /\p{L}{3}/u.test(word),
   );
-  if (words.length === 0 || text.includes('=')) {
+  if (words.length === 0 || /[=+]/.test(text)) {
     return lines.some(({ confidence }) => confidence < MIN_FORMULA_CONFIDENCE);
   }
   return words.filter((word) => !isDictionaryWord(word)).length > maxMisspelledShare * words.length;

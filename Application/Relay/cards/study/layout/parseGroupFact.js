@@ -10,7 +10,9 @@ import {
   trimPunctuation,
 } from '../facts.js';
 import { formatPrompt } from '../vocabulary/prompts.js';
-import { isFormula } from './parseLabelledFact.js';
+import { formatFunctionQuestion } from './formatFunctionQuestion.js';
+import { isGarbled } from './legibility.js';
+import { isFormula, isTerm } from './parseLabelledFact.js';
 import { cleanHeading } from './topics.js';
 
 const MAX_ITEM_COUNT = 12;
@@ -25,6 +27,8 @@ const MAX_DEPENDENT_LABEL_WORD_COUNT = 2;
 const MAX_MISALIGNMENT = 0.5;
 const ITEM_LABEL_PATTERN = /^([^:：=]{2,40}?)(?:[:：]| [-–—] )./;
 const PLURAL_LABEL_PATTERN = /(?:[^siu\s']s|ena|ria)(?: (?:of|for|in|to|\S+ed)\b|$)/i;
+// "No nucleus" describes its heading and is no member of it.
+const PROPERTY_PATTERN = /^(No|Not|Have|Lack|Are|Can|Usually|Mostly) /;
 
 const isTerse = (texts) => meanBy(texts, countWords) <= MAX_LIST_ITEM_WORD_COUNT;
 
@@ -121,7 +125,10 @@ const selectItems = ({ label, isHeading }, children, language) => {
 };
 
 const isEnumeration = (label, texts, language) =>
-  texts.length > 1 && isTerse(texts) && (language !== 'en' || PLURAL_LABEL_PATTERN.test(label));
+  texts.length > 1 &&
+  isTerse(texts) &&
+  (language !== 'en' || PLURAL_LABEL_PATTERN.test(label)) &&
+  !texts.some((text) => PROPERTY_PATTERN.test(text));
 
 const formatFront = (label, texts, { topic, language }) => {
   if (/[?？]$/.test(label)) return prependTopic(label, topic);
@@ -131,6 +138,10 @@ const formatFront = (label, texts, { topic, language }) => {
     (NON_FINAL_WORDS.has(label.split(' ').at(-1)) ||
       /\b(is|are|includes?|when .+|if .+)$/i.test(label));
   if (isLeadIn) return `${wordCount > MAX_TERM_WORD_COUNT ? label : prependTopic(label, topic)} …`;
+
+  const question =
+    language === 'en' && isTerm(label, language) && formatFunctionQuestion(label, texts);
+  if (question) return question;
 
   const subject = wordCount <= MAX_DEPENDENT_LABEL_WORD_COUNT ? appendTopic(label, topic) : label;
   if (texts.every(isFormula)) return formatPrompt('formula', subject, language);
@@ -154,7 +165,8 @@ export const parseGroupFact = ({ block, statements, hasExplicitFact, context }, 
   const labelText = statements.at(-1)?.text ?? '';
   if (children.length === 0 || (hasExplicitFact && !/[:：)]$/.test(labelText))) return null;
   const label = cleanHeading(labelText);
-  if (!label || countWords(label) > MAX_LABEL_WORD_COUNT) return null;
+  if (!label || countWords(label) > MAX_LABEL_WORD_COUNT || isGarbled(label, block.lines, 0))
+    return null;
   const items = selectItems({ label, isHeading: block.isHeading }, children, context.language);
   if (items.length === 0 || items.length > MAX_ITEM_COUNT) return null;
 

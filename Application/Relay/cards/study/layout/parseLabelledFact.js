@@ -10,11 +10,14 @@ import {
 } from '../facts.js';
 import { ASPECT_NOUNS } from '../vocabulary/english.js';
 import { BLANK, formatPrompt } from '../vocabulary/prompts.js';
+import { formatFunctionQuestion } from './formatFunctionQuestion.js';
 
 const MAX_LABEL_WORD_COUNT = 7;
-const MIN_DEFINITION_WORD_COUNT = 5;
 const DATE_PATTERN =
   /^(?:c\. ?)?(?:(?:\d{1,2}\.? )?(?!Before|After|Since|Until)\p{Lu}\p{Ll}{2,8}\.? (?:\d{1,2},? )?)?(?:1\d{3}|20\d\d|\d{1,4} ?(?:BCE?|AD|CE))(?:s|年)?(?: ?[-–] ?\d{2,4})?$/u;
+const EQUATION_PATTERN = /^(?<label>[^=]{1,100}?) ?(?<equals>=) ?(?<value>.+)$/u;
+// "At equilibrium: supply = demand" names no formula.
+const CONDITION_LABEL_PATTERN = /^(in|at|for|if|when|under) /i;
 
 // In priority order. Each has the groups `label` and `value`.
 const NOTATIONS = [
@@ -22,8 +25,7 @@ const NOTATIONS = [
   /^(?<label>[^:：=]{2,70}?) ?(?::\s|：|:(?=\p{L}{2}))\s?(?<value>.+)$/u,
   // Term – meaning
   /^(?<label>[^=]{2,60}?)(?: [-–—] |—| ?(?:→|->|=>|⇒) ?)(?<value>[^=]+)$/u,
-  // x = formula
-  /^(?<label>[^=]{1,100}?) ?(?<equals>=) ?(?<value>.+)$/u,
+  EQUATION_PATTERN,
   // Run-in Heading. A sentence
   /^(?<label>\p{Lu}[\p{L}-]{3,}(?: (?:of|for|and|\p{Lu}[\p{L}-]+)){0,3})\. (?<value>\p{Lu}.{15,})$/u,
   // Run-in Heading The sentence
@@ -54,7 +56,7 @@ const isClause = (label) => {
   );
 };
 
-const isTerm = (label, language) => {
+export const isTerm = (label, language) => {
   if (language !== 'en') return true;
   const tokens = tagText(label);
   const isAspect = tokens.length <= 2 && ASPECT_NOUNS.has(tokens.at(-1).word);
@@ -77,11 +79,13 @@ const createCompletionFact = (clause, value, topic) => {
   return createQuestionFact(prependTopic(`${clause} …`, topic), value, FACT_SCORES.relation);
 };
 
-const formatTermFront = (term, value, { topic, language }) => {
+const formatTermFront = (term, value, { topic, language, isGlossary }) => {
   if (DATE_PATTERN.test(term)) return prependTopic(formatPrompt('event', term, language), topic);
-  return isTerm(term, language) && countWords(value) >= MIN_DEFINITION_WORD_COUNT
-    ? formatPrompt('define', term, language)
-    : formatPrompt('describe', appendTopic(term, topic), language);
+  const description = formatPrompt('describe', appendTopic(term, topic), language);
+  if (!isTerm(term, language)) return description;
+
+  const question = language === 'en' && formatFunctionQuestion(term, [value]);
+  return question || (isGlossary ? formatPrompt('define', term, language) : description);
 };
 
 const createFact = ({ label, value, equals }, context) => {
@@ -98,6 +102,8 @@ const createFact = ({ label, value, equals }, context) => {
   }
   if (language === 'en' && isClause(label)) return createCompletionFact(term, value, topic);
   if (isFormula(value) || /^[^,;]+ = /.test(value)) {
+    const equation = CONDITION_LABEL_PATTERN.test(label) && value.match(EQUATION_PATTERN);
+    if (equation) return createEquationFact(equation.groups, term);
     return createPromptFact('formula', !isTerm(label, language));
   }
   const front = formatTermFront(term, value, context);
@@ -109,7 +115,8 @@ const createFact = ({ label, value, equals }, context) => {
 
 /**
  * Parses notation that pairs a label with a value, such as "Term: meaning", "Term – meaning",
- * "x = formula" or "Event (1815)". `context` is `{topic, language}`. Returns a fact or null.
+ * "x = formula" or "Event (1815)". `context` is `{topic, language, isGlossary}`.
+ * Returns a fact or null.
  */
 export const parseLabelledFact = (text, context) => {
   for (const notation of NOTATIONS) {

@@ -14,6 +14,7 @@ import { isSpecificNoun } from '../../common/english/nounPhrases.js';
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
 import { countMatchedTokens, joinTokens, joinWords } from '../../common/english/tokenize.js';
 import {
+  ASIDE_PATTERN,
   COURSE_TALK_PATTERN,
   DISCOURSE_OPENER_PATTERN,
   SITUATED_SPEECH_PATTERN,
@@ -22,6 +23,7 @@ import {
 
 const MAX_SUBJECT_TOKEN_COUNT = 8;
 const COMMON_NOUN_ENDING_PATTERN = /(tion|sis|ity|ase|ance|ence|ment|ogy|ing)s?$/;
+const LATIN_PLURAL_PATTERN = /(dria|teria|cilia|ganglia|mena|mata|ae|eoli|nuclei|stimuli|fungi)$/;
 const SUBJECT_PARTS_OF_SPEECH = ['determiner', 'adjective', 'noun', 'number', 'preposition'];
 const CONTENT_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number'];
 
@@ -35,11 +37,14 @@ export const isSituated = (tokens) =>
   [COURSE_TALK_PATTERN, SITUATED_SPEECH_PATTERN].some((pattern) => pattern.test(joinWords(tokens)));
 
 export const isPluralPhrase = (tokens) => {
+  if (/^an?$/.test(tokens[0].word)) return false;
   const headEnd = tokens.findIndex(({ partOfSpeech }) => partOfSpeech === 'preposition');
   const { word, tags } = tokens.at(headEnd < 1 ? -1 : headEnd - 1);
   return /[^isu']s$/.test(word)
     ? !word.endsWith('ics')
-    : (tags.has('Plural') && !word.endsWith('s')) || tokens[1]?.word === 'and';
+    : (tags.has('Plural') && !word.endsWith('s')) ||
+        LATIN_PLURAL_PATTERN.test(word) ||
+        tokens[1]?.word === 'and';
 };
 
 const countOpenerTokens = (tokens) => {
@@ -57,6 +62,23 @@ const countOpenerTokens = (tokens) => {
   return isModifier || isQuestion ? 0 : countMatchedTokens(tokens, DISCOURSE_OPENER_PATTERN);
 };
 
+const removeAside = (tokens) => {
+  const index = tokens.findIndex(({ suffix }) => suffix === ',');
+  const length = index < 0 ? 0 : countMatchedTokens(tokens.slice(index + 1), ASIDE_PATTERN);
+  return length > 0 && tokens[index + length].suffix === ','
+    ? tokens.toSpliced(index, length + 1, { ...tokens[index], suffix: '' })
+    : tokens;
+};
+
+// "What a lens does is it bends light" means "A lens bends light".
+const removeCleft = (tokens) => {
+  const [, subject] =
+    joinWords(tokens).match(/^what ((?:\S+ ){1,4})do(?:es)? is (?:it|they) /) ?? [];
+  if (!subject) return tokens;
+  const verbIndex = subject.split(' ').length;
+  return tokens.toSpliced(verbIndex, 3).slice(1);
+};
+
 /** Removes "so", "actually", "right?" and the like from the `tokens` of a sentence or clause. */
 export const removeDiscourseMarkers = (tokens) => {
   const hasTag = TAG_QUESTION_PATTERN.test(tokens.at(-1)?.word) && tokens.at(-2)?.suffix === ',';
@@ -67,7 +89,7 @@ export const removeDiscourseMarkers = (tokens) => {
   return rest.length < tokens.length ? removeDiscourseMarkers(rest) : rest;
 };
 
-const findMainVerb = (tokens) =>
+export const findMainVerb = (tokens) =>
   tokens.findIndex((token, index) => index > 0 && isFiniteVerb(token, index, tokens));
 
 /** Splits `clause` into `{subject, predicate}` if its subject makes sense alone; otherwise null. */
@@ -101,8 +123,13 @@ const isClauseBoundary = (tokens, index) => {
   const isCommaSplice =
     tokens[index - 1].suffix === ',' &&
     /^(it|they)$/.test(tokens[index].word) &&
+    !tokens.slice(0, index).some(({ word }) => word === 'if' || word === 'when') &&
     splitSubject(tokens) !== null;
-  if (isCommaSplice || /[;–]/.test(tokens[index - 1].suffix))
+  // After a preposition, a dash marks a correction within the clause.
+  if (
+    isCommaSplice ||
+    (/[;–]/.test(tokens[index - 1].suffix) && tokens[index - 1].partOfSpeech !== 'preposition')
+  )
     return startsMainClause(tokens.slice(index));
   if (!['and', 'but', 'so'].includes(tokens[index].word) || tokens[index + 1]?.word === 'that')
     return false;
@@ -122,7 +149,11 @@ export const splitClauses = (tokens) => {
       clauses.push([]);
     clauses.at(-1).push(token);
   }
-  return clauses.map(removeDiscourseMarkers).filter((clause) => clause.length > 0);
+  return clauses
+    .map(removeDiscourseMarkers)
+    .map(removeAside)
+    .map(removeCleft)
+    .filter((clause) => clause.length > 0);
 };
 
 /** Returns the text of `tokens` for the middle of a sentence: only a name keeps its capital. */

@@ -10,7 +10,7 @@ const UNSPACED_LENGTH_SCALE = 1.5;
 const MAX_SPECIFICITY = 2.4;
 const MENTION_WEIGHT = 0.75;
 const COMPOUND_BONUS = 0.8;
-const MIN_KEY_TERM_WORDING_SCORE = 1.2;
+const MIN_TECHNICAL_WORDING_SCORE = 1.2;
 
 const splitStems = (text) => splitWords(foldText(text)).map(getStem);
 
@@ -46,14 +46,15 @@ export const createTermIndex = (texts, language) => {
   const scoreWording = (term) =>
     Math.min(getSpecificity(term, language), MAX_SPECIFICITY) +
     (splitStems(term).length > 1 ? COMPOUND_BONUS : 0);
+  const isTechnical = (term) => scoreWording(term) >= MIN_TECHNICAL_WORDING_SCORE;
 
   return {
     countMentions,
+    isTechnical,
     /** From about 0.5 (an everyday word, said once) to 4.5 (a technical compound that recurs). */
     scoreTerm: (term) =>
       MENTION_WEIGHT * Math.log(Math.min(countMentions(term), MAX_COUNTED_MENTIONS)) +
       scoreWording(term),
-    isKeyTerm: (term) =>
-      countMentions(term) > 1 && scoreWording(term) >= MIN_KEY_TERM_WORDING_SCORE,
+    isKeyTerm: (term) => countMentions(term) > 1 && isTechnical(term),
   };
 };

@@ -5,6 +5,7 @@ import { joinTokens, joinWords } from '../../common/english/tokenize.js';
 import { capitalizeText } from '../../common/phrases.js';
 import { FACT_SCORES } from '../facts.js';
 import {
+  ANAPHORIC_OPENING_PATTERN,
   COURSE_TALK_PATTERN,
   EXPLANATORY_WORD_PATTERN,
   POINTING_PATTERN,
@@ -15,16 +16,20 @@ const SENTENCES_PER_TERM = 10;
 const MIN_TERM_COUNT = 8;
 const MIN_STEM_COUNT = 5;
 const MAX_COUNTED_STEMS = 10;
-const MAX_TOKEN_COUNT = 50;
+const MAX_TOKEN_COUNT = 45;
 
 const getTermKey = (text) => [...getContentStems(text)].join(' ');
+
+// A lone given name is a character in an example, and a word after "that" is a mistagged verb.
+const isTermMention = (tokens, { start, end }) =>
+  end - start > 1 || !(tokens[start].tags.has('FirstName') || tokens[start - 1]?.word === 'that');
 
 const groupSentencesByTerm = (sentences, terms) => {
   const mentions = new Map();
   for (const sentence of sentences) {
     for (const { start, end } of findNounPhrases(sentence.tokens)) {
       const term = joinTokens(sentence.tokens.slice(start, end));
-      if (!terms.isKeyTerm(term)) continue;
+      if (!terms.isKeyTerm(term) || !isTermMention(sentence.tokens, { start, end })) continue;
       const key = getTermKey(term);
       if (!mentions.has(key)) mentions.set(key, { key, term, sentences: [] });
       mentions.get(key).sentences.push(sentence);
@@ -37,8 +42,12 @@ const canExplain = ({ tokens }) =>
   tokens.length <= MAX_TOKEN_COUNT &&
   getContentStems(joinWords(tokens)).size >= MIN_STEM_COUNT &&
   !tokens.at(-1).suffix.includes('?') &&
-  !COURSE_TALK_PATTERN.test(joinWords(tokens)) &&
-  !POINTING_PATTERN.test(joinWords(tokens));
+  ![COURSE_TALK_PATTERN, POINTING_PATTERN, ANAPHORIC_OPENING_PATTERN].some((pattern) =>
+    pattern.test(joinWords(tokens)),
+  );
+
+// Only a compound is surely enough a term to be worth a card of the speaker's own example.
+const isPersonal = ({ tokens }) => tokens.some(({ word }) => word === 'i' || word === 'we');
 
 // A lecturer explains a term when first using it.
 const scoreExplanation = ({ tokens }, mentionIndex) => {
@@ -55,7 +64,9 @@ const scoreExplanation = ({ tokens }, mentionIndex) => {
  * makes a card of the most explanatory sentence that mentions it.
  */
 export const explainKeyTerms = (sentences, facts, terms) => {
-  const askedKeys = new Set(facts.map(({ quiz }) => getTermKey(quiz.answer)));
+  const askedKeys = new Set(
+    facts.flatMap(({ front, quiz }) => [getTermKey(quiz.answer), ...getContentStems(front)]),
+  );
   const usedSources = new Set(facts.map(({ source }) => source));
   const fluentSentences = sentences.map(({ tokens, source }) => ({
     tokens: removeDiscourseMarkers(tokens),
@@ -69,7 +80,10 @@ export const explainKeyTerms = (sentences, facts, terms) => {
 
   return keyTerms.flatMap(({ term, sentences: mentions }) => {
     const candidates = mentions.filter(
-      (sentence) => canExplain(sentence) && !usedSources.has(sentence.source),
+      (sentence) =>
+        canExplain(sentence) &&
+        (term.includes(' ') || !isPersonal(sentence)) &&
+        !usedSources.has(sentence.source),
     );
     const best = maxBy([...candidates.entries()], ([index, sentence]) =>
       scoreExplanation(sentence, index),

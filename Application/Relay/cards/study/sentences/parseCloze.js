@@ -5,8 +5,12 @@ import { findNounPhrases, isCapitalized } from '../../common/english/nounPhrases
 import { isFiniteVerb } from '../../common/english/tagTokens.js';
 import { joinTokens, joinWords } from '../../common/english/tokenize.js';
 import { createClozeFact, FACT_SCORES } from '../facts.js';
-import { DEPENDENT_CLAUSE_PATTERN, NARRATION_PATTERN } from '../vocabulary/english.js';
-import { countContentWords, splitSubject } from './clauses.js';
+import {
+  DEPENDENT_CLAUSE_PATTERN,
+  NARRATION_PATTERN,
+  RULE_OPENER_PATTERN,
+} from '../vocabulary/english.js';
+import { countContentWords, findMainVerb, splitSubject } from './clauses.js';
 
 const MIN_CLUE_WORD_COUNT = 3;
 const MAX_TOKEN_COUNT = 40;
@@ -36,6 +40,7 @@ const listTermCandidates = (tokens, { terms, topic }) => {
       return {
         answer,
         length: phrase.length,
+        isOpening: start <= 1,
         score:
           terms.scoreTerm(answer) +
           isName * BONUSES.name -
@@ -67,6 +72,29 @@ const isFragment = (tokens) =>
   (tokens[0].partOfSpeech === 'subordinator' &&
     !tokens.slice(0, -1).some(({ suffix }) => suffix === ','));
 
+/** Skips an opening such as "In winter," or "When the ice melts,". */
+const skipFrontedAdverbial = (tokens) =>
+  ['preposition', 'subordinator'].includes(tokens[0].partOfSpeech)
+    ? tokens.slice(tokens.slice(0, -1).findLastIndex(({ suffix }) => suffix === ',') + 1)
+    : tokens;
+
+const hasNamedSubject = (clause) => {
+  const subject = clause.slice(0, Math.max(findMainVerb(clause), 0));
+  // "Alice goes first" belongs to an example.
+  const isCharacter = subject.every(({ tags }) => tags.has('FirstName') || tags.has('Adverb'));
+  return !isCharacter && subject.some(({ partOfSpeech }) => partOfSpeech === 'noun');
+};
+
+/** True for a spoken clause that states a rule, or a fact about a subject that it names. */
+const isGeneralStatement = (tokens) => {
+  const mainClause = skipFrontedAdverbial(tokens);
+  return (
+    (hasNamedSubject(mainClause) || RULE_OPENER_PATTERN.test(joinWords(mainClause))) &&
+    !NARRATION_PATTERN.test(joinWords(tokens)) &&
+    !tokens.some(({ suffix }) => suffix.includes('–'))
+  );
+};
+
 const isStatement = (tokens, { topic, isSpoken }) => {
   const words = joinWords(tokens);
   if (tokens.length > MAX_TOKEN_COUNT || isFragment(tokens) || DEPENDENT_CLAUSE_PATTERN.test(words))
@@ -75,7 +103,7 @@ const isStatement = (tokens, { topic, isSpoken }) => {
   const hasPredicate = tokens.some(
     (token, index) => index > 0 && isFiniteVerb(token, index, tokens),
   );
-  if (isSpoken) return hasPredicate && !NARRATION_PATTERN.test(words);
+  if (isSpoken) return isGeneralStatement(tokens);
   // Under a heading, a bullet needs no subject.
   return (
     hasPredicate ||
@@ -83,6 +111,14 @@ const isStatement = (tokens, { topic, isSpoken }) => {
       countContentWords(tokens) > MIN_CLUE_WORD_COUNT &&
       !POSSESSIVES.has(tokens[0].word))
   );
+};
+
+const getMinClueWordCount = ({ length, isOpening }, candidates, { isSpoken }) => {
+  // A lecture has no heading to narrow down "_____ sinks quickly".
+  if (isSpoken && isOpening) return MIN_CLUE_WORD_COUNT + 1;
+  // Fewer words are enough when one of them is another term, or for a compound in writing.
+  const isWellClued = candidates.length > 1 || (length > 1 && !isSpoken);
+  return isWellClued ? MIN_CLUE_WORD_COUNT - 1 : MIN_CLUE_WORD_COUNT;
 };
 
 /** Hides the key term or number of a statement. `context` is `{topic, terms, isSpoken}`. */
@@ -93,10 +129,9 @@ export const parseCloze = ({ tokens }, context) => {
     ...listTermCandidates(tokens, context),
     ...listNumberCandidates(tokens),
   ].filter(({ score }) => score >= thresholds.answer);
-  // Two words are clue enough for a compound, or when one of them is another term.
-  const hasClues = ({ length }) =>
-    countContentWords(tokens) - length >=
-    MIN_CLUE_WORD_COUNT - (candidates.length > 1 || length > 1 ? 1 : 0);
+  const hasClues = (candidate) =>
+    countContentWords(tokens) - candidate.length >=
+    getMinClueWordCount(candidate, candidates, context);
   const best = maxBy(candidates.filter(hasClues), ({ score }) => score);
   const score = best ? best.score + scoreClause(tokens) : 0;
   if (score < thresholds.total) return null;

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { hasUnspacedScript, splitWords } from '../../common/phrases.js';
+import { capitalizeText, hasUnspacedScript, splitWords } from '../../common/phrases.js';
 import { createClozeFact, createTermFact, FACT_SCORES, trimPunctuation } from '../facts.js';
 import {
   ANAPHORIC_TERM_PATTERN,
@@ -19,7 +19,7 @@ const parseDefinition = (sentence, language) => {
       .map((pattern) => sentence.match(pattern))
       .find(Boolean)?.groups ?? {};
   if (!term || ANAPHORIC_TERM_PATTERN.test(term)) return null;
-  const front = formatPrompt('define', term, language);
+  const front = formatPrompt('define', capitalizeText(term), language);
   return createTermFact(
     { front, term, description: definition, score: FACT_SCORES.definition },
     language,
@@ -41,6 +41,7 @@ export const listTermWords = (text) =>
     .filter(canBeTerm);
 
 const parseCloze = (sentence, { topic, terms }) => {
+  if (!topic && ANAPHORIC_TERM_PATTERN.test(sentence)) return null;
   const words = splitWords(sentence);
   const candidates = [
     ...words.filter(isYear).map((answer) => ({ answer, score: YEAR_SCORE })),

@@ -5,14 +5,21 @@ import { isPluralPhrase, splitSubject } from './clauses.js';
 
 const MIN_ESTABLISHED_MENTION_COUNT = 2;
 // A term after one of these words is being introduced, so the next clause is about it.
-const INTRODUCING_WORD_PATTERN = /^(is|are|was|were|about|called|with)$/;
+const INTRODUCING_WORD_PATTERN = /^(is|are|was|were|about|called|with|get|have)$/;
+
+const replaceSubject = (tokens, antecedent) => [
+  ...antecedent.with(-1, { ...antecedent.at(-1), suffix: '' }),
+  ...tokens.slice(1),
+];
 
 const findIntroducedTerm = (clause, terms) => {
   const phrase = findNounPhrases(clause).at(-1);
-  if (phrase?.end !== clause.length || phrase.end - phrase.start < 2) return null;
+  if (phrase?.end !== clause.length || !terms.isTechnical(joinTokens(clause.slice(phrase.start))))
+    return null;
   const start = clause[phrase.start - 1]?.word === 'the' ? phrase.start - 1 : phrase.start;
   const subject = splitSubject(clause)?.subject;
-  const outranksSubject = !subject || !terms.isKeyTerm(subject.at(-1).text);
+  const outranksSubject =
+    !subject || (phrase.end - phrase.start > 1 && !terms.isKeyTerm(subject.at(-1).text));
   return INTRODUCING_WORD_PATTERN.test(clause[start - 1]?.word) && outranksSubject
     ? clause.slice(start)
     : null;
@@ -36,7 +43,18 @@ const resolveSubject = (tokens, previousClause, terms) => {
     isPluralPhrase(antecedent) === pronoun.word.startsWith('th') &&
     /he$/.test(pronoun.word) === antecedent.at(-1).tags.has('Person');
   if (!agrees || isExpletive) return tokens;
-  return [...antecedent.with(-1, { ...antecedent.at(-1), suffix: '' }), ...tokens.slice(1)];
+  return replaceSubject(tokens, antecedent);
+};
+
+/** Resolves "Next, inertia. That is the tendency …", where a fragment announces the term. */
+const resolveAnnouncedTerm = (tokens, previousClause) => {
+  if (!/^that is (the|an?|when|how) /.test(joinWords(tokens))) return tokens;
+  const phrase = findNounPhrases(previousClause).at(-1);
+  const isAnnouncement =
+    phrase?.end === previousClause.length &&
+    !previousClause.slice(1).some(isFiniteVerb) &&
+    (phrase.start === 0 || /[,:]/.test(previousClause[phrase.start - 1].suffix));
+  return isAnnouncement ? replaceSubject(tokens, previousClause.slice(phrase.start)) : tokens;
 };
 
 /** Replaces "this" with "the" before a term that the source uses elsewhere too. */
@@ -63,4 +81,7 @@ const replaceDemonstratives = (tokens, terms) => {
 
 /** Rewrites the `tokens` of a clause so that it depends less on `previousClause`. */
 export const resolveReferences = (tokens, previousClause, terms) =>
-  replaceDemonstratives(resolveSubject(tokens, previousClause, terms), terms);
+  replaceDemonstratives(
+    resolveSubject(resolveAnnouncedTerm(tokens, previousClause), previousClause, terms),
+    terms,
+  );

@@ -41,7 +41,7 @@ export const GENERIC_HEADING_PATTERN = createPattern([
   String.raw`^(another|more|some|other) \S+$`,
   String.raw`^(lecture|chapter|unit|week|part|section|lesson|module|topic|kapitel|vorlesung|chapitre|tema|capitulo|aula) ?[\divx]{1,4}$`,
   String.raw`^([\divx]{1,4}|yes|no|cont(inued|'?d|\.)?)$`,
-  '^(einfuhrung|einleitung|zusammenfassung|uberblick|beispiele?|resumen?|exemples?|introduccion|ejemplos?|introducao|resumo|exemplos?|introduzione|esempio?|definicion|definicao|definizione|概述|总结|小结|まとめ|はじめに)$',
+  '^(einfuhrung|einleitung|zusammenfassung|uberblick|grundlagen|(grund)?begriffe|notions?|generalites|conceptos?|conceitos?|concetti|beispiele?|resumen?|exemples?|introduccion|ejemplos?|introducao|resumo|exemplos?|introduzione|esempio?|definicion|definicao|definizione|概述|总结|小结|まとめ|はじめに)$',
 ]);
 
 /** Labels that announce a statement without naming its subject: "Definition. Density: …". */

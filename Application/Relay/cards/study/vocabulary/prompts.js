@@ -5,7 +5,7 @@ const PROMPTS_BY_LANGUAGE = {
     define: 'Define: {}',
     describe: 'Describe: {}',
     list: 'List: {}',
-    date: 'When: {}?',
+    date: 'Give the date: {}',
     event: 'What happened in {}?',
     formula: 'Give the formula: {}',
     match: 'Which one matches? “{}”',
