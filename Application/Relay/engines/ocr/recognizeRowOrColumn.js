@@ -39,7 +39,10 @@ export const recognizeRowOrColumn = async (region, recognizeRegion) => {
   if (getAspectRatio(region) > MAX_TALL_ASPECT_RATIO) return row;
 
   const column = { ...(await recognizeRegion(turnRegion(region, 1))), isVertical: true };
+  // A tall region has no room for anything beside a CJK glyph.
+  const fitsOnRow = row.characters.length === 1 || countCjkCharacters(getText(row)) === 0;
   const isOneGlyph =
+    fitsOnRow &&
     getAspectRatio(column.region) < MAX_GLYPH_ASPECT_RATIO &&
     computeScore(column) < computeScore(row) + MIN_COLUMN_SCORE_MARGIN &&
     getConfidence(row) >= MIN_GLYPH_CONFIDENCE;
