@@ -21,6 +21,7 @@ const NON_TASKS = {
   'a request for a spoken update': 'Can you give us an update on the release?',
   'a remark': "I'll ask a question about the budget.",
   'a plan for the break': "I'll get a coffee.",
+  'an invitation to speak': "I'll ask Greta to say a few words about the appeal.",
   'moving on': "Let's move on to the budget.",
   'a message without a subject': "I'll send you a note.",
   'a promise without an object': "I'll do that.",

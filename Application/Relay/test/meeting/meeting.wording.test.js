@@ -74,6 +74,7 @@ const TASKS = {
     'Check the rota and print it',
   ],
   'a phrase that breaks off after an article': ["I'll post the rota on the", 'Post the rota'],
+  'an inserted quantity': ["I'll invite our some of our donors.", 'Invite some of our donors'],
   'a hedged noun': ["I'll fill in the actual census thing.", 'Fill in the census'],
   'a form of address': ["I'll forward the petition, Mr. Chairman.", 'Forward the petition'],
   'a closing courtesy': ["I'll check the boiler and get back to you.", 'Check the boiler'],

@@ -3,6 +3,7 @@ import {
   AUXILIARIES,
   createWordSet,
   DETERMINERS,
+  POSSESSIVES,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
@@ -103,6 +104,14 @@ const isCorrectedDeterminer = ([first, second]) =>
   /^,?$/.test(first.suffix) &&
   /^(an?|the|my|your|our|their|some|all|this|these|those)$/.test(second?.text);
 
+// "Our some of our data": the speaker inserts a quantity.
+const isQuantifiedRestart = ([first, quantifier, of, repeat]) =>
+  first.word === repeat?.word &&
+  !first.suffix &&
+  of.word === 'of' &&
+  /^(some|one|all|most|each)$/.test(quantifier.word) &&
+  POSSESSIVES.has(first.word);
+
 // "The summaries summary": the speaker corrects a plural.
 const isCorrectedPlural = ([first, second]) =>
   Boolean(second) &&
@@ -113,7 +122,8 @@ const isCorrectedPlural = ([first, second]) =>
 const getRepeatLength = (tokens, index) => {
   const window = tokens.slice(index, index + 4);
   if (isRestart(window) || isNounRestart(window)) return 2;
-  if (isCorrectedPlural(window) || isCorrectedDeterminer(window)) return 1;
+  if (isCorrectedPlural(window) || isCorrectedDeterminer(window) || isQuantifiedRestart(window))
+    return 1;
   for (let length = MAX_REPEAT_LENGTH; length > 0; length -= 1) {
     if (tokens[index].word !== tokens[index + length]?.word) continue;
     if (isAcronym(tokens[index]) !== isAcronym(tokens[index + length])) continue;

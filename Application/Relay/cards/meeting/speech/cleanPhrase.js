@@ -94,9 +94,9 @@ const removePauseMarks = (token, index, tokens) => {
 
 // "Get that list" points back into the conversation; "Get the list" stands alone.
 const replaceDemonstrative = (token, index, tokens) =>
-  (/^th[eo]se$/.test(token.word) || (token.word === 'that' && index === 1)) &&
-  tokens.slice(index + 1, index + 2).some(isSpecificNoun) &&
-  !tokens.slice(index + 1).some(isFiniteVerb)
+  (/^th[eo]se$/.test(token.word) ||
+    (token.word === 'that' && index === 1 && !tokens.slice(2).some(isFiniteVerb))) &&
+  tokens.slice(index + 1, index + 2).some(isSpecificNoun)
     ? { ...token, text: 'the' }
     : token;
 

@@ -9,7 +9,9 @@ export const matchCues = (tokens, cues) => {
   const words = tokens
     .map((token, index) => (isOwnerToken(token, tokens[index - 1]) ? 'NAME' : token.word))
     .join(' ');
-  return cues.flatMap(({ pattern, ...cue }) =>
+  // `matchAll` copies its pattern, which costs more than ruling the cue out first.
+  const presentCues = cues.filter(({ pattern }) => words.search(pattern) >= 0);
+  return presentCues.flatMap(({ pattern, ...cue }) =>
     [...words.matchAll(pattern)]
       .map((match) => ({ match, end: countPrecedingTokens(words, match.index + match[0].length) }))
       .filter(({ end }) => !cue.needsPause || tokens[end - 1].suffix === ',')

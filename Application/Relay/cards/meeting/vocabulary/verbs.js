@@ -73,6 +73,7 @@ export const PROCEDURAL_OBJECT_PATTERN = new RegExp(
     'in a (second|sec|moment|minute|bit)',
     '(a|one|few|of|couple|two|five) (more )?(seconds?|sec|moment|minutes?)',
     '^((invite|ask) .{1,60} to|let \\S+) (discuss|present|speak|talk|introduce|start|explain|comment)',
+    '^ask .{1,40} say (anything|something|a few words)',
     'as an action',
     '^(ask|add|make|raise|have) (you )?(an?|one|another) (\\S+ )?(question|point|remark|observation)',
     '^(add|make) (an?|one|another) (\\S+ )?comment$',
