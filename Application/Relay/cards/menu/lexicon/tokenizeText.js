@@ -22,7 +22,7 @@ export const countLetters = (text) => text.match(/\p{L}/gu)?.length ?? 0;
 
 export const getRole = ({ entry }) => (entry ? parseGloss(entry.english).role : 'unknown');
 
-export const isContentToken = (token) => !FUNCTION_ROLES.includes(getRole(token));
+const isContentToken = (token) => !FUNCTION_ROLES.includes(getRole(token));
 
 export const countTokenLetters = (tokens) => sumBy(tokens, ({ text }) => countLetters(text));
 
