@@ -3,7 +3,8 @@ import { createSession, Tensor } from '../onnx.js';
 import { SAMPLE_RATE } from './decodeAudio.js';
 import { appendToken, createHypothesis } from './hypothesis.js';
 
-const MIN_PEAK_LEVEL = 0.3;
+const MIN_PEAK_LEVEL = 0.05;
+const AMPLIFIED_PEAK_LEVEL = 0.3;
 const START_TOKEN = 1;
 const HIDDEN_SIZE = 288;
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
@@ -28,7 +29,7 @@ const convertTokensToText = (tokens, vocabulary) =>
 const amplifyQuietClip = (samples) => {
   const peak = samples.reduce((maximum, sample) => Math.max(maximum, sample), Number.EPSILON);
   return peak < MIN_PEAK_LEVEL
-    ? samples.map((sample) => (sample * MIN_PEAK_LEVEL) / peak)
+    ? samples.map((sample) => (sample * AMPLIFIED_PEAK_LEVEL) / peak)
     : samples;
 };
 
