@@ -17,6 +17,8 @@ const cardSchema = z.object({
   // OCR or PDF text, for search. Null when the request carried a transcript.
   sourceText: withNullFallback(z.string()),
   droppedItemCount: z.int().min(0).catch(0),
+  // 1-based indexes of the images or PDF pages that had no readable text.
+  skippedPageNumbers: z.array(z.int().min(1)).catch([]),
 });
 
 const HEADER_SCHEMAS = {

@@ -15,13 +15,16 @@ const BUILDERS = {
   email: buildEmailDraft,
 };
 
-// An unusable page keeps an empty entry, so that the app can find a page's text by its number.
-const joinPageText = (pages) => {
-  const pageTexts = Array(pages.at(-1).pageNumber).fill('');
+const describePages = (pages) => {
+  // A skipped page keeps an empty entry, so that the app can find a page's text by its number.
+  const pageTexts = Array(pages[0].pageCount).fill('');
   for (const { pageNumber, lines } of pages) {
     pageTexts[pageNumber - 1] = lines.map(({ text }) => text).join('\n');
   }
-  return pageTexts.join('\n\n');
+  return {
+    sourceText: pageTexts.join('\n\n'),
+    skippedPageNumbers: pageTexts.flatMap((text, index) => (text ? [] : index + 1)),
+  };
 };
 
 /**
@@ -34,5 +37,5 @@ export const buildCard = async ({ type, pages, transcript, ...options }) => {
     convertTextToPage(transcript, options.sourceLanguage ?? detectLanguage(transcript)),
   ];
   const result = await BUILDERS[type]({ ...options, pages: inputPages, transcript });
-  return validateResult(type, { ...result, sourceText: pages ? joinPageText(pages) : null });
+  return validateResult(type, { ...result, ...(pages && describePages(pages)) });
 };

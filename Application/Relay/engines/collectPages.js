@@ -11,7 +11,7 @@ const MESSAGES_BY_ERROR_CODE = {
 
 /**
  * Calls `readPage(pageNumber)`, which returns `{page}` or `{errorCode}`, for each page in turn.
- * Returns the usable pages, and throws when there is none.
+ * Returns the usable pages, each with the input's `pageCount`, and throws when there is none.
  */
 export const collectPages = async (pageCount, readPage, onProgress) => {
   const results = [];
@@ -20,7 +20,7 @@ export const collectPages = async (pageCount, readPage, onProgress) => {
     await onProgress?.(pageNumber / pageCount);
   }
 
-  const pages = results.flatMap(({ page }) => page ?? []);
+  const pages = results.flatMap(({ page }) => (page ? { ...page, pageCount } : []));
   if (pages.length > 0) return pages;
   const code =
     Object.keys(MESSAGES_BY_ERROR_CODE).find((key) =>

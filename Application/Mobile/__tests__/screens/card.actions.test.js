@@ -29,6 +29,12 @@ test('states how many items were dropped', async () => {
   expect(screen.getByText(/^2 items were unreadable/)).toBeOnTheScreen();
 });
 
+test('names the pages that could not be read', async () => {
+  await openCard({ type: 'document', result: { ...RESULTS.document, skippedPageNumbers: [2, 4] } });
+
+  expect(screen.getByText(/^Nothing could be read on pages 2, 4/)).toBeOnTheScreen();
+});
+
 test('Rename edits the title in place', async () => {
   await openCard({ type: 'document' });
 

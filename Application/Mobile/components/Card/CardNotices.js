@@ -6,6 +6,9 @@ import { useDismissJobError } from '../../tools/queries/cards';
 import AccuracyBanner from '../Common/AccuracyBanner';
 import Banner from '../Common/Banner';
 
+const describeSkippedPages = (pageNumbers) =>
+  `Nothing could be read on ${pageNumbers.length === 1 ? 'page' : 'pages'} ${pageNumbers.join(', ')}. Check the original.`;
+
 const CardNotices = ({ card }) => {
   const cancelProcessing = useCancelProcessing();
   const dismissJobError = useDismissJobError();
@@ -19,6 +22,9 @@ const CardNotices = ({ card }) => {
           tone="warning"
           message={`${formatCount(droppedItemCount, 'item was', 'items were')} unreadable and left out. Check the original.`}
         />
+      )}
+      {card.skippedPageNumbers?.length > 0 && (
+        <Banner tone="warning" message={describeSkippedPages(card.skippedPageNumbers)} />
       )}
       {activeJob === 'regenerate' && (
         <Banner

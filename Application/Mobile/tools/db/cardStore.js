@@ -31,6 +31,8 @@ export const getCard = ({ database }, captureId) =>
       connection,
       `SELECT *, (SELECT name FROM trips WHERE trips.id = tripId) AS tripName,
          EXISTS (SELECT 1 FROM sourceTexts WHERE captureId = captures.id) AS hasSourceText,
+         (SELECT resultJson -> 'skippedPageNumbers' FROM results
+          WHERE captureId = captures.id AND json_valid(resultJson)) AS skippedPageNumbers,
          (SELECT kind FROM jobs WHERE captureId = captures.id AND state = 'active') AS activeJob
        FROM captures WHERE id = ?`,
       [captureId],

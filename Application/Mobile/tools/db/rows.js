@@ -23,6 +23,7 @@ const JSON_COLUMNS = new Set([
   'allergens',
   'dietConflicts',
   'imagePaths',
+  'skippedPageNumbers',
   'jobError',
   'options',
   'originalIdentity',
