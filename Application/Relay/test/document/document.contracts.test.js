@@ -146,3 +146,12 @@ test('a letter about a lease is not itself a contract', () => {
   const card = buildFromRows(['Dear Mr Ito,', 'Under your lease, the amount due is $70.00.']);
   assert.equal(getFactValue(card, 'Amount due'), '$70.00');
 });
+
+test('an unnamed party does not take its name from the next sentence', () => {
+  const card = buildFromRows([
+    'Lease',
+    'This lease is between Stone Homes Ltd ("Landlord") and the undersigned tenant.',
+    '1. Term. It starts on 1 May 2027.',
+  ]);
+  assert.equal(getFactValue(card, 'Tenant'), undefined);
+});

@@ -64,7 +64,7 @@ const splitParties = (text, conjunction) => {
   const secondStart = match.index + match[0].length;
   return [
     text.slice(0, match.index + 1),
-    text.slice(secondStart, secondStart + MAX_DESCRIPTION_LENGTH),
+    preamble.slice(secondStart, secondStart + MAX_DESCRIPTION_LENGTH),
   ];
 };
 
