@@ -1,4 +1,4 @@
-import { orderBy, uniq, without } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 import { detectLanguage } from '../../cards/common/detectLanguage.js';
 import { buildLines } from './buildLines.js';
 import { restoreDotlessI } from './correctCharacters.js';
@@ -8,23 +8,16 @@ import { joinSpacedGlyphs } from './joinSpacedGlyphs.js';
 import { getText } from './recognitions.js';
 import { recognizeRowOrColumn } from './recognizeRowOrColumn.js';
 import { identifyScript, recognizeScript } from './recognizeScript.js';
-import { getAspectRatio, QUARTER_TURN, turnRegion } from './regions.js';
+import { QUARTER_TURN, turnRegion } from './regions.js';
 import { resolveColumns } from './resolveColumns.js';
 import { TESSERACT_SCRIPTS } from './scripts.js';
 
-/** Starts the longest regions first, so that the threads finish together. Keeps the input order. */
-const mapLongestFirst = (regions, recognizeRegion) => {
-  const promisesByRegion = new Map(
-    orderBy(regions, [getAspectRatio], ['desc']).map((region) => [region, recognizeRegion(region)]),
-  );
-  return Promise.all(regions.map((region) => promisesByRegion.get(region)));
-};
-
 const recognizeInOrientation = async (detection, quarterTurnCount, models, sourceLanguage) => {
   const angle = detection.angle + quarterTurnCount * QUARTER_TURN;
-  const rowsAndColumns = await mapLongestFirst(
-    detection.regions.map((region) => turnRegion(region, quarterTurnCount)),
-    (region) => recognizeRowOrColumn(region, models.recognizeRegion),
+  const rowsAndColumns = await Promise.all(
+    detection.regions.map((region) =>
+      recognizeRowOrColumn(turnRegion(region, quarterTurnCount), models.recognizeRegion),
+    ),
   );
   const recognitions = await resolveColumns(rowsAndColumns, { ...models, angle });
 
