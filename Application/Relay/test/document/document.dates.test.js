@@ -219,3 +219,8 @@ test('the last line of a paragraph takes no label from the words above it', () =
   const card = buildFromRows(['Sent by courier, the parcel should reach you around\n4 May 2027.']);
   assert.deepEqual(listDates(card), ['Also mentioned 2027-05-04']);
 });
+
+test('a date with words of its own does not take the label of the next column', () => {
+  const card = buildFromRows(['Bill date: 1 March 2027', 'Site:     Figures as of 4 March 2027']);
+  assert.equal(findKeyDate(card, 'Site'), undefined);
+});

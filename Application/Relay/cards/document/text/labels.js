@@ -52,8 +52,10 @@ export const getCellLabels = (mention) => [...getRowLabels(mention), ...getColum
 /** Returns the label of a "Label: value" field as printed, or undefined. */
 export const getPrintedLabel = (mention) => {
   const cell = getCell(mention);
-  const rowLabel = cell?.isNextToLabel ? cell.left?.text : undefined;
-  return [mention.sentence.text.slice(0, mention.index), rowLabel]
+  const textBefore = mention.sentence.text.slice(0, mention.index);
+  const hasOwnLabel = textBefore.trim().includes(' ');
+  const rowLabel = cell?.isNextToLabel && !hasOwnLabel ? cell.left?.text : undefined;
+  return [textBefore, rowLabel]
     .map((text) => text?.match(PRINTED_LABEL_PATTERN)?.[1])
     .find(Boolean);
 };
