@@ -8,6 +8,7 @@ import {
   waitForCard,
 } from './support/userActions.js';
 
+const DESKTOP_VIEWPORT = { width: 1440, height: 800 };
 const EXPECTED_CARDS = {
   menu: { title: /Tasca do Farol/, text: /14\.50/ },
   meeting: { title: /launch/i, text: /Call the printer/ },
@@ -20,7 +21,7 @@ after(preview.stop);
 
 for (const [type, expected] of Object.entries(EXPECTED_CARDS)) {
   test(`the ${type} sample becomes a card that survives a reload`, async () => {
-    const page = await preview.openPage();
+    const page = await preview.openPage({ viewport: DESKTOP_VIEWPORT });
     await pressButtons(page, ...SAMPLE_FLOWS[type]);
     await acceptUploadNotice(page);
     await waitForCard(page);

@@ -1,12 +1,13 @@
+/* The safe area frame is measured from this element. */
 html {
+  max-width: 430px;
+  margin: 0 auto;
   background: #000;
   color-scheme: dark;
 }
 
 /* The transform confines fixed-position modals to the phone-width column. */
 body {
-  max-width: var(--preview-width, 430px);
-  margin: 0 auto !important;
   background: #010914;
   outline: 1px solid #1a2d45;
   transform: translateZ(0);
