@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const METRO_PORT = 8081;
+const PINO_WARN_LEVEL = 40;
 
 const children = [];
 
@@ -34,14 +35,17 @@ process.on('SIGINT', stopChildren);
 process.on('SIGTERM', stopChildren);
 
 // Metro starts second, so that a relay start-up error is the only line of output.
-const relay = startProgram('./relay/index.js', [], { stdio: ['ignore', 'pipe', 'inherit'] });
+const relay = startProgram('./relay/index.js', [], {
+  env: { ...process.env, LOG_LEVEL: 'info' },
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
 for await (const line of createInterface({ input: relay.stdout })) {
-  if (line.includes('Relay is ready')) {
-    const { port } = JSON.parse(line);
+  const { level, msg, port } = JSON.parse(line);
+  if (msg === 'Relay is ready') {
     console.log(`Relay:   http://localhost:${port}/health`);
     console.log(`Preview: http://localhost:${METRO_PORT}/?relayPort=${port}`);
     startMetro();
-  } else {
+  } else if (level >= PINO_WARN_LEVEL) {
     console.log(line);
   }
 }

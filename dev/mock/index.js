@@ -1,6 +1,7 @@
 import DevelopmentApp from '@pocketcue/dev/DevelopmentApp';
 import { createSandboxBilling } from '@pocketcue/dev/sandboxBilling';
 import { registerRootComponent } from 'expo';
+import { StyleSheet, View } from 'react-native';
 import { createFakeRelay } from './fakeRelay';
 import FakeRelayBar from './FakeRelayBar';
 
@@ -11,8 +12,8 @@ const billing = createSandboxBilling({
 const serviceOverrides = { relay, billing };
 
 registerRootComponent(() => (
-  <>
+  <View style={StyleSheet.absoluteFill}>
     <DevelopmentApp serviceOverrides={serviceOverrides} />
     <FakeRelayBar onChange={setBehavior} />
-  </>
+  </View>
 ));
