@@ -43,7 +43,7 @@ const formatPair = (phrase) => String(parseNumberWords(phrase)).padStart(2, '0')
 
 const formatYear = (century, year) => formatCardinal(century) + formatPair(year);
 
-const formatTime = (hour, minutes) =>
+const formatSpokenTime = (hour, minutes) =>
   formatCardinal(hour) + (minutes ? `:${formatPair(minutes)}` : '');
 
 /** Each rule is a pattern and a function of its groups. Earlier rules take precedence. */
@@ -54,12 +54,12 @@ const RULES = [
   ],
   [
     String.raw`(${HOUR})(?:[ -](${PAIR}))? ([ap])(?:\. ?m\.|[ .]m\b|m\b(?! i\b))`,
-    (hour, minutes, period) => `${formatTime(hour, minutes)} ${period.toLowerCase()}m`,
+    (hour, minutes, period) => `${formatSpokenTime(hour, minutes)} ${period.toLowerCase()}m`,
   ],
   [`(${HOUR})(?= o'clock)`, formatCardinal],
   [
     String.raw`(?<=\b(?:at|by|until|till|before|after|from|to) )(${HOUR})[ -](fifteen|thirty|forty[ -]five)\b${NO_NOUN_FOLLOWS}`,
-    formatTime,
+    formatSpokenTime,
   ],
   [
     `(${CARDINAL}) point((?: ${DIGIT}){1,8})`,
