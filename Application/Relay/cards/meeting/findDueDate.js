@@ -1,10 +1,11 @@
-import { DateTime, Info } from 'luxon';
+import { Info } from 'luxon';
 import {
   addBusinessDays,
   addDuration,
   formatIsoDate,
   formatLongDate,
   getNextOccurrence,
+  parseIsoDate,
 } from '../common/dates/calendar.js';
 import { findDates } from '../common/dates/findDates.js';
 import { foldPreservingIndexes, foldText } from '../common/foldText.js';
@@ -28,17 +29,15 @@ const WEEKDAY =
   '(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thu(?:rs?)?|fri|(?<=(?:by|due) )(?:sat|sun)';
 const COUNT = `\\d{1,3}|${[...COUNTS_BY_WORD.keys()].join('|')}`;
 
-const parseDate = (isoDate) => DateTime.fromISO(isoDate, { zone: 'utc' });
-
 const getComingWeekday = (weekday, today) => {
-  const dayCount = (weekday - parseDate(today).weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const dayCount = (weekday - parseIsoDate(today).weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDuration(today, { days: dayCount });
 };
 
 /** "Friday" is the first one after today; "next Friday" is the one in the next calendar week. */
 const resolveWeekday = (weekday, phrase, today) => {
   if (NEXT_WEEK_PATTERN.test(phrase)) {
-    return parseDate(today).plus({ weeks: 1 }).set({ weekday }).toISODate();
+    return parseIsoDate(today).plus({ weeks: 1 }).set({ weekday }).toISODate();
   }
   return getComingWeekday(weekday, addDuration(today, { days: /^this /.test(phrase) ? 0 : 1 }));
 };
@@ -47,7 +46,7 @@ const resolvePeriodEnd = (unit, isNext, today) => {
   if (unit === 'week') {
     return isNext ? resolveWeekday(FRIDAY, 'next', today) : getComingWeekday(FRIDAY, today);
   }
-  return parseDate(today)
+  return parseIsoDate(today)
     .plus({ [unit]: isNext ? 1 : 0 })
     .endOf(unit)
     .toISODate();
@@ -55,7 +54,7 @@ const resolvePeriodEnd = (unit, isNext, today) => {
 
 const resolveDayOfMonth = (day, today) =>
   [0, 1, 2]
-    .map((months) => parseDate(today).startOf('month').plus({ months }))
+    .map((months) => parseIsoDate(today).startOf('month').plus({ months }))
     .map(({ year, month }) => formatIsoDate({ year, month, day }))
     .find((date) => date !== null && date >= today);
 

@@ -1,4 +1,4 @@
-import { countMatches } from './collections.js';
+import { countMatches } from '../common/countMatches.js';
 
 // Simplified and traditional forms of characters that are frequent on menus. A character that is
 // also valid in Traditional Chinese, such as 面 or 干, is not listed.

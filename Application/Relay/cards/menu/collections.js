@@ -9,5 +9,3 @@ export const getMode = (strings) => {
   const counts = countBy(strings, (string) => string);
   return maxBy(strings, (string) => counts[string]);
 };
-
-export const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;

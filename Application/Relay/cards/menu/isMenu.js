@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { countMatches } from './collections.js';
+import { countMatches } from '../common/countMatches.js';
 import { measureFoodShare } from './lexicon/measureFoodShare.js';
 
 const MIN_ITEM_FOOD_SHARE = 0.6;

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 const FRIDAY = 5;
 
 // UTC has no daylight saving, so results are independent of the host's time zone.
-const parseIsoDate = (isoDate) => DateTime.fromISO(isoDate, { zone: 'utc', locale: 'en' });
+export const parseIsoDate = (isoDate) => DateTime.fromISO(isoDate, { zone: 'utc', locale: 'en' });
 
 /** Returns `YYYY-MM-DD`, or null when the calendar has no such day. */
 export const formatIsoDate = ({ year, month, day }) => DateTime.utc(year, month, day).toISODate();

@@ -1,4 +1,5 @@
 import { median } from 'es-toolkit';
+import { getRight } from '../boxes.js';
 import { FUNCTION_WORDS, NON_FINAL_WORDS } from '../english/functionWords.js';
 import { hasUnspacedScript } from '../phrases.js';
 
@@ -15,8 +16,6 @@ const MIN_ITEM_PITCH_RATIO = 1.08;
 const MAX_HEIGHT_RATIO = 1.45;
 const RAGGED_MARGIN_SHARE = 0.12;
 const LABEL_PATTERN = /^[^:：.,]{1,40}(:\s|：)/;
-
-const getRight = ({ box }) => box.x + box.width;
 
 const isAdjacent = (previous, line) => {
   const heights = [previous.box.height, line.box.height];

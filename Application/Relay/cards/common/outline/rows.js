@@ -1,6 +1,5 @@
+import { getCenterY } from '../boxes.js';
 import { parseListMarker } from './listMarkers.js';
-
-const getCenterY = ({ box }) => box.y + box.height / 2;
 
 const isSameRow = (first, second) =>
   Math.abs(getCenterY(first) - getCenterY(second)) <

@@ -1,6 +1,4 @@
-export const getCenterY = ({ box }) => box.y + box.height / 2;
-
-export const getRight = ({ box }) => box.x + box.width;
+import { getCenterY, getRight } from '../../common/boxes.js';
 
 export const getRowDistance = (first, second) => Math.abs(getCenterY(first) - getCenterY(second));
 

@@ -1,12 +1,6 @@
 import { maxBy, minBy } from 'es-toolkit';
-import {
-  getCenterY,
-  getRight,
-  getRowDistance,
-  getRowGap,
-  isSameRow,
-  overlapsHorizontally,
-} from './geometry.js';
+import { getCenterY, getRight } from '../../common/boxes.js';
+import { getRowDistance, getRowGap, isSameRow, overlapsHorizontally } from './geometry.js';
 
 // Lines are sorted by row, so neighbors have nearby indexes. The bound keeps the cost linear.
 const MAX_INDEX_DISTANCE = 30;

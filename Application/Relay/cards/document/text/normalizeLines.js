@@ -1,5 +1,6 @@
+import { getRight } from '../../common/boxes.js';
 import { mergeBoxes } from '../../common/source.js';
-import { getRight, getRowDistance, isSameRow } from './geometry.js';
+import { getRowDistance, isSameRow } from './geometry.js';
 import { isProse } from './paragraphs.js';
 import { splitMergedCells } from './splitMergedCells.js';
 

@@ -1,4 +1,5 @@
-import { getPitch, getRight } from '../layout/geometry.js';
+import { getRight } from '../../common/boxes.js';
+import { getPitch } from '../layout/geometry.js';
 import { compareWeight, hasSameStyle, isMoreProminent } from '../layout/textStyle.js';
 import { DESCRIPTION_OPENING, LEADING_CONNECTOR, TRAILING_CONNECTOR } from '../vocabulary.js';
 import { getGap, hasInlineDescription, isPriced, isSectionTitle } from './cellTraits.js';

@@ -1,7 +1,8 @@
 import { medianBy, minBy } from 'es-toolkit';
+import { getCenterY } from '../../common/boxes.js';
 import { computeShare } from '../collections.js';
 import { findPriceLinks } from './findPriceLinks.js';
-import { createCellSearch, extendBox, getCenterY, sortTopDown } from './geometry.js';
+import { createCellSearch, extendBox, sortTopDown } from './geometry.js';
 import { hasSameStyle } from './textStyle.js';
 
 // In multiples of the text height.

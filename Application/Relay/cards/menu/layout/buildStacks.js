@@ -1,9 +1,9 @@
 import { minBy } from 'es-toolkit';
+import { getCenterY } from '../../common/boxes.js';
 import {
   createCellSearch,
   extendBox,
   getCenterX,
-  getCenterY,
   getHorizontalOverlap,
   isSameRow,
   sortTopDown,

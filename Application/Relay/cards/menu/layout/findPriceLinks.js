@@ -1,12 +1,5 @@
-import {
-  extendBox,
-  getBottom,
-  getCenterX,
-  getCenterY,
-  getHorizontalOverlap,
-  getRight,
-  isSameRow,
-} from './geometry.js';
+import { getCenterY, getRight } from '../../common/boxes.js';
+import { extendBox, getBottom, getCenterX, getHorizontalOverlap, isSameRow } from './geometry.js';
 
 // Distances are in multiples of the text height.
 const SEARCH_EXTENT = { left: 70, right: 5, top: 2.2, bottom: 1 };

@@ -1,9 +1,8 @@
 import Flatbush from 'flatbush';
+import { getCenterY, getRight } from '../../common/boxes.js';
 
-export const getRight = ({ box }) => box.x + box.width;
 export const getBottom = ({ box }) => box.y + box.height;
 export const getCenterX = ({ box }) => box.x + box.width / 2;
-export const getCenterY = ({ box }) => box.y + box.height / 2;
 
 /** Negative when the cells are apart. */
 export const getHorizontalOverlap = (a, b) =>

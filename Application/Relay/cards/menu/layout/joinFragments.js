@@ -1,13 +1,7 @@
 import { minBy } from 'es-toolkit';
+import { getRight } from '../../common/boxes.js';
 import { mergeBoxes } from '../../common/source.js';
-import {
-  createCellSearch,
-  extendBox,
-  getCenterX,
-  getRight,
-  isSameRow,
-  sortLeftToRight,
-} from './geometry.js';
+import { createCellSearch, extendBox, getCenterX, isSameRow, sortLeftToRight } from './geometry.js';
 
 // In multiples of the text height.
 const MAX_LETTER_SPACING = 9;

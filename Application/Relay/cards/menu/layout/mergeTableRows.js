@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
+import { getRight } from '../../common/boxes.js';
 import { mergeBoxes } from '../../common/source.js';
-import { createCellSearch, extendBox, getRight, isSameRow, sortLeftToRight } from './geometry.js';
+import { createCellSearch, extendBox, isSameRow, sortLeftToRight } from './geometry.js';
 import { compareCase } from './textStyle.js';
 
 // In multiples of the text height.

@@ -1,5 +1,5 @@
+import { countMatches } from '../../common/countMatches.js';
 import { countWords } from '../../common/phrases.js';
-import { countMatches } from '../collections.js';
 import { DESCRIPTION_OPENING, LEADING_CONNECTOR } from '../vocabulary.js';
 
 /** Scores from 0 upward how much the wording of `text` alone resembles a description. */

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { computeShare, countMatches } from '../collections.js';
+import { countMatches } from '../../common/countMatches.js';
+import { computeShare } from '../collections.js';
 import { CONNECTOR } from '../vocabulary.js';
 
 const WIDE_CHARACTER = /[\u2e80-\u9fff\uac00-\ud7af\uf900-\ufaff\uff01-\uff60\uffe0-\uffe6]/;

@@ -1,5 +1,6 @@
 import { maxBy, partition } from 'es-toolkit';
-import { createCellSearch, extendBox, getBottom, getRight, isSameRow } from '../layout/geometry.js';
+import { getRight } from '../../common/boxes.js';
+import { createCellSearch, extendBox, getBottom, isSameRow } from '../layout/geometry.js';
 import { CODE, findLegend } from './findLegend.js';
 
 const MAX_ROW_DISTANCE = 70;

@@ -1,3 +1,4 @@
+import { countMatches } from '../../common/countMatches.js';
 import { isFiniteVerb, tagText } from '../../common/english/tagTokens.js';
 import { capitalizeText, countWords } from '../../common/phrases.js';
 import {
@@ -37,8 +38,6 @@ const NOTATIONS = [
   // 术语 (English term) meaning
   /^(?<label>\p{Lo}{2,8} ?[(（][A-Za-z ]{2,40}[)）]) ?(?<value>\p{Lo}.{5,})$/u,
 ];
-
-const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
 const isBalanced = (text) => countMatches(text, /[(（[“]/g) === countMatches(text, /[)）\]”]/g);
 
